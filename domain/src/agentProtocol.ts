@@ -1,0 +1,96 @@
+import { z } from 'zod';
+
+import { boothNameSchema, boothStateSchema } from './booth';
+import { COMMAND_ERROR_TEXT_MAX_LENGTH } from './command';
+import { documentIdSchema } from './documentId';
+import { pairingCodeSchema } from './pairing';
+import { printerReportSchema } from './printer';
+
+export const POLL_MAX_TIMEOUT_SEC = 45;
+export const AGENT_REQUEST_MAX_BYTES = 16 * 1024;
+
+const isoTimeSchema = z.iso.datetime({ offset: true });
+
+/** Orders one booth's state reports. The server ignores the state of a repeated or older one. */
+const sequenceSchema = z.int().min(0);
+
+export const pairRequestSchema = z.object({
+  code: pairingCodeSchema,
+  name: boothNameSchema,
+  agentVersion: z.string().min(1).max(40),
+  os: z.string().min(1).max(100),
+  /** A random value. Repeating a request with the same key yields the same booth. */
+  idempotencyKey: z.string().min(16).max(128).optional(),
+});
+export type PairRequest = z.infer<typeof pairRequestSchema>;
+
+export const pairResponseSchema = z.object({ boothId: z.string(), agentToken: z.string() });
+export type PairResponse = z.infer<typeof pairResponseSchema>;
+
+export const heartbeatRequestSchema = z.object({
+  boothId: documentIdSchema,
+  /** `offline` announces that the PC is about to restart or shut down. */
+  state: boothStateSchema,
+  printer: printerReportSchema.nullable().default(null),
+  lat: z.number().min(-90).max(90).nullable().default(null),
+  lng: z.number().min(-180).max(180).nullable().default(null),
+  ts: isoTimeSchema,
+  sequence: sequenceSchema.optional(),
+});
+export type HeartbeatRequest = z.infer<typeof heartbeatRequestSchema>;
+
+export const heartbeatResponseSchema = z.object({ serverTime: isoTimeSchema });
+export type HeartbeatResponse = z.infer<typeof heartbeatResponseSchema>;
+
+export const pollRequestSchema = z.object({
+  timeoutSec: z.number().min(0).max(POLL_MAX_TIMEOUT_SEC),
+  /** Commands that the agent already holds, which the server does not deliver again. */
+  inProgressCommandIds: z.array(documentIdSchema).max(100).optional(),
+});
+export type PollRequest = z.infer<typeof pollRequestSchema>;
+
+export const deliveredCommandSchema = z.object({
+  id: documentIdSchema,
+  /** A string, so that an agent can refuse a type that a newer server introduced. */
+  type: z.string(),
+  payload: z.record(z.string(), z.unknown()),
+  /** The agent must not begin the command after this time, in server time. */
+  expiresAt: isoTimeSchema.nullish(),
+});
+export type DeliveredCommand = z.infer<typeof deliveredCommandSchema>;
+
+export const pollResponseSchema = z.object({
+  commands: z.array(deliveredCommandSchema),
+  serverTime: isoTimeSchema,
+});
+export type PollResponse = z.infer<typeof pollResponseSchema>;
+
+export const commandResultRequestSchema = z.object({
+  status: z.enum(['done', 'failed']),
+  errorText: z.string().max(COMMAND_ERROR_TEXT_MAX_LENGTH).optional(),
+  /** The booth's current state. Without it, `done` implies `BOOTH_STATE_AFTER_COMMAND`. */
+  state: boothStateSchema.optional(),
+  sequence: sequenceSchema.optional(),
+});
+export type CommandResultRequest = z.infer<typeof commandResultRequestSchema>;
+
+/** The HTTP status of each `error.code`. */
+export const AGENT_ERROR_STATUSES = {
+  invalidRequest: 400,
+  pairingCodeUsed: 400,
+  pairingCodeExpired: 400,
+  invalidToken: 401,
+  boothMismatch: 403,
+  boothLimitReached: 403,
+  pairingCodeNotFound: 404,
+  commandNotFound: 404,
+  routeNotFound: 404,
+  payloadTooLarge: 413,
+  rateLimited: 429,
+  internal: 500,
+} as const;
+export type AgentErrorCode = keyof typeof AGENT_ERROR_STATUSES;
+
+export const agentErrorResponseSchema = z.object({
+  error: z.object({ code: z.string(), message: z.string() }),
+});

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import { SECOND_MS } from './time';
+
+export const BOOTH_NAME_MAX_LENGTH = 60;
+export const MAX_BOOTHS_PER_ORGANIZATION = 2000;
+export const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
+export const OFFLINE_TIMEOUT_MS = 90 * SECOND_MS;
+
+export const boothStateSchema = z.enum(['offline', 'idle', 'running', 'locked', 'stopped']);
+export type BoothState = z.infer<typeof boothStateSchema>;
+
+/** Collapses whitespace, including line ends, to single spaces. */
+export const boothNameSchema = z
+  .string()
+  .transform((input) => input.replace(/\s+/g, ' ').trim())
+  .pipe(z.string().min(1).max(BOOTH_NAME_MAX_LENGTH));
+
+/** `organizations/{orgId}/booths/{boothId}` */
+export interface Booth<Time = number> {
+  orgId: string;
+  name: string;
+  agentVersion: string;
+  os: string;
+  state: BoothState;
+  online: boolean;
+  /** Server time of the last heartbeat. */
+  lastSeenAt: Time;
+  /** Set while a Restart is in progress: the time by which the booth must be back. */
+  restartDeadline: Time | null;
+  lat: number | null;
+  lng: number | null;
+  counterVisible: boolean;
+  counterLabel: string;
+  counterBaseline: number;
+  pinEnabled: boolean;
+  lockEnforced: boolean;
+  lockImageKey: string | null;
+  pairedAt: Time;
+  /** Identifies the `createPairingCode` call whose code paired this booth last. */
+  pairingId: string;
+}
+
+/** What an operator sees: the reported state, corrected for missing heartbeats and restarts. */
+export type BoothStatus = BoothState | 'restarting';
+
+export function isBoothOnline(booth: Pick<Booth, 'online' | 'lastSeenAt'>, now: number): boolean {
+  return booth.online && now - booth.lastSeenAt < OFFLINE_TIMEOUT_MS;
+}
+
+export function getBoothStatus(
+  booth: Pick<Booth, 'state' | 'online' | 'lastSeenAt' | 'restartDeadline'>,
+  now: number,
+): BoothStatus {
+  if (isBoothOnline(booth, now)) return booth.state;
+  const isRestarting = booth.restartDeadline !== null && now < booth.restartDeadline;
+  return isRestarting ? 'restarting' : 'offline';
+}

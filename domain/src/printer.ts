@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+export const DEFAULT_THRESHOLD_PCT = 15;
+export const DEFAULT_COUNTER_LABEL = 'Prints';
+
+const percentageSchema = z.int().min(0).max(100);
+const printCountSchema = z.int().min(0).max(100_000_000);
+
+/** The `printer` object of a heartbeat. A level or count that the booth cannot read is null. */
+export const printerReportSchema = z.object({
+  brand: z.enum(['DNP', 'Citizen', 'other']),
+  model: z.string().max(100),
+  paperPct: percentageSchema.nullable(),
+  ribbonPct: percentageSchema.nullable(),
+  remainingPrints: printCountSchema.nullable(),
+  totalPrints: printCountSchema.nullable(),
+  error: z.string().min(1).max(200).nullable().default(null),
+});
+export type PrinterReport = z.infer<typeof printerReportSchema>;
+
+/** `organizations/{orgId}/printerStatuses/{boothId}` */
+export interface PrinterStatus<Time = number> extends PrinterReport {
+  boothId: string;
+  updatedAt: Time;
+}
+
+export function getCounterValue(totalPrints: number, counterBaseline: number): number {
+  return Math.max(0, totalPrints - counterBaseline);
+}
+
+export type LevelSeverity = 'critical' | 'low' | 'normal';
+
+export function getLevelSeverity(levelPct: number, thresholdPct: number): LevelSeverity {
+  if (levelPct <= thresholdPct) return 'critical';
+  return levelPct <= 2 * thresholdPct ? 'low' : 'normal';
+}

@@ -1,0 +1,31 @@
+import { defineConfig } from 'vitest/config';
+
+const EMULATOR_TESTS = ['**/*.emulator.test.ts'];
+const EXCLUDED = ['**/node_modules/**', '**/dist/**'];
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['{agent,benchmarks,dev,domain,functions}/**/*.test.ts'],
+          exclude: [...EXCLUDED, ...EMULATOR_TESTS, 'dev/app/**'],
+          setupFiles: ['dev/testing/seedPropertyTests.ts'],
+          testTimeout: 20_000,
+        },
+      },
+      {
+        test: {
+          name: 'emulator',
+          include: EMULATOR_TESTS,
+          exclude: EXCLUDED,
+          globalSetup: ['dev/testing/startTestEmulators.ts'],
+          setupFiles: ['dev/testing/seedPropertyTests.ts'],
+          testTimeout: 30_000,
+          hookTimeout: 120_000,
+        },
+      },
+    ],
+  },
+});

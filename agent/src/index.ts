@@ -1,0 +1,17 @@
+export { ChangeEmitter, type ChangeSource } from './changeEmitter';
+export { createAgent, type Agent, type AgentStatus } from './createAgent';
+export type { AgentDependencies, Coordinates } from './dependencies';
+export { OperatorError } from './errors';
+export type { Logger } from './logger';
+export type { PowerAction, PowerControl } from './power/powerControl';
+export type { PrinterSource } from './printer/printerSource';
+export {
+  createHttpServerClient,
+  type ServerClient,
+  type ServerClientFactory,
+} from './server/serverClient';
+export { ServerError, type ServerErrorCode } from './server/serverError';
+export type { BoothSoftware } from './software/boothSoftware';
+export { createFileStorage, type Storage } from './storage/storage';
+export { sleep } from './time/sleep';
+export { uptimeClock } from './time/uptimeClock';

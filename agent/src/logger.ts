@@ -1,0 +1,4 @@
+export interface Logger {
+  info(message: string): void;
+  error(message: string, cause?: unknown): void;
+}

@@ -1,0 +1,59 @@
+import {
+  heartbeatResponseSchema,
+  pairResponseSchema,
+  pollResponseSchema,
+  SECOND_MS,
+  type CommandResultRequest,
+  type HeartbeatRequest,
+  type HeartbeatResponse,
+  type PairRequest,
+  type PairResponse,
+  type PollRequest,
+  type PollResponse,
+} from '@boothline/domain';
+import { z } from 'zod';
+
+import { postJson } from './postJson';
+
+export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+/** Pairing is the request most likely to meet a cold start of the function. */
+const PAIR_TIMEOUT_MS = 20 * SECOND_MS;
+
+export interface ServerConnection {
+  serverUrl: string;
+  /** Absent before pairing. */
+  agentToken?: string;
+  /** Aborts every request of the client. */
+  signal: AbortSignal;
+}
+
+/** The agent protocol. Each method makes one attempt and rejects with a `ServerError`. */
+export interface ServerClient {
+  pair(request: PairRequest): Promise<PairResponse>;
+  sendHeartbeat(request: HeartbeatRequest): Promise<HeartbeatResponse>;
+  poll(request: PollRequest): Promise<PollResponse>;
+  sendCommandResult(commandId: string, request: CommandResultRequest): Promise<unknown>;
+}
+
+export type ServerClientFactory = (connection: ServerConnection) => ServerClient;
+
+export const createHttpServerClient: ServerClientFactory = ({ serverUrl, agentToken, signal }) => {
+  const post = <Response>(
+    route: string,
+    body: object,
+    responseSchema: z.ZodType<Response>,
+    timeoutMs = REQUEST_TIMEOUT_MS,
+  ): Promise<Response> =>
+    postJson({ url: serverUrl + route, agentToken, body, responseSchema, timeoutMs, signal });
+
+  return {
+    pair: (request) => post('/v1/pair', request, pairResponseSchema, PAIR_TIMEOUT_MS),
+    sendHeartbeat: (request) => post('/v1/heartbeat', request, heartbeatResponseSchema),
+    poll(request) {
+      const timeoutMs = request.timeoutSec * SECOND_MS + REQUEST_TIMEOUT_MS;
+      return post('/v1/poll', request, pollResponseSchema, timeoutMs);
+    },
+    sendCommandResult: (commandId, request) =>
+      post(`/v1/commands/${commandId}/result`, request, z.object({})),
+  };
+};

@@ -1,0 +1,107 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import {
+  HEARTBEAT_INTERVAL_MS,
+  printerReportSchema,
+  type BoothState,
+  type PrinterReport,
+} from '@boothline/domain';
+
+import type { ServerClient } from '../server/serverClient';
+import { sleep } from '../time/sleep';
+import type { SessionContext } from './sessionContext';
+
+/** Each session has its own range of sequence numbers, so no report needs a disk write. */
+const SEQUENCES_PER_SESSION = 1_000_000_000;
+
+/**
+ * How long a change waits for a command result to carry it. A heartbeat beside the result would
+ * contend for the same Booth document and delay the command.
+ */
+export const CHANGE_DEBOUNCE_MS = 20;
+
+/** Sends a heartbeat at a fixed interval, and whenever the state or the printer changes. */
+export class StatusReporter {
+  private sequence: number;
+  private sentState: BoothState | null = null;
+  private sentPrinter: PrinterReport | null = null;
+  /** Aborted to send the next heartbeat without waiting for the interval. */
+  private intervalController = new AbortController();
+
+  constructor(private readonly context: SessionContext) {
+    this.sequence = context.sessionNumber * SEQUENCES_PER_SESSION;
+  }
+
+  /** Returns the current state with the next sequence number. The caller must send both. */
+  createStateReport(): { state: BoothState; sequence: number } {
+    this.sentState = this.context.booth.getState();
+    return { state: this.sentState, sequence: ++this.sequence };
+  }
+
+  /** Makes one attempt to send a heartbeat now. */
+  sendHeartbeat(): Promise<void> {
+    return this.context.connection.send((client) => this.postHeartbeat(client));
+  }
+
+  /** Subscribes to changes, and resolves once the server has accepted the first heartbeat. */
+  async start(): Promise<void> {
+    const { booth, printerSource, signal } = this.context;
+    const unsubscribers = [booth, printerSource].map((source) =>
+      source?.onChange(() => void this.handleChange()),
+    );
+    signal.addEventListener('abort', () => {
+      for (const unsubscribe of unsubscribers) unsubscribe?.();
+      this.intervalController.abort();
+    });
+    await this.deliverHeartbeat();
+  }
+
+  /** Sends every heartbeat after the first, until the session ends. */
+  async repeatHeartbeats(): Promise<void> {
+    while (!this.context.signal.aborted) {
+      await sleep(HEARTBEAT_INTERVAL_MS, this.intervalController.signal);
+      await this.deliverHeartbeat();
+    }
+  }
+
+  private deliverHeartbeat(): Promise<void> {
+    return this.context.connection.sendUntilAccepted((client) => {
+      this.intervalController = new AbortController();
+      return this.postHeartbeat(client);
+    });
+  }
+
+  private async handleChange(): Promise<void> {
+    await sleep(CHANGE_DEBOUNCE_MS);
+    const isPrinterSent = isDeepStrictEqual(await this.readPrinter(), this.sentPrinter);
+    const isStateSent = this.context.booth.getState() === this.sentState;
+    if (!isPrinterSent || !isStateSent) this.intervalController.abort();
+  }
+
+  private async postHeartbeat(client: ServerClient): Promise<void> {
+    const { boothId, location, serverClock } = this.context;
+    this.sentPrinter = await this.readPrinter();
+    const request = {
+      boothId,
+      ...this.createStateReport(),
+      printer: this.sentPrinter,
+      lat: location?.lat ?? null,
+      lng: location?.lng ?? null,
+      ts: new Date(serverClock.now()).toISOString(),
+    };
+    await serverClock.synchronize(() => client.sendHeartbeat(request));
+    // A later report may have overtaken this one, in which case the server ignored its printer.
+    if (request.sequence !== this.sequence) this.intervalController.abort();
+  }
+
+  /** A faulty source yields null, because a refused heartbeat would take the booth offline. */
+  private async readPrinter(): Promise<PrinterReport | null> {
+    try {
+      const report = await this.context.printerSource?.readPrinter();
+      return report ? printerReportSchema.parse(report) : null;
+    } catch (error) {
+      this.context.logger.error('Reading the printer failed', error);
+      return null;
+    }
+  }
+}

@@ -1,0 +1,38 @@
+import { mkdir, readFile, rename } from 'node:fs/promises';
+import path from 'node:path';
+
+import writeFileAtomic from 'write-file-atomic';
+
+import { getErrorCode } from '../errors';
+
+export const OWNER_ONLY_DIRECTORY_MODE = 0o700;
+export const OWNER_ONLY_FILE_MODE = 0o600;
+
+export interface WriteOptions {
+  /** Every write survives a crash of the agent. A durable one also survives a power cut. */
+  isDurable: boolean;
+}
+
+/** Named text files that outlast the agent. */
+export interface Storage {
+  /** Returns null if the file does not exist. */
+  read(fileName: string): Promise<string | null>;
+  /** Replaces the file atomically. Writes to one file complete in call order. */
+  write(fileName: string, content: string, options: WriteOptions): Promise<void>;
+  rename(fileName: string, newFileName: string): Promise<void>;
+}
+
+export async function createFileStorage(directory: string): Promise<Storage> {
+  await mkdir(directory, { recursive: true, mode: OWNER_ONLY_DIRECTORY_MODE });
+  const getPath = (fileName: string): string => path.join(directory, fileName);
+  return {
+    read: (fileName) =>
+      readFile(getPath(fileName), 'utf8').catch((error: unknown) => {
+        if (getErrorCode(error) === 'ENOENT') return null;
+        throw error;
+      }),
+    write: (fileName, content, { isDurable }) =>
+      writeFileAtomic(getPath(fileName), content, { mode: OWNER_ONLY_FILE_MODE, fsync: isDurable }),
+    rename: (fileName, newFileName) => rename(getPath(fileName), getPath(newFileName)),
+  };
+}

@@ -1,0 +1,30 @@
+import { getClockOffset, type Clock } from '@boothline/domain';
+
+/** Server time, advanced by a monotonic clock so that a change of the PC's clock has no effect. */
+export class ServerClock implements Clock {
+  private offsetMs: number;
+
+  /** `wallClock` supplies the estimate until the first response arrives. */
+  constructor(
+    private readonly monotonicClock: Clock,
+    wallClock: Clock,
+  ) {
+    this.offsetMs = wallClock.now() - monotonicClock.now();
+  }
+
+  now(): number {
+    return Math.round(this.monotonicClock.now() + this.offsetMs);
+  }
+
+  /** Sets the clock from the round trip of a request that the server answers at once. */
+  async synchronize(sendRequest: () => Promise<{ serverTime: string }>): Promise<void> {
+    const sentAt = this.monotonicClock.now();
+    const { serverTime } = await sendRequest();
+    this.offsetMs = getClockOffset(sentAt, this.monotonicClock.now(), Date.parse(serverTime));
+  }
+
+  /** Applies a `serverTime` of unknown age, which is only a lower bound on the current time. */
+  advanceTo(serverTime: string): void {
+    this.offsetMs += Math.max(0, Date.parse(serverTime) - this.now());
+  }
+}

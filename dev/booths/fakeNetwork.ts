@@ -1,0 +1,45 @@
+import { ServerError, type ServerClient, type ServerClientFactory } from '@boothline/agent';
+
+/** A network link that can be cut, which fails new requests and those in flight. */
+export class FakeNetwork {
+  private isLinkUp = true;
+  private readonly openRequests = new Set<AbortController>();
+
+  isConnected(): boolean {
+    return this.isLinkUp;
+  }
+
+  setConnected(isConnected: boolean): void {
+    this.isLinkUp = isConnected;
+    if (!isConnected) for (const request of this.openRequests) request.abort();
+  }
+
+  /** Returns a factory whose clients send every request over this link. */
+  wrapClientFactory(createClient: ServerClientFactory): ServerClientFactory {
+    return (connection) => {
+      const send = async <Response>(
+        request: (client: ServerClient) => Promise<Response>,
+      ): Promise<Response> => {
+        connection.signal.throwIfAborted();
+        if (!this.isLinkUp) throw new ServerError('unreachable', 'The network is disconnected');
+        const controller = new AbortController();
+        const abortRequest = (): void => controller.abort();
+        connection.signal.addEventListener('abort', abortRequest);
+        this.openRequests.add(controller);
+        try {
+          return await request(createClient({ ...connection, signal: controller.signal }));
+        } finally {
+          connection.signal.removeEventListener('abort', abortRequest);
+          this.openRequests.delete(controller);
+        }
+      };
+      return {
+        pair: (request) => send((client) => client.pair(request)),
+        sendHeartbeat: (request) => send((client) => client.sendHeartbeat(request)),
+        poll: (request) => send((client) => client.poll(request)),
+        sendCommandResult: (commandId, request) =>
+          send((client) => client.sendCommandResult(commandId, request)),
+      };
+    };
+  }
+}

@@ -1,0 +1,3 @@
+import type { Logger } from '@boothline/agent';
+
+export const silentLogger: Logger = { info: () => undefined, error: () => undefined };

@@ -1,0 +1,150 @@
+import {
+  createAgent,
+  createFileStorage,
+  createHttpServerClient,
+  uptimeClock,
+  type Agent,
+  type AgentDependencies,
+  type Coordinates,
+  type PowerAction,
+} from '@boothline/agent';
+import { systemClock, type BoothState, type PrinterReport } from '@boothline/domain';
+
+import { FakeBoothSoftware } from './fakeBoothSoftware';
+import { FakeNetwork } from './fakeNetwork';
+import { FakePowerControl } from './fakePowerControl';
+import { FakePrinterSource } from './fakePrinterSource';
+import { withIntervalPolling } from './intervalPolling';
+import { silentLogger } from './silentLogger';
+
+const DEFAULT_REBOOT_DURATION_MS = 5000;
+/** Like a real PC, the booth stays on after accepting a Shutdown, while the agent reports it. */
+const SHUTDOWN_DELAY_MS = 2000;
+
+export interface SimulatedBoothOptions {
+  /** The URL of the `handleAgentRequest` function. */
+  serverUrl: string;
+  /** The booth resumes a pairing that it finds here. */
+  stateDirectory: string;
+  os?: string;
+  printer?: PrinterReport | null;
+  location?: Coordinates;
+  isSoftwareRunning?: boolean;
+  rebootDurationMs?: number;
+  /** Polls at this fixed interval instead of holding a long poll. */
+  pollIntervalMs?: number;
+}
+
+export interface SimulatedBoothSnapshot {
+  /** Null before pairing and after the server has revoked the token. */
+  boothId: string | null;
+  /** Empty before pairing. */
+  name: string;
+  state: BoothState;
+  isPoweredOn: boolean;
+  isNetworkConnected: boolean;
+  printer: PrinterReport | null;
+}
+
+export interface SimulatedBooth {
+  /** Returns the booth's ID. Rejects with a `ServerError`, which has the protocol's `code`. */
+  pair(code: string, name: string): Promise<string>;
+  getSnapshot(): SimulatedBoothSnapshot;
+  setPrinter(report: PrinterReport | null): void;
+  /** Launches or closes the software at the booth, without a command. */
+  setSoftwareRunning(isRunning: boolean): void;
+  /** Makes Start fail with `text`. */
+  setLaunchError(text: string | null): void;
+  setNetworkConnected(isConnected: boolean): void;
+  powerOn(): Promise<void>;
+  /** Cuts the power without telling the server. */
+  powerOff(): Promise<void>;
+  /** Ends the simulation, leaving no request, timer or write in progress. */
+  stop(): Promise<void>;
+}
+
+/** Runs the real agent on a simulated PC. */
+export async function createSimulatedBooth(
+  options: SimulatedBoothOptions,
+): Promise<SimulatedBooth> {
+  const { serverUrl, pollIntervalMs, rebootDurationMs = DEFAULT_REBOOT_DURATION_MS } = options;
+  const software = new FakeBoothSoftware();
+  const printerSource = new FakePrinterSource(options.printer);
+  const powerControl = new FakePowerControl(performPowerAction);
+  const network = new FakeNetwork();
+  const createClient = network.wrapClientFactory(createHttpServerClient);
+  const dependencies: AgentDependencies = {
+    os: options.os ?? 'Windows 11 Pro',
+    software,
+    powerControl,
+    printerSource,
+    location: options.location,
+    createServerClient: pollIntervalMs
+      ? withIntervalPolling(createClient, pollIntervalMs)
+      : createClient,
+    storage: await createFileStorage(options.stateDirectory),
+    wallClock: systemClock,
+    monotonicClock: uptimeClock,
+    logger: silentLogger,
+  };
+
+  software.setRunning(options.isSoftwareRunning ?? false);
+  let agent: Agent = await createAgent(dependencies);
+  let isPoweredOn = true;
+  let powerTimer: NodeJS.Timeout | undefined;
+  let lastTransition = Promise.resolve();
+
+  /** Cancels any scheduled power action. Transitions run in call order. */
+  function setPower(shouldBeOn: boolean): Promise<void> {
+    clearTimeout(powerTimer);
+    lastTransition = lastTransition.then(async () => {
+      if (shouldBeOn === isPoweredOn) return;
+      if (shouldBeOn) {
+        powerControl.simulateBoot();
+        agent = await createAgent(dependencies);
+      } else {
+        await agent.stop();
+        software.setRunning(false);
+      }
+      isPoweredOn = shouldBeOn;
+    });
+    return lastTransition;
+  }
+
+  function performPowerAction(action: PowerAction): void {
+    if (action === 'shutdown') {
+      powerTimer = setTimeout(() => void setPower(false), SHUTDOWN_DELAY_MS);
+    } else {
+      void setPower(false);
+      powerTimer = setTimeout(() => void setPower(true), rebootDurationMs);
+    }
+  }
+
+  return {
+    pair: (code, name) => agent.pair({ serverUrl, code, name }),
+    getSnapshot() {
+      const { connection, pairing, state } = agent.getStatus();
+      return {
+        boothId: connection === 'revoked' ? null : (pairing?.boothId ?? null),
+        name: pairing?.name ?? '',
+        state: isPoweredOn ? state : 'offline',
+        isPoweredOn,
+        isNetworkConnected: network.isConnected(),
+        printer: printerSource.getReport(),
+      };
+    },
+    setPrinter: (report) => printerSource.setReport(report),
+    setSoftwareRunning: (isRunning) => software.setRunning(isRunning && isPoweredOn),
+    setLaunchError(text) {
+      software.launchError = text;
+    },
+    setNetworkConnected: (isConnected) => network.setConnected(isConnected),
+    async powerOn() {
+      // A booth that is still shutting down completes that first.
+      if (agent.getStatus().state === 'offline') await setPower(false);
+      await setPower(true);
+    },
+    powerOff: () => setPower(false),
+    stop: () => setPower(false),
+  };
+}

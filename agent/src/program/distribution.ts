@@ -1,0 +1,4 @@
+/** The entries of the built directory. */
+export const SUPERVISOR_FILE_NAME = 'boothline-agent.js';
+export const WORKER_FILE_NAME = 'worker.js';
+export const SETUP_PAGE_DIRECTORY_NAME = 'setup';

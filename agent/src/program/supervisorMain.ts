@@ -1,0 +1,42 @@
+// The entry of `boothline-agent.js`. It imports no library, so that its process stays small.
+import { spawn, type ChildProcess } from 'node:child_process';
+import path from 'node:path';
+
+import { getErrorMessage } from '../errors';
+import { WORKER_FILE_NAME } from './distribution';
+import { formatOptions, parseOptions, USAGE, type ProgramOptions } from './options';
+import { superviseWorker } from './supervisor';
+
+const USAGE_EXIT_CODE = 2;
+
+function startInBackground(options: ProgramOptions): void {
+  const args = [__filename, ...formatOptions({ ...options, isBackground: false })];
+  spawn(process.execPath, args, { detached: true, stdio: 'ignore', windowsHide: true }).unref();
+}
+
+function startWorker(options: ProgramOptions, isRestart: boolean): ChildProcess {
+  const shouldOpenBrowser = options.shouldOpenBrowser && !isRestart;
+  const args = formatOptions({ ...options, shouldOpenBrowser });
+  return spawn(process.execPath, [path.join(__dirname, WORKER_FILE_NAME), ...args], {
+    // The worker exits when the IPC channel closes, so it never outlives the supervisor.
+    stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
+    // Prevents a console window when the supervisor has none.
+    detached: process.platform === 'win32',
+    windowsHide: true,
+  });
+}
+
+function runSupervisor(options: ProgramOptions): void {
+  const controller = new AbortController();
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => controller.abort());
+  void superviseWorker((isRestart) => startWorker(options, isRestart), controller.signal);
+}
+
+try {
+  const options = parseOptions(process.argv.slice(2));
+  if (options.isBackground) startInBackground(options);
+  else runSupervisor(options);
+} catch (error) {
+  console.error(`${getErrorMessage(error)}\n${USAGE}`);
+  process.exitCode = USAGE_EXIT_CODE;
+}

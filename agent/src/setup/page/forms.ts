@@ -1,0 +1,49 @@
+import type { FormErrors, FormRefusal, SetupStatus } from '../setupProtocol';
+import { AGENT_UNREACHABLE_TEXT } from './renderStatus';
+
+function showErrors(form: HTMLFormElement, errors: FormErrors): void {
+  for (const element of form.querySelectorAll<HTMLElement>('[data-error]')) {
+    element.textContent = errors[element.dataset.error ?? ''] ?? '';
+  }
+  for (const input of form.querySelectorAll('input')) {
+    input.setAttribute('aria-invalid', String(input.name in errors));
+  }
+  form.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();
+}
+
+async function postForm(form: HTMLFormElement, url: string): Promise<SetupStatus | FormRefusal> {
+  const entries = [...form.querySelectorAll('input')].map((input) => [
+    input.name,
+    input.type === 'checkbox' ? input.checked : input.value,
+  ]);
+  try {
+    const response = await fetch(url, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json' },
+      body: JSON.stringify(Object.fromEntries(entries)),
+    });
+    return await response.json();
+  } catch {
+    return { errors: { form: AGENT_UNREACHABLE_TEXT } };
+  }
+}
+
+/** Posts `form` to `url` on submit. A refusal is shown beside its fields, which keep their input. */
+export function connectForm(
+  form: HTMLFormElement,
+  { url, pendingText }: { url: string; pendingText: string },
+  onAccepted: (status: SetupStatus) => void,
+): void {
+  const button = form.querySelector('button');
+  if (!button) throw new Error(`Form ${form.id} has no button`);
+  const idleText = button.textContent;
+
+  form.addEventListener('submit', async (event) => {
+    event.preventDefault();
+    Object.assign(button, { disabled: true, textContent: pendingText });
+    const response = await postForm(form, url);
+    Object.assign(button, { disabled: false, textContent: idleText });
+    showErrors(form, 'errors' in response ? response.errors : {});
+    if (!('errors' in response)) onAccepted(response);
+  });
+}

@@ -1,0 +1,58 @@
+import type { BoothState } from '@boothline/domain';
+
+import type { SetupStatus } from '../setupProtocol';
+import { getElement, setText, setVisible } from './dom';
+
+type Badge = [text: string, tone: 'neutral' | 'primary' | 'success' | 'warning'];
+
+export const AGENT_UNREACHABLE_TEXT = 'Boothline is not running on this PC. Open it again.';
+
+const STATE_BADGES: Record<BoothState, Badge> = {
+  idle: ['Idle', 'primary'],
+  running: ['Running', 'success'],
+  stopped: ['Stopped', 'warning'],
+  locked: ['Locked', 'neutral'],
+  offline: ['Powering off', 'neutral'],
+};
+
+/** Only a paired booth has a badge. */
+const CONNECTION_BADGES: Partial<Record<SetupStatus['connection'], Badge>> = {
+  connecting: ['Connecting…', 'neutral'],
+  connected: ['Connected', 'success'],
+  reconnecting: ['Offline', 'warning'],
+};
+
+const CONNECTION_NOTICES: Partial<Record<SetupStatus['connection'], string>> = {
+  reconnecting: "Can't reach the server. Check this PC's internet. Boothline keeps trying.",
+  revoked: 'This booth was deleted in the app, or paired with another PC. Pair it with a new code.',
+  stateCorrupt: "This PC's saved pairing was damaged. Re-pair the booth in the app for a new code.",
+};
+
+function renderBadge(id: string, [text, tone]: Badge): void {
+  setText(id, text);
+  getElement(id).dataset.tone = tone;
+}
+
+export function renderNotice(text: string): void {
+  setText('notice', text);
+  setVisible('notice', text !== '');
+}
+
+export function isPaired(status: SetupStatus): boolean {
+  return status.connection in CONNECTION_BADGES;
+}
+
+/** Renders everything except the inputs, whose content belongs to the operator. */
+export function renderStatus(status: SetupStatus): void {
+  renderNotice(CONNECTION_NOTICES[status.connection] ?? '');
+  renderBadge('connection', CONNECTION_BADGES[status.connection] ?? ['', 'neutral']);
+  renderBadge('state', STATE_BADGES[status.state]);
+  setText('version', `Version ${status.agentVersion}`);
+  setText('booth-name', status.pairing?.name ?? '');
+  setText('server', status.pairing?.serverUrl ?? '');
+  setVisible('cancel-pairing', isPaired(status));
+  setVisible('restart-warning', !status.isAutostartEnabled || !status.hasAutomaticLogon);
+  setVisible('autostart-warning', !status.isAutostartEnabled);
+  setVisible('logon-warning', !status.hasAutomaticLogon);
+  setVisible('sleep-warning', !status.isKeepingAwake);
+}

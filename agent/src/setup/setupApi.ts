@@ -1,0 +1,82 @@
+import express, { type ErrorRequestHandler, type Router } from 'express';
+
+import { version as agentVersion } from '../../package.json';
+import type { Agent } from '../createAgent';
+import type { Logger } from '../logger';
+import type { Store } from '../storage/store';
+import type { KeepAwake } from '../system/keepAwake';
+import type { Platform } from '../system/platform';
+import type { Settings } from './settingsStore';
+import { getFormErrors, pairFormSchema, settingsFormSchema } from './setupForms';
+import type { FormRefusal, SetupStatus } from './setupProtocol';
+
+const UNEXPECTED_ERROR_TEXT =
+  "That didn't work. Check that this PC's disk has space and try again.";
+
+export interface SetupDependencies {
+  agent: Agent;
+  settings: Store<Settings>;
+  software: { refresh(): Promise<void> };
+  platform: Pick<Platform, 'autostart' | 'hasAutomaticLogon'>;
+  keepAwake: KeepAwake;
+  /** Starts this agent with its current options. */
+  autostartCommandLine: string[];
+  defaultServerUrl: string;
+  logger: Logger;
+}
+
+export function createSetupApi(dependencies: SetupDependencies): Router {
+  const { agent, settings, software, platform, keepAwake, logger } = dependencies;
+
+  async function getStatus(): Promise<SetupStatus> {
+    const [isAutostartEnabled, hasAutomaticLogon] = await Promise.all([
+      platform.autostart.isEnabled(),
+      platform.hasAutomaticLogon(),
+    ]);
+    return {
+      ...agent.getStatus(),
+      agentVersion,
+      defaultServerUrl: dependencies.defaultServerUrl,
+      softwarePath: settings.get().softwarePath,
+      isAutostartEnabled,
+      hasAutomaticLogon,
+      isKeepingAwake: keepAwake.isActive(),
+    };
+  }
+
+  async function saveSoftwarePath(softwarePath: string): Promise<void> {
+    await settings.update({ softwarePath });
+    await software.refresh();
+  }
+
+  // Express recognizes an error handler by its four parameters.
+  const sendRefusal: ErrorRequestHandler = (error, request, response, next) => {
+    if (response.headersSent) return next(error);
+    const errors = getFormErrors(error);
+    if (!errors) logger.error(`${request.method} ${request.originalUrl} failed`, error);
+    const refusal: FormRefusal = { errors: errors ?? { form: UNEXPECTED_ERROR_TEXT } };
+    response.status(errors ? 400 : 500).json(refusal);
+  };
+
+  return express
+    .Router()
+    .use(express.json())
+    .get('/status', async (_request, response) => {
+      response.json(await getStatus());
+    })
+    .post('/pair', async (request, response) => {
+      const { softwarePath, ...pairingInput } = await pairFormSchema.parseAsync(request.body);
+      await agent.pair(pairingInput);
+      await saveSoftwarePath(softwarePath);
+      response.json(await getStatus());
+    })
+    .post('/settings', async (request, response) => {
+      const form = await settingsFormSchema.parseAsync(request.body);
+      if (form.isAutostartEnabled)
+        await platform.autostart.enable(dependencies.autostartCommandLine);
+      else await platform.autostart.disable();
+      await saveSoftwarePath(form.softwarePath);
+      response.json(await getStatus());
+    })
+    .use(sendRefusal);
+}

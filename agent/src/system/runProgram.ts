@@ -1,0 +1,27 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { SECOND_MS } from '@boothline/domain';
+
+const PROGRAM_TIMEOUT_MS = 20 * SECOND_MS;
+
+/** Runs a program without a shell and returns its standard output. Rejects on a nonzero exit. */
+export type RunProgram = (
+  file: string,
+  args: string[],
+  environment?: Record<string, string>,
+) => Promise<string>;
+
+export const runProgram: RunProgram = async (file, args, environment) => {
+  const { stdout } = await promisify(execFile)(file, args, {
+    env: { ...process.env, ...environment },
+    timeout: PROGRAM_TIMEOUT_MS,
+    windowsHide: true,
+  });
+  return stdout;
+};
+
+/** `script` must be a constant. Pass values in environment variables. */
+export function getPowerShellArguments(script: string): string[] {
+  return ['-NoProfile', '-NonInteractive', '-Command', script];
+}

@@ -20,6 +20,8 @@ export default defineConfig({
           name: 'emulator',
           include: EMULATOR_TESTS,
           exclude: EXCLUDED,
+          // The files share one emulator, and a host's schedules sweep every organization in it.
+          fileParallelism: false,
           globalSetup: ['dev/testing/startTestEmulators.ts'],
           setupFiles: ['dev/testing/seedPropertyTests.ts'],
           testTimeout: 30_000,

@@ -14,3 +14,8 @@ export function getLoopbackEnvironment(unusedPort: number): Record<string, strin
     EXPO_NO_TELEMETRY: '1',
   };
 }
+
+/** Returns the address at which this machine reaches a server that listens on `listenHost`. */
+export function getConnectableHost(listenHost = LOOPBACK_HOST): string {
+  return listenHost === '0.0.0.0' ? LOOPBACK_HOST : listenHost;
+}

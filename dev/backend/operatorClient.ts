@@ -1,0 +1,103 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  type CallableName,
+  type CallableRequest,
+  type CallableResponse,
+  COMMAND_TTL_MS,
+  type CommandType,
+  getCollectionPath,
+  getUserPath,
+  type User,
+} from '@boothline/domain';
+import { deleteApp, initializeApp } from 'firebase/app';
+import { connectAuthEmulator, getAuth, signInWithCustomToken } from 'firebase/auth';
+import {
+  addDoc,
+  collection,
+  connectFirestoreEmulator,
+  doc,
+  type Firestore,
+  getDoc,
+  getFirestore,
+  serverTimestamp,
+  Timestamp,
+} from 'firebase/firestore';
+import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+
+import type { EmulatorHosts } from './emulators';
+import { PROJECT_ID } from './loopbackEnvironment';
+import { callSignedOut, obtainSignInCode } from './signInClient';
+
+export interface BackendAddresses extends EmulatorHosts {
+  hostUrl: string;
+}
+
+/** A signed-in user of the `firebase` client SDK, subject to the rules like the phone app. */
+export interface OperatorClient {
+  userId: string;
+  orgId: string;
+  firestore: Firestore;
+  call<Name extends CallableName>(
+    name: Name,
+    request: CallableRequest<Name>,
+  ): Promise<CallableResponse<Name>>;
+  /** Resolves with the command's ID once the server has accepted it. */
+  sendCommand(boothId: string, type: CommandType): Promise<string>;
+  close(): Promise<void>;
+}
+
+function splitAddress(url: string): [host: string, port: number] {
+  const { hostname, port } = new URL(url);
+  return [hostname, Number(port)];
+}
+
+export async function connectOperator(
+  { hostUrl, authHost, firestoreHost }: BackendAddresses,
+  customToken: string,
+): Promise<OperatorClient> {
+  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, randomUUID());
+  const auth = getAuth(app);
+  const firestore = getFirestore(app);
+  const functions = getFunctions(app);
+  connectAuthEmulator(auth, `http://${authHost}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, ...splitAddress(`http://${firestoreHost}`));
+  connectFunctionsEmulator(functions, ...splitAddress(hostUrl));
+
+  const userId = (await signInWithCustomToken(auth, customToken)).user.uid;
+  const { orgId } = (await getDoc(doc(firestore, getUserPath(userId)))).data() as User;
+
+  return {
+    userId,
+    orgId,
+    firestore,
+    async call<Name extends CallableName>(name: Name, request: CallableRequest<Name>) {
+      const callable = httpsCallable<unknown, CallableResponse<Name>>(functions, name);
+      return (await callable(request)).data;
+    },
+    async sendCommand(boothId, type) {
+      const command = await addDoc(collection(firestore, getCollectionPath(orgId, 'commands')), {
+        boothId,
+        type,
+        payload: {},
+        status: 'pending',
+        createdBy: userId,
+        createdAt: serverTimestamp(),
+        expiresAt: Timestamp.fromMillis(Date.now() + COMMAND_TTL_MS),
+      });
+      return command.id;
+    },
+    close: () => deleteApp(app),
+  };
+}
+
+/** Signs in with an emailed code. A first sign-in creates the user's organization. */
+export async function signInOperator(
+  addresses: BackendAddresses,
+  email: string,
+): Promise<OperatorClient> {
+  const { hostUrl } = addresses;
+  const code = await obtainSignInCode(hostUrl, email);
+  const { customToken } = await callSignedOut(hostUrl, 'verifySignInCode', { email, code });
+  return connectOperator(addresses, customToken);
+}

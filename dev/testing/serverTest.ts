@@ -1,0 +1,49 @@
+import { getCollectionPath, getUserPath, type Member } from '@boothline/domain';
+import { test as baseTest } from 'vitest';
+
+import type { OperatorClient } from '../backend/operatorClient';
+import { FakeClock } from './fakeClock';
+import { pairTestAgent, type TestAgent } from './testAgent';
+import { createTestEmail, startTestHost, type TestHost } from './testHost';
+
+interface ServerFixtures {
+  clock: FakeClock;
+  host: TestHost;
+  owner: OperatorClient;
+  agent: TestAgent;
+}
+
+/**
+ * `test` with fixtures, each created only for a test that names it: a host on a fake clock whose
+ * schedules run on request, the owner of a new organization, and a booth paired to it.
+ */
+export const test = baseTest.extend<ServerFixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from it.
+  clock: ({}, use) => use(new FakeClock()),
+  host: async ({ clock }, use) => {
+    const host = await startTestHost({ clock, runSchedules: false });
+    await use(host);
+    await host.stop();
+  },
+  owner: async ({ host }, use) => use(await host.signIn()),
+  agent: async ({ host, owner }, use) => use(await pairTestAgent(host, owner)),
+});
+
+/** Adds a user to the organization of `owner` as staff, and signs them in. */
+export async function signInStaff(
+  host: TestHost,
+  { orgId }: OperatorClient,
+  status: Member['status'] = 'active',
+) {
+  const email = createTestEmail();
+  const { uid: userId } = await host.auth.createUser({ email });
+  const member: Member = { orgId, userId, email, role: 'staff', status };
+  await host.firestore.doc(getUserPath(userId)).set({ email, orgId });
+  await host.firestore.collection(getCollectionPath(orgId, 'members')).doc(userId).set(member);
+  return host.signIn(email);
+}
+
+/** For `rejects.toMatchObject` on a callable. */
+export function matchCallableError(code: string) {
+  return { details: { code } };
+}

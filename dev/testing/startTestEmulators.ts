@@ -1,0 +1,16 @@
+import type { TestProject } from 'vitest/node';
+
+import { type EmulatorHosts, startEmulators } from '../backend/emulators';
+
+declare module 'vitest' {
+  export interface ProvidedContext {
+    emulators: EmulatorHosts;
+  }
+}
+
+/** The Vitest global setup of `*.emulator.test.ts` files, which call `inject('emulators')`. */
+export default async function startTestEmulators(project: TestProject) {
+  const { authHost, firestoreHost, stop } = await startEmulators();
+  project.provide('emulators', { authHost, firestoreHost });
+  return stop;
+}

@@ -1,0 +1,76 @@
+import {
+  BOOTH_STATE_AFTER_COMMAND,
+  type CommandResultRequest,
+  isCommandFinished,
+} from '@boothline/domain';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+
+import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
+import { getStateUpdate, isReportStale, type StateReport } from '../booths/stateReport';
+import { requireUnchanged, retryOnConflict } from '../database/conflicts';
+import type { StoredBooth, StoredCommand } from '../database/documents';
+import { getBoothRefs, getCollection } from '../database/references';
+import type { Dependencies } from '../dependencies';
+import { AgentError } from '../requests/errors';
+
+function getStateReport(
+  command: StoredCommand,
+  { status, state, sequence }: CommandResultRequest,
+): StateReport | null {
+  if (state) return { state, sequence };
+  // A result that arrives after the timeout implies nothing about the booth's present state.
+  if (status === 'failed' || command.timedOut) return null;
+  return { state: BOOTH_STATE_AFTER_COMMAND[command.type], sequence };
+}
+
+function getBoothUpdate(
+  booth: StoredBooth | undefined,
+  command: StoredCommand,
+  result: CommandResultRequest,
+  now: Timestamp,
+): Partial<StoredBooth> {
+  const report = getStateReport(command, result);
+  return {
+    ...(report && !isReportStale(booth, report) && getStateUpdate(report, now)),
+    // After a timeout, any `restartDeadline` belongs to a later Restart.
+    ...(command.type === 'restart' && !command.timedOut && { restartDeadline: null }),
+  };
+}
+
+/** Writes the command and the booth's state atomically. A repeated result changes nothing. */
+export function recordCommandResult(
+  { firestore, clock }: Dependencies,
+  commandId: string,
+  result: CommandResultRequest,
+  credentials: AgentCredentials,
+): Promise<void> {
+  const commandRef = getCollection(firestore, credentials.orgId, 'commands').doc(commandId);
+  const boothRef = getBoothRefs(firestore, credentials).booth;
+
+  return retryOnConflict(async () => {
+    const [snapshot, booth] = await readAsAgent(firestore, credentials, [commandRef, boothRef]);
+    const command = snapshot.data();
+    if (!command) throw new AgentError('commandNotFound', `Command ${commandId} does not exist`);
+    if (command.boothId !== credentials.boothId) {
+      throw new AgentError('boothMismatch', `Command ${commandId} belongs to another booth`);
+    }
+    if (isCommandFinished(command.status) && !command.timedOut) return;
+
+    const now = Timestamp.fromMillis(clock.now());
+    const batch = firestore.batch().update(
+      commandRef,
+      {
+        status: result.status,
+        errorText: (result.status === 'failed' && result.errorText) || FieldValue.delete(),
+        timedOut: FieldValue.delete(),
+        finishedAt: now,
+      },
+      requireUnchanged(snapshot),
+    );
+    const boothUpdate = getBoothUpdate(booth.data(), command, result, now);
+    if (Object.keys(boothUpdate).length > 0) {
+      batch.update(boothRef, boothUpdate, requireUnchanged(booth));
+    }
+    await batch.commit();
+  });
+}

@@ -1,0 +1,45 @@
+import type { CallableName } from '@boothline/domain';
+import { type HttpsFunction, type HttpsOptions, onRequest } from 'firebase-functions/https';
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
+
+import { requestSignInCode } from './accounts/requestSignInCode';
+import { verifySignInCode } from './accounts/verifySignInCode';
+import { createAgentApi } from './agentApi/createAgentApi';
+import { createPairingCode } from './booths/createPairingCode';
+import { deleteBooth } from './booths/deleteBooth';
+import { detectOfflineBooths } from './booths/detectOfflineBooths';
+import { expireCommands } from './commands/expireCommands';
+import type { Dependencies } from './dependencies';
+import { defineCallable } from './requests/defineCallable';
+
+/** Each booth holds one long poll open, so one instance serves many requests at once. */
+const AGENT_API_OPTIONS: HttpsOptions = {
+  cpu: 1,
+  memory: '1GiB',
+  concurrency: 500,
+  timeoutSeconds: 60,
+  invoker: 'public',
+};
+
+const EVERY_MINUTE = '* * * * *';
+
+export type Functions = Record<CallableName | 'handleAgentRequest', HttpsFunction> &
+  Record<'expireCommands' | 'detectOfflineBooths', ScheduleFunction>;
+
+/** Returns every Cloud Function, keyed by its deployed name. */
+export function createFunctions(dependencies: Dependencies): Functions {
+  return {
+    requestSignInCode: defineCallable(dependencies, 'requestSignInCode', requestSignInCode),
+    verifySignInCode: defineCallable(dependencies, 'verifySignInCode', verifySignInCode),
+    getServerTime: defineCallable(dependencies, 'getServerTime', async ({ clock }) => ({
+      serverTime: new Date(clock.now()).toISOString(),
+    })),
+    createPairingCode: defineCallable(dependencies, 'createPairingCode', createPairingCode),
+    deleteBooth: defineCallable(dependencies, 'deleteBooth', deleteBooth),
+
+    handleAgentRequest: onRequest(AGENT_API_OPTIONS, createAgentApi(dependencies)),
+
+    expireCommands: onSchedule(EVERY_MINUTE, () => expireCommands(dependencies)),
+    detectOfflineBooths: onSchedule(EVERY_MINUTE, () => detectOfflineBooths(dependencies)),
+  };
+}

@@ -1,0 +1,59 @@
+import type { Booth, Command, Member, PrinterStatus } from '@boothline/domain';
+import type { Timestamp } from 'firebase-admin/firestore';
+
+export interface StoredBooth extends Booth<Timestamp> {
+  /** The highest `sequence` that the paired agent has reported. */
+  stateSequence: number | null;
+}
+
+export interface StoredCommand extends Command<Timestamp> {
+  /** True if the command failed for lack of a result, which a late result may still correct. */
+  timedOut?: boolean;
+}
+
+export interface BoothSecrets {
+  tokenHash: string;
+}
+
+/** A Firestore TTL policy removes the document some time after `deleteAt`. */
+interface TemporaryDocument {
+  deleteAt: Timestamp;
+}
+
+export interface SignInCode extends TemporaryDocument {
+  codeHash: string;
+  failureCount: number;
+  expiresAt: Timestamp;
+}
+
+export interface PairingCode extends TemporaryDocument {
+  orgId: string;
+  /** The booth that the code creates or, with `isRepairing`, pairs again. */
+  boothId: string;
+  isRepairing: boolean;
+  pairingId: string;
+  /** The server's random contribution to the agent token. */
+  tokenSalt: string;
+  isUsed: boolean;
+  expiresAt: Timestamp;
+}
+
+export interface RateLimitWindow extends TemporaryDocument {
+  count: number;
+}
+
+/** The document type of each top-level collection that only the server uses. */
+export interface ServerDocuments {
+  signInCodes: SignInCode;
+  pairingCodes: PairingCode;
+  rateLimits: RateLimitWindow;
+}
+
+/** The document type of each collection under `organizations/{orgId}`. */
+export interface OrganizationDocuments {
+  members: Member;
+  booths: StoredBooth;
+  boothSecrets: BoothSecrets;
+  printerStatuses: PrinterStatus<Timestamp>;
+  commands: StoredCommand;
+}

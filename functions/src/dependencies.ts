@@ -1,0 +1,13 @@
+import type { Clock } from '@boothline/domain';
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import type { Mailer } from './adapters/mailer';
+
+/** Everything that the functions use outside their own process. */
+export interface Dependencies {
+  firestore: Firestore;
+  auth: Auth;
+  mailer: Mailer;
+  clock: Clock;
+}

@@ -1,0 +1,6 @@
+// The workspace's exports, for hosts that supply their own dependencies. `main.ts` is deployed.
+export type { Mail, Mailer } from './adapters/mailer';
+export type { PushService } from './adapters/pushService';
+export { createSmtpMailer } from './adapters/smtpMailer';
+export { createFunctions } from './createFunctions';
+export type { Dependencies } from './dependencies';

@@ -1,0 +1,45 @@
+import {
+  CALLABLE_REQUEST_SCHEMAS,
+  type CallableName,
+  type CallableRequest,
+  type CallableResponse,
+} from '@boothline/domain';
+import { type HttpsFunction, onCall } from 'firebase-functions/https';
+import { z } from 'zod';
+
+import type { Dependencies } from '../dependencies';
+import { CallableError, RateLimitError } from './errors';
+import { getCallerAddress } from './getCallerAddress';
+
+export interface Caller {
+  /** Null when signed out. */
+  userId: string | null;
+  address: string;
+}
+
+type CallableHandler<Name extends CallableName> = (
+  dependencies: Dependencies,
+  request: CallableRequest<Name>,
+  caller: Caller,
+) => Promise<CallableResponse<Name>>;
+
+/** Wraps `handler` in a callable that validates its request with the schema of `name`. */
+export function defineCallable<Name extends CallableName>(
+  dependencies: Dependencies,
+  name: Name,
+  handler: CallableHandler<Name>,
+): HttpsFunction {
+  return onCall(async ({ data, auth, rawRequest }) => {
+    // The client SDK sends null for a call without an argument.
+    const parsed = CALLABLE_REQUEST_SCHEMAS[name].safeParse(data ?? {});
+    if (!parsed.success) throw new CallableError('invalidRequest', z.prettifyError(parsed.error));
+
+    const caller = { userId: auth?.uid ?? null, address: getCallerAddress(rawRequest) };
+    try {
+      return await handler(dependencies, parsed.data as CallableRequest<Name>, caller);
+    } catch (error) {
+      if (!(error instanceof RateLimitError)) throw error;
+      throw new CallableError('rateLimited', error.message, error.retryAfterSec);
+    }
+  });
+}

@@ -1,0 +1,44 @@
+import type { AgentErrorCode, CallableErrorCode } from '@boothline/domain';
+import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
+
+const CALLABLE_ERROR_STATUSES: Record<CallableErrorCode, FunctionsErrorCode> = {
+  invalidRequest: 'invalid-argument',
+  unauthenticated: 'unauthenticated',
+  notMember: 'permission-denied',
+  ownerOnly: 'permission-denied',
+  rateLimited: 'resource-exhausted',
+  signInCodeInvalid: 'invalid-argument',
+  mailUnavailable: 'unavailable',
+  boothNotFound: 'not-found',
+  boothLimitReached: 'failed-precondition',
+};
+
+/** Refuses a callable. The client receives `code` and `retryAfterSec` in `details`. */
+export class CallableError extends HttpsError {
+  constructor(code: CallableErrorCode, message: string, retryAfterSec?: number) {
+    super(CALLABLE_ERROR_STATUSES[code], message, {
+      code,
+      ...(retryAfterSec !== undefined && { retryAfterSec }),
+    });
+  }
+}
+
+/** Refuses an agent request. */
+export class AgentError extends Error {
+  constructor(
+    readonly code: AgentErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Refuses either kind of request with the code `rateLimited`. */
+export class RateLimitError extends Error {
+  constructor(
+    limitName: string,
+    readonly retryAfterSec: number,
+  ) {
+    super(`Rate limit ${limitName} exceeded, retry after ${retryAfterSec} s`);
+  }
+}

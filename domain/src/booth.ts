@@ -56,3 +56,7 @@ export function getBoothStatus(
   const isRestarting = booth.restartDeadline !== null && now < booth.restartDeadline;
   return isRestarting ? 'restarting' : 'offline';
 }
+
+export function isOnlineStatus(status: BoothStatus): boolean {
+  return status !== 'offline' && status !== 'restarting';
+}

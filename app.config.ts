@@ -1,0 +1,44 @@
+import type { ExpoConfig } from 'expo/config';
+
+const applicationId = process.env.BOOTHLINE_APPLICATION_ID ?? 'app.boothline';
+
+/** `assetDirectory` is relative to the Expo project root, which differs for the dev entry. */
+export function createAppConfig(assetDirectory: string): ExpoConfig {
+  return {
+    name: 'Boothline',
+    slug: 'boothline',
+    scheme: 'boothline',
+    version: '0.1.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'automatic',
+    icon: `${assetDirectory}/icon.png`,
+    ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+    android: {
+      package: applicationId,
+      // A backup would copy the sign-in session to another phone.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        backgroundColor: '#0f172a',
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      [
+        'expo-splash-screen',
+        {
+          image: `${assetDirectory}/splash-icon.png`,
+          imageWidth: 140,
+          backgroundColor: '#f5c563',
+        },
+      ],
+    ],
+  };
+}
+
+export default createAppConfig('./assets');

@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+
+import { createApp } from './src/createApp';
+import { createServices } from './src/services/createServices';
+import { createFirebaseClient } from './src/services/firebase/firebaseClient';
+import { parseFirebaseSettings } from './src/services/firebase/firebaseSettings';
+import { createPhonePersistence } from './src/services/firebase/phonePersistence';
+
+const settings = parseFirebaseSettings({
+  EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+  EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
+});
+const firebase = createFirebaseClient(settings, createPhonePersistence());
+
+registerRootComponent(createApp(createServices(firebase)));

@@ -1,0 +1,64 @@
+import { type CommandStatus } from '@boothline/domain';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import type { CommandProgress } from '../../hooks/useBoothCommands';
+import { strings } from '../../locales/en';
+import { formatTime } from '../../locales/format';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+
+function StatusLine({ text, isDone }: { text: string; isDone: boolean }): ReactElement {
+  useAnnouncement(text);
+  return (
+    <View className="flex-row items-center gap-2">
+      <Icon
+        name={isDone ? 'checkmark-circle' : 'time'}
+        color={isDone ? 'success' : 'primary'}
+        size={18}
+      />
+      <Text variant="caption" color="secondary" className="flex-1">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+interface CommandOutcomeProps {
+  command: CommandProgress;
+  status: CommandStatus;
+  now: number;
+}
+
+export function CommandOutcome({ command, status, now }: CommandOutcomeProps): ReactElement {
+  const name = strings.commands.names[command.type];
+  const time = formatTime(command.finishedAt ?? command.resultDeadline ?? command.expiresAt, now);
+
+  switch (status) {
+    case 'pending':
+    case 'acked':
+      return <StatusLine text={strings.commands[status](name)} isDone={false} />;
+    case 'done':
+      return <StatusLine text={strings.commands.done(name, time)} isDone />;
+    case 'failed':
+      return (
+        <Notice
+          tone="danger"
+          icon="alert-circle"
+          title={strings.commands.failed(name, time)}
+          message={command.errorText ?? strings.commands.noResult}
+        />
+      );
+    case 'expired':
+      return (
+        <Notice
+          tone="warning"
+          icon="time"
+          title={strings.commands.expired(name, time)}
+          message={strings.commands.expiredMessage}
+        />
+      );
+  }
+}

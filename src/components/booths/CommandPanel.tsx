@@ -1,0 +1,131 @@
+import {
+  type Booth,
+  type BoothStatus,
+  type CommandType,
+  getCommandStatus,
+  isCommandFinished,
+  isOnlineStatus,
+} from '@boothline/domain';
+import { type ReactElement, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { useBoothCommands } from '../../hooks/useBoothCommands';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useServerNow } from '../../hooks/useNow';
+import { strings } from '../../locales/en';
+import { formatError } from '../../locales/format';
+import { playErrorHaptic, playTapHaptic } from '../../services/haptics';
+import type { WithId } from '../../services/subscription';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { Notice } from '../ui/Notice';
+import { CommandOutcome } from './CommandOutcome';
+import { COMMAND_STYLES, CommandTile, type CommandTileState } from './CommandTile';
+
+const TILE_PAIRS: CommandType[][] = [
+  ['start', 'stop'],
+  ['restart', 'shutdown'],
+];
+/** Below this width, at the default text size, "Shutdown" does not fit one of four tiles. */
+const SINGLE_ROW_MIN_WIDTH = 375;
+const POWER_COMMANDS = ['restart', 'shutdown'] as const;
+
+function hasEffect(type: CommandType, status: BoothStatus): boolean {
+  if (type === 'start') return status !== 'running';
+  if (type === 'stop') return status === 'running' || status === 'locked';
+  return true;
+}
+
+interface CommandPanelProps {
+  booth: WithId<Booth>;
+  status: BoothStatus;
+}
+
+/** The four command tiles, their confirmations, and how the latest command went. */
+export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const now = useServerNow();
+  const isAppOffline = useIsOffline();
+  const { latestCommand, error, sendCommand } = useBoothCommands(booth.id);
+  const [typeToConfirm, setTypeToConfirm] = useState<CommandType | null>(null);
+  const [wasRefused, setWasRefused] = useState(false);
+
+  const isBoothOnline = isOnlineStatus(status);
+  const commandStatus = latestCommand && getCommandStatus(latestCommand, now);
+  const isInProgress = commandStatus !== null && !isCommandFinished(commandStatus);
+
+  function getTileState(type: CommandType): CommandTileState {
+    if (isInProgress && latestCommand?.type === type) return 'inProgress';
+    if (isAppOffline) return 'disabled';
+    if (!isBoothOnline) return 'unreachable';
+    return !isInProgress && hasEffect(type, status) ? 'enabled' : 'disabled';
+  }
+
+  function submitCommand(type: CommandType): void {
+    setTypeToConfirm(null);
+    setWasRefused(!isBoothOnline);
+    if (!isBoothOnline) return playErrorHaptic();
+    playTapHaptic();
+    sendCommand(type);
+  }
+
+  function handleTilePress(type: CommandType): void {
+    if (isBoothOnline && type in strings.commands.confirmations) setTypeToConfirm(type);
+    else submitCommand(type);
+  }
+
+  function renderOutcome(): ReactElement | null {
+    const { boothOffline, boothOfflineMessage, notSent } = strings.commands;
+    if (!isBoothOnline && (wasRefused || error)) {
+      return (
+        <Notice
+          tone="warning"
+          icon="cloud-offline"
+          title={boothOffline}
+          message={boothOfflineMessage}
+        />
+      );
+    }
+    if (error) {
+      return (
+        <Notice tone="danger" icon="alert-circle" title={notSent} message={formatError(error)} />
+      );
+    }
+    return (
+      commandStatus && <CommandOutcome command={latestCommand} status={commandStatus} now={now} />
+    );
+  }
+
+  const isSingleRow = width / fontScale >= SINGLE_ROW_MIN_WIDTH;
+  return (
+    <View className="gap-3">
+      <View className={isSingleRow ? 'flex-row gap-2' : 'gap-2'}>
+        {TILE_PAIRS.map((pair) => (
+          <View key={pair.join()} className={`flex-row gap-2 ${isSingleRow ? 'flex-1' : ''}`}>
+            {pair.map((type) => (
+              <CommandTile
+                key={type}
+                type={type}
+                state={getTileState(type)}
+                onPress={() => handleTilePress(type)}
+              />
+            ))}
+          </View>
+        ))}
+      </View>
+      {renderOutcome()}
+      {POWER_COMMANDS.map((type) => (
+        <ConfirmSheet
+          key={type}
+          isOpen={typeToConfirm === type && !isAppOffline}
+          icon={COMMAND_STYLES[type].icon}
+          title={strings.commands.confirmations[type].title(booth.name)}
+          message={strings.commands.confirmations[type].message}
+          confirmLabel={strings.commands.confirmations[type].confirm}
+          isDestructive={type === 'shutdown'}
+          onConfirm={() => submitCommand(type)}
+          onClose={() => setTypeToConfirm(null)}
+        />
+      ))}
+    </View>
+  );
+}

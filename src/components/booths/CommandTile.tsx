@@ -1,0 +1,59 @@
+import type { CommandType } from '@boothline/domain';
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+
+import { strings } from '../../locales/en';
+import { gradients } from '../../theme/palette';
+import { Icon, type IconName } from '../ui/Icon';
+import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
+
+export const COMMAND_STYLES = {
+  start: { icon: 'play', gradient: gradients.green },
+  stop: { icon: 'stop', gradient: gradients.amber },
+  restart: { icon: 'refresh', gradient: gradients.blue },
+  shutdown: { icon: 'power', gradient: gradients.red },
+} satisfies Record<CommandType, { icon: IconName; gradient: readonly string[] }>;
+
+/** An `unreachable` tile looks disabled, but answers a tap with the reason. */
+export type CommandTileState = 'enabled' | 'inProgress' | 'unreachable' | 'disabled';
+
+interface CommandTileProps {
+  type: CommandType;
+  state: CommandTileState;
+  onPress(): void;
+}
+
+export function CommandTile({ type, state, onPress }: CommandTileProps): ReactElement {
+  const { icon, gradient } = COMMAND_STYLES[type];
+  const isColored = state === 'enabled' || state === 'inProgress';
+  const color = isColored ? 'onAction' : 'onMuted';
+  return (
+    <Pressable
+      role="button"
+      aria-label={strings.commands.names[type]}
+      aria-busy={state === 'inProgress'}
+      disabled={state === 'disabled' || state === 'inProgress'}
+      onPress={() => onPress()}
+      className="min-h-20 flex-1 items-start justify-between gap-2 overflow-hidden rounded-2xl bg-muted py-3 pl-2.5 active:opacity-70"
+    >
+      {isColored && (
+        <LinearGradient
+          colors={gradient}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 0.6, y: 1 }}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {state === 'inProgress' ? (
+        <Spinner color={color} />
+      ) : (
+        <Icon name={icon} color={color} size={22} />
+      )}
+      <Text variant="captionStrong" color={color}>
+        {strings.commands.names[type]}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { strings } from '../../locales/en';
+import {
+  type FleetEntry,
+  type FleetFilter,
+  matchesFilter,
+  searchFleet,
+} from '../../services/booths/fleetFilter';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { BoothCard } from './BoothCard';
+import { FleetToolbar } from './FleetToolbar';
+
+/** The bottom padding lets the last card scroll clear of the floating button. */
+const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 80 };
+
+/** The search field, the status chips and the cards that match them. */
+export const FleetList = memo(function FleetList({
+  entries,
+}: {
+  entries: FleetEntry[];
+}): ReactElement {
+  const navigation = useNavigation();
+  const refreshControl = useRefreshControl();
+  const [filter, setFilter] = useState<FleetFilter>('all');
+  const [searchText, setSearchText] = useState<string | null>(null);
+
+  const foundEntries = useMemo(() => searchFleet(entries, searchText ?? ''), [entries, searchText]);
+  const visibleEntries = foundEntries.filter((entry) => matchesFilter(entry, filter));
+
+  const openBooth = useCallback(
+    (boothId: string) => navigation.navigate('BoothDetail', { boothId }),
+    [navigation],
+  );
+  const renderItem = useCallback<ListRenderItem<FleetEntry>>(
+    ({ item }) => <BoothCard boothId={item.id} status={item.status} onPress={openBooth} />,
+    [openBooth],
+  );
+
+  function showAllBooths(): void {
+    setFilter('all');
+    setSearchText(null);
+  }
+
+  return (
+    <>
+      <FleetToolbar
+        entries={foundEntries}
+        filter={filter}
+        searchText={searchText}
+        onFilterChange={setFilter}
+        onSearchTextChange={setSearchText}
+      />
+      {visibleEntries.length === 0 ? (
+        <EmptyState
+          icon="search"
+          tone="neutral"
+          title={strings.fleet.noMatchTitle}
+          message={strings.fleet.noMatchMessage}
+        >
+          <Button variant="secondary" label={strings.fleet.showAll} onPress={showAllBooths} />
+        </EmptyState>
+      ) : (
+        <FlashList
+          // A new filter starts at the top.
+          key={filter}
+          data={visibleEntries}
+          renderItem={renderItem}
+          keyExtractor={(entry) => entry.id}
+          contentContainerStyle={CONTENT_STYLE}
+          // Anchoring would hide a booth that moves to the top of the list.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardDismissMode="on-drag"
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+        />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+
+import { useIsOffline, useRefresh } from '../../hooks/useConnection';
+import { strings } from '../../locales/en';
+import { formatError } from '../../locales/format';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+interface QueryFallbackProps {
+  error: Error | null;
+  skeleton: ReactElement;
+}
+
+/** What a screen shows in place of its data: the error, the lack of a connection, or `skeleton`. */
+export function QueryFallback({ error, skeleton }: QueryFallbackProps): ReactElement {
+  const isOffline = useIsOffline();
+  const { isRefreshing, refresh } = useRefresh();
+  if (!error && !isOffline) return skeleton;
+
+  return (
+    <EmptyState
+      icon={error ? 'alert-circle' : 'cloud-offline'}
+      tone={error ? 'danger' : 'warning'}
+      title={error ? strings.errors.loadTitle : strings.offline.noDataTitle}
+      message={error ? formatError(error) : strings.offline.noDataMessage}
+    >
+      <Button
+        label={strings.common.retry}
+        icon="refresh"
+        isLoading={isRefreshing}
+        onPress={refresh}
+      />
+    </EmptyState>
+  );
+}

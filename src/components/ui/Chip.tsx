@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { Text } from './Text';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+/** One choice of a `radiogroup`. */
+export function Chip({ label, isSelected, onPress }: ChipProps): ReactElement {
+  return (
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      className="min-h-11 justify-center active:opacity-70"
+    >
+      <View className={`rounded-full px-3.5 py-2 ${isSelected ? 'bg-action' : 'bg-muted'}`}>
+        <Text variant="captionStrong" color={isSelected ? 'onAction' : 'onMuted'}>
+          {label}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}

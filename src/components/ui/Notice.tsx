@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { formatError } from '../../locales/format';
+import { type Tone, TONES } from '../../theme/tones';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface NoticeProps {
+  tone: Tone;
+  icon: IconName;
+  title: string;
+  message?: string;
+}
+
+/** A tinted message, which screen readers announce when it appears. */
+export function Notice({ tone, icon, title, message }: NoticeProps): ReactElement {
+  const { color, tintClassName } = TONES[tone];
+  useAnnouncement(message ? `${title}. ${message}` : title);
+  return (
+    <View className={`flex-row gap-2.5 rounded-xl px-3 py-2.5 ${tintClassName}`}>
+      <Icon name={icon} color={color} size={18} />
+      <View className="flex-1">
+        <Text variant="captionStrong" color={color}>
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="caption" color={color}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+/** Shows a failed action's error, and nothing without one. */
+export function ErrorNotice({ error }: { error: Error | null }): ReactElement | null {
+  return error && <Notice tone="danger" icon="alert-circle" title={formatError(error)} />;
+}

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, View } from 'react-native';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { strings } from '../../locales/en';
+
+interface SheetProps {
+  isOpen: boolean;
+  /** Called for a tap outside the sheet and for Android's back button. */
+  onClose(): void;
+  children: ReactNode;
+}
+
+export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      visible={isOpen}
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <View className="flex-1 justify-end bg-scrim">
+        <Pressable
+          role="button"
+          aria-label={strings.common.close}
+          onPress={onClose}
+          className="absolute inset-0"
+        />
+        <Animated.View entering={SlideInDown.duration(220)} style={{ maxHeight: '88%' }}>
+          <View className="shrink overflow-hidden rounded-t-3xl bg-surface">
+            <ScrollView bounces={false}>
+              <View className="gap-3 px-5 pt-6" style={{ paddingBottom: insets.bottom + 20 }}>
+                {children}
+              </View>
+            </ScrollView>
+          </View>
+        </Animated.View>
+      </View>
+    </Modal>
+  );
+}

@@ -1,0 +1,22 @@
+import { useServices } from '../providers/ServicesProvider';
+import { type Action, useAction } from './useAction';
+
+export function useRequestSignInCode(): Action<string> {
+  const { auth } = useServices();
+  return useAction((email: string) => auth.requestSignInCode(email));
+}
+
+export function useSignInWithCode(email: string): Action<string> {
+  const { auth } = useServices();
+  return useAction((code: string) => auth.signInWithCode(email, code));
+}
+
+export function useSignOut(): Action<void> {
+  const { auth } = useServices();
+  return useAction(() => auth.signOut());
+}
+
+export function useReconnect(): Action<void> {
+  const { connection } = useServices();
+  return useAction(() => connection.reconnect());
+}

@@ -1,0 +1,43 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@boothline/domain';
+import { format, isSameDay } from 'date-fns';
+
+import { AppError } from '../services/appError';
+import { strings } from './en';
+
+const countFormat = new Intl.NumberFormat('en');
+
+export function formatCount(count: number | null): string {
+  return count === null ? strings.common.unknownValue : countFormat.format(count);
+}
+
+export function formatDate(time: number): string {
+  return format(time, 'd MMM yyyy');
+}
+
+/** Returns "20:36", with the date when `time` is on another day than `now`. */
+export function formatTime(time: number, now: number): string {
+  return format(time, isSameDay(time, now) ? 'HH:mm' : 'HH:mm, d MMM');
+}
+
+/** Returns "4 s ago", "12 min ago" and so on. */
+export function formatAge(time: number, now: number): string {
+  const ageMs = now - time;
+  if (ageMs < 2 * SECOND_MS) return strings.time.justNow;
+  if (ageMs < MINUTE_MS) return strings.time.secondsAgo(Math.floor(ageMs / SECOND_MS));
+  if (ageMs < HOUR_MS) return strings.time.minutesAgo(Math.floor(ageMs / MINUTE_MS));
+  if (ageMs < DAY_MS) return strings.time.hoursAgo(Math.floor(ageMs / HOUR_MS));
+  return strings.time.daysAgo(Math.floor(ageMs / DAY_MS));
+}
+
+/** Returns "9:12". */
+export function formatCountdown(remainingMs: number): string {
+  const seconds = Math.max(0, Math.ceil(remainingMs / SECOND_MS));
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}
+
+export function formatError(error: Error): string {
+  if (!(error instanceof AppError)) return strings.errors.unexpected;
+  if (error.retryAfterSec)
+    return strings.errors.rateLimitedFor(Math.ceil(error.retryAfterSec / 60));
+  return strings.errors.byCode[error.code];
+}

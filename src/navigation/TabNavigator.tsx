@@ -1,0 +1,55 @@
+import {
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '../components/ui/Icon';
+import { strings } from '../locales/en';
+import { FleetScreen } from '../screens/fleet/FleetScreen';
+import { FONT_FAMILIES } from '../theme/fonts';
+import { usePalette } from '../theme/usePalette';
+import type { TabParamList } from './routes';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+const TAB_BAR_HEIGHT = 60;
+
+function getTabOptions(
+  title: string,
+  activeIcon: IconName,
+  inactiveIcon: IconName,
+): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? activeIcon : inactiveIcon}
+        color={focused ? 'primary' : 'secondary'}
+        size={24}
+      />
+    ),
+  };
+}
+
+export function TabNavigator(): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: palette.primary,
+        tabBarInactiveTintColor: palette.secondary,
+        tabBarLabelStyle: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 14 },
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 4, borderTopWidth: 0 },
+      }}
+    >
+      <Tab.Screen
+        name="Fleet"
+        component={FleetScreen}
+        options={getTabOptions(strings.fleet.title, 'camera', 'camera-outline')}
+      />
+    </Tab.Navigator>
+  );
+}

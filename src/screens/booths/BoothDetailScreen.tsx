@@ -1,0 +1,65 @@
+import { type Booth, getBoothStatus, isOnlineStatus } from '@boothline/domain';
+import { type ReactElement, useLayoutEffect } from 'react';
+
+import { BoothLoader } from '../../components/booths/BoothLoader';
+import { BoothPresence } from '../../components/booths/BoothPresence';
+import { CommandPanel } from '../../components/booths/CommandPanel';
+import { PrinterCard } from '../../components/booths/PrinterCard';
+import { Screen, ScreenContent } from '../../components/layout/Screen';
+import { Button } from '../../components/ui/Button';
+import { ListGroup, ListRow } from '../../components/ui/List';
+import { useBooth } from '../../hooks/useBooth';
+import { useStatusTime } from '../../hooks/useNow';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useIsOwner } from '../../hooks/useSession';
+import { strings } from '../../locales/en';
+import { formatDate } from '../../locales/format';
+import type { RootScreenProps } from '../../navigation/routes';
+import type { WithId } from '../../services/subscription';
+
+function BoothDetail({ booth }: { booth: WithId<Booth> }): ReactElement {
+  const status = getBoothStatus(booth, useStatusTime());
+  return (
+    <ScreenContent refreshControl={useRefreshControl()}>
+      <BoothPresence booth={booth} status={status} />
+      <CommandPanel booth={booth} status={status} />
+      <PrinterCard boothId={booth.id} isStale={!isOnlineStatus(status)} />
+      <ListGroup title={strings.booth.about}>
+        <ListRow title={strings.booth.system} value={booth.os} />
+        <ListRow title={strings.booth.agentVersion} value={booth.agentVersion} />
+        <ListRow title={strings.booth.pairedAt} value={formatDate(booth.pairedAt)} />
+      </ListGroup>
+    </ScreenContent>
+  );
+}
+
+export function BoothDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'BoothDetail'>): ReactElement {
+  const { boothId } = route.params;
+  const name = useBooth(boothId).data?.name;
+  const canEdit = useIsOwner() && name !== undefined;
+
+  useLayoutEffect(() => {
+    const renderEditButton = (): ReactElement => (
+      <Button
+        variant="link"
+        label={strings.booth.edit}
+        onPress={() => navigation.navigate('EditBooth', { boothId })}
+      />
+    );
+    navigation.setOptions({
+      title: name ?? '',
+      headerRight: canEdit ? renderEditButton : undefined,
+    });
+  }, [navigation, boothId, name, canEdit]);
+
+  return (
+    <Screen>
+      <BoothLoader boothId={boothId}>
+        {(booth) => <BoothDetail key={booth.id} booth={booth} />}
+      </BoothLoader>
+    </Screen>
+  );
+}

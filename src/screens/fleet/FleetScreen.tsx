@@ -1,0 +1,89 @@
+import { MINUTE_MS } from '@boothline/domain';
+import { useNavigation } from '@react-navigation/native';
+import { getHours } from 'date-fns';
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+
+import { FleetList } from '../../components/fleet/FleetList';
+import { FleetSkeleton } from '../../components/fleet/FleetSkeleton';
+import { QueryFallback } from '../../components/layout/QueryFallback';
+import { Screen } from '../../components/layout/Screen';
+import { TabHeader } from '../../components/layout/TabHeader';
+import { Avatar } from '../../components/ui/Avatar';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useFleet } from '../../hooks/useFleet';
+import { useNow } from '../../hooks/useNow';
+import { useOrganization } from '../../hooks/useOrganization';
+import { useIsOwner, useSession } from '../../hooks/useSession';
+import { strings } from '../../locales/en';
+import { useServices } from '../../providers/ServicesProvider';
+
+function FleetContent(): ReactElement {
+  const navigation = useNavigation();
+  const { entries, error } = useFleet();
+  const isOwner = useIsOwner();
+  const isOffline = useIsOffline();
+  const openAddBooth = (): void => navigation.navigate('AddBooth', {});
+
+  if (error || !entries) return <QueryFallback error={error} skeleton={<FleetSkeleton />} />;
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        icon="camera"
+        title={strings.fleet.emptyTitle}
+        message={isOwner ? strings.fleet.emptyMessage : strings.fleet.emptyStaffMessage}
+      >
+        {isOwner && (
+          <Button
+            label={strings.fleet.addBooth}
+            icon="add"
+            isDisabled={isOffline}
+            onPress={openAddBooth}
+          />
+        )}
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <FleetList entries={entries} />
+      {isOwner && !isOffline && (
+        <View className="absolute bottom-4 right-5">
+          <IconButton
+            variant="floating"
+            icon="add"
+            label={strings.fleet.addBooth}
+            onPress={openAddBooth}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function FleetScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { deviceClock } = useServices();
+  const { email } = useSession();
+  const organization = useOrganization();
+  const hour = getHours(useNow(deviceClock, MINUTE_MS));
+
+  return (
+    <Screen hasNativeHeader={false}>
+      <TabHeader title={strings.fleet.title} overline={strings.fleet.greeting(hour)}>
+        <Pressable
+          role="button"
+          aria-label={strings.account.title}
+          onPress={() => navigation.navigate('Account')}
+          className="active:opacity-70"
+        >
+          <Avatar name={organization?.name ?? email} />
+        </Pressable>
+      </TabHeader>
+      <FleetContent />
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Booth, Command, Organization, PrinterStatus } from '@boothline/domain';
+
+import type { Session } from '../auth/authService';
+import type { LiveQuery } from '../cache/liveQueries';
+import type { ConnectionMonitor } from '../connection/connectionMonitor';
+import type { Services } from '../createServices';
+import type { DocumentMap, WithId } from '../subscription';
+
+/** Every live query of a signed-in user. */
+export interface SessionQueries {
+  organization: LiveQuery<Organization | null>;
+  booths: LiveQuery<DocumentMap<Booth>>;
+  printerStatuses: LiveQuery<DocumentMap<PrinterStatus>>;
+  getLatestCommand(boothId: string): LiveQuery<WithId<Command>[]>;
+}
+
+export function createSessionQueries(
+  services: Services,
+  { orgId }: Session,
+  connectionMonitor: ConnectionMonitor,
+): SessionQueries {
+  return {
+    organization: {
+      queryKey: [orgId, 'organization'],
+      subscribe: (observer) => services.organization.subscribeToOrganization(orgId, observer),
+    },
+    booths: {
+      queryKey: [orgId, 'booths'],
+      subscribe: (observer) =>
+        services.booths.subscribeToBooths(orgId, {
+          onData(booths, isLive) {
+            observer.onData(booths, isLive);
+            const hasOnlineBooth = Object.values(booths).some((booth) => booth.online);
+            connectionMonitor.reportSnapshot({ isLive, hasOnlineBooth });
+          },
+          onError: observer.onError,
+        }),
+    },
+    printerStatuses: {
+      queryKey: [orgId, 'printerStatuses'],
+      subscribe: (observer) => services.booths.subscribeToPrinterStatuses(orgId, observer),
+    },
+    getLatestCommand: (boothId) => ({
+      queryKey: [orgId, 'latestCommand', boothId],
+      subscribe: (observer) => services.commands.subscribeToLatestCommand(orgId, boothId, observer),
+    }),
+  };
+}

@@ -1,0 +1,81 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+
+import { buildAgent } from './buildAgent';
+import { createTemporaryDirectory } from './src/testing/temporaryFiles';
+
+const SERVER_URL = 'https://example.com/handleAgentRequest';
+let outputDirectory: string;
+
+/** With an empty PATH and a home of its own, the agent can reach no system program or setting. */
+async function startAgent(homeDirectory: string, port = '0') {
+  const args = [path.join(outputDirectory, 'boothline-agent.js'), '--port', port, '--no-browser'];
+  const supervisor = spawn(process.execPath, args, {
+    env: { HOME: homeDirectory, PATH: homeDirectory },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const closed = once(supervisor, 'close');
+  onTestFinished(async () => {
+    supervisor.kill();
+    await closed;
+  });
+  const lines = createInterface(supervisor.stdout)[Symbol.asyncIterator]();
+  async function readSetupUrl() {
+    for (let line = await lines.next(); !line.done; line = await lines.next()) {
+      if (line.value.startsWith('Setup page: ')) return line.value.slice('Setup page: '.length);
+    }
+    throw new Error('The agent exited without printing its setup URL');
+  }
+  return { supervisor, closed, readSetupUrl, setupUrl: await readSetupUrl() };
+}
+
+describe.runIf(process.platform === 'linux')('the built agent, outside the checkout', () => {
+  beforeAll(async () => {
+    outputDirectory = await mkdtemp(path.join(tmpdir(), 'boothline build '));
+    await buildAgent(outputDirectory, SERVER_URL);
+    return () => rm(outputDirectory, { recursive: true });
+  }, 60_000);
+
+  test("serves the setup page and the build's server address", async () => {
+    const { setupUrl } = await startAgent(await createTemporaryDirectory());
+    expect(await (await fetch(setupUrl)).text()).toContain('Pair booth');
+    expect(await (await fetch(`${setupUrl}api/status`)).json()).toMatchObject({
+      connection: 'neverPaired',
+      defaultServerUrl: SERVER_URL,
+    });
+  });
+
+  test("exits with the first instance's setup page when started twice", async () => {
+    const homeDirectory = await createTemporaryDirectory();
+    const first = await startAgent(homeDirectory);
+    const second = await startAgent(homeDirectory);
+    expect(second.setupUrl).toBe(first.setupUrl);
+    expect(await second.closed).toEqual([0, null]);
+  });
+
+  test('uses a free port when its own is taken', async () => {
+    const first = await startAgent(await createTemporaryDirectory());
+    const second = await startAgent(await createTemporaryDirectory(), new URL(first.setupUrl).port);
+    expect(second.setupUrl).not.toBe(first.setupUrl);
+  });
+
+  test('restarts after a crash', async () => {
+    const { supervisor, readSetupUrl } = await startAgent(await createTemporaryDirectory());
+    const childrenPath = `/proc/${supervisor.pid}/task/${supervisor.pid}/children`;
+    process.kill(parseInt(await readFile(childrenPath, 'utf8')), 'SIGKILL');
+    expect((await fetch(await readSetupUrl())).status).toBe(200);
+  });
+
+  test('ends when its supervisor is killed', async () => {
+    const { supervisor, closed, setupUrl } = await startAgent(await createTemporaryDirectory());
+    supervisor.kill('SIGKILL');
+    await closed;
+    await expect(fetch(setupUrl)).rejects.toThrow();
+  });
+});

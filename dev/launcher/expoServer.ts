@@ -1,5 +1,5 @@
 import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import { addAbortListener, once } from 'node:events';
 import path from 'node:path';
 
 const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
@@ -9,21 +9,20 @@ export interface ExpoServerOptions {
   /** The address that phones use. Without it, Expo listens on loopback only. */
   lanAddress?: string;
   environment: Record<string, string>;
+  stopSignal: AbortSignal;
 }
 
-export interface ExpoServer {
-  /** Resolves with Expo's exit code, or null if a signal ended it. */
-  exited: Promise<number | null>;
-  stop(): Promise<void>;
-}
-
-/** Runs `expo start` in `dev/` on this terminal, so that its QR code and keys work. */
-export function startExpoServer({ port, lanAddress, environment }: ExpoServerOptions): ExpoServer {
+/**
+ * Runs `expo start` in `dev/` on this terminal, so that its QR code and keys work. Resolves with
+ * its exit code once it has exited, or with 0 if `stopSignal` ended it.
+ */
+export async function runExpoServer(options: ExpoServerOptions): Promise<number> {
+  const { port, lanAddress, environment, stopSignal } = options;
   const hostArgument = lanAddress ? '--lan' : '--localhost';
   const hostEnvironment = lanAddress
     ? { REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress }
     : { EXPO_UNSTABLE_BONJOUR: '0' }; // Expo otherwise advertises itself over mDNS.
-  const child = spawn(
+  const expo = spawn(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', '--port', String(port), hostArgument],
     {
@@ -32,13 +31,7 @@ export function startExpoServer({ port, lanAddress, environment }: ExpoServerOpt
       stdio: 'inherit',
     },
   );
-  const exited = once(child, 'exit').then(() => child.exitCode);
-
-  return {
-    exited,
-    async stop() {
-      child.kill('SIGTERM');
-      await exited;
-    },
-  };
+  addAbortListener(stopSignal, () => expo.kill());
+  await once(expo, 'exit');
+  return stopSignal.aborted ? 0 : (expo.exitCode ?? 1);
 }

@@ -1,4 +1,4 @@
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -12,31 +12,41 @@ beforeEach(() => {
 });
 afterEach(() => rmSync(dataDirectory, { recursive: true }));
 
-function writeRun(content: string) {
+const getFilePaths = (data) => [
+  path.join(data.emulatorDirectory, 'firebase-export-metadata.json'),
+  path.join(data.boothsDirectory, 'fleet.json'),
+];
+
+/** Simulates a run that writes `runNumber` to both directories, as content and as mtime. */
+function writeRun(runNumber: number) {
   const data = openWorkingData(dataDirectory);
-  for (const directory of [data.emulatorDirectory, data.boothsDirectory]) {
-    mkdirSync(directory, { recursive: true });
-    writeFileSync(path.join(directory, 'state'), content);
+  for (const filePath of getFilePaths(data)) {
+    mkdirSync(path.dirname(filePath), { recursive: true });
+    writeFileSync(filePath, String(runNumber));
+    utimesSync(filePath, runNumber, runNumber);
   }
   return data;
 }
 
 function readNextRun() {
-  const data = openWorkingData(dataDirectory);
-  return [data.emulatorDirectory, data.boothsDirectory].map((directory) =>
-    readFileSync(path.join(directory, 'state'), 'utf8'),
-  );
+  return getFilePaths(openWorkingData(dataDirectory)).map((file) => readFileSync(file, 'utf8'));
 }
 
 it('starts from the last committed run', () => {
-  for (const content of ['first', 'second', 'third']) writeRun(content).commit();
+  for (const runNumber of [1, 2, 3]) writeRun(runNumber).commit();
 
-  expect(readNextRun()).toEqual(['third', 'third']);
+  expect(readNextRun()).toEqual(['3', '3']);
 });
 
 it('discards the emulator and booth changes of a run that did not commit', () => {
-  writeRun('committed').commit();
-  writeRun('killed');
+  writeRun(1).commit();
+  writeRun(2);
 
-  expect(readNextRun()).toEqual(['committed', 'committed']);
+  expect(readNextRun()).toEqual(['1', '1']);
+});
+
+it('refuses to commit a run whose emulators did not export', () => {
+  writeRun(1).commit();
+
+  expect(() => openWorkingData(dataDirectory).commit()).toThrow('exported no data');
 });

@@ -1,0 +1,66 @@
+import type { CommandType, PrinterReport } from '@boothline/domain';
+
+import type { BoothSetup } from '../console/simulatedFleet';
+
+export interface DemoBooth extends BoothSetup {
+  name: string;
+  /** The command that takes the booth to its demo state after pairing. */
+  command?: CommandType;
+}
+
+/** `rollCapacity` is the number of 4x6 prints on one roll. */
+const PRINTER_MODELS = {
+  DS620: { brand: 'DNP', rollCapacity: 400 },
+  'DS-RX1HS': { brand: 'DNP', rollCapacity: 700 },
+  QW410: { brand: 'DNP', rollCapacity: 150 },
+  'CX-02': { brand: 'Citizen', rollCapacity: 400 },
+  'CY-02': { brand: 'Citizen', rollCapacity: 700 },
+} as const;
+
+/** Dye-sublimation media is a matched roll and ribbon, so both are at `levelPct`. */
+export function createPrinterReport(
+  model: keyof typeof PRINTER_MODELS,
+  levelPct: number,
+  totalPrints: number,
+): PrinterReport {
+  const { brand, rollCapacity } = PRINTER_MODELS[model];
+  return {
+    brand,
+    model,
+    paperPct: levelPct,
+    ribbonPct: levelPct,
+    remainingPrints: Math.round((rollCapacity * levelPct) / 100),
+    totalPrints,
+    error: null,
+  };
+}
+
+export const DEMO_BOOTHS: DemoBooth[] = [
+  {
+    name: 'Mirror 1',
+    isSoftwareRunning: true,
+    printer: createPrinterReport('DS620', 14, 344),
+    location: { lat: 51.5074, lng: -0.1657 },
+  },
+  {
+    name: 'Classic 2',
+    os: 'Windows 10 Pro',
+    command: 'shutdown',
+    printer: createPrinterReport('CX-02', 68, 128),
+    location: { lat: 51.5416, lng: -0.1433 },
+  },
+  {
+    name: 'Open Air',
+    isSoftwareRunning: true,
+    printer: createPrinterReport('DS-RX1HS', 71, 207),
+    location: { lat: 51.4826, lng: -0.0077 },
+  },
+  { name: 'Retro Box', command: 'stop', printer: createPrinterReport('QW410', 96, 6) },
+  { name: 'Studio', printer: createPrinterReport('CY-02', 27, 1211) },
+  {
+    name: 'Glam Booth',
+    isSoftwareRunning: true,
+    printer: { ...createPrinterReport('DS620', 52, 592), error: 'Paper jam' },
+    location: { lat: 51.5245, lng: -0.0786 },
+  },
+];

@@ -1,0 +1,88 @@
+import {
+  getCollectionPath,
+  getOrganizationPath,
+  type OrganizationCollection,
+  SECOND_MS,
+} from '@boothline/domain';
+import { collection, doc, getCountFromServer, query, updateDoc, where } from 'firebase/firestore';
+import pWaitFor from 'p-wait-for';
+
+import { FUNCTIONS_PATH } from '../backend/functionsRuntime';
+import {
+  type BackendAddresses,
+  type OperatorClient,
+  signInOperator,
+} from '../backend/operatorClient';
+import { openSimulatedFleet, type SimulatedFleet } from '../console/simulatedFleet';
+import { DEMO_BOOTHS, type DemoBooth } from './demoBooths';
+
+export const DEMO_COMPANY_NAME = 'Golden Hour Booths';
+export const DEMO_OWNER_EMAIL = 'owner@boothline.test';
+
+const BOOTH_RESPONSE_TIMEOUT_MS = 30 * SECOND_MS;
+
+export interface DemoCompanyOptions {
+  addresses: BackendAddresses;
+  /** Holds the simulated booths. If it already has some, they are started and nothing is seeded. */
+  stateDirectory: string;
+  ownerEmail?: string;
+}
+
+/** Polls a count, because the emulator can leave a listener stale if it races with the write. */
+function waitForDocument(
+  { firestore, orgId }: OperatorClient,
+  collectionName: OrganizationCollection,
+  fields: Record<string, string>,
+): Promise<void> {
+  const filters = Object.entries(fields).map(([field, value]) => where(field, '==', value));
+  const matches = query(
+    collection(firestore, getCollectionPath(orgId, collectionName)),
+    ...filters,
+  );
+  return pWaitFor(async () => (await getCountFromServer(matches)).data().count > 0, {
+    timeout: {
+      milliseconds: BOOTH_RESPONSE_TIMEOUT_MS,
+      message: `No document in ${collectionName} matched ${JSON.stringify(fields)} in time`,
+    },
+  });
+}
+
+async function seedBooth(
+  owner: OperatorClient,
+  fleet: SimulatedFleet,
+  { name, command, ...setup }: DemoBooth,
+): Promise<void> {
+  const { code } = await owner.call('createPairingCode', {});
+  const boothId = await fleet.pairBooth(code, name, setup);
+  await waitForDocument(owner, 'printerStatuses', { boothId });
+  if (!command) return;
+
+  await owner.sendCommand(boothId, command);
+  await waitForDocument(owner, 'commands', { boothId, status: 'done' });
+  // The simulated PC would take a few more seconds, and be saved as on by a stop in between.
+  if (command === 'shutdown') await fleet.updateBooth(boothId, { isPoweredOn: false });
+}
+
+/**
+ * Creates the demo company as its owner would: by signing in, pairing booths and sending commands.
+ * Resolves once the server has every booth's state. The caller stops the returned fleet.
+ */
+export async function seedDemoCompany(options: DemoCompanyOptions): Promise<SimulatedFleet> {
+  const { addresses, stateDirectory, ownerEmail = DEMO_OWNER_EMAIL } = options;
+  const agentUrl = `${addresses.hostUrl}${FUNCTIONS_PATH}/handleAgentRequest`;
+  const fleet = await openSimulatedFleet(agentUrl, stateDirectory);
+  if (fleet.listBooths().length > 0) return fleet;
+
+  const owner = await signInOperator(addresses, ownerEmail);
+  try {
+    const organization = doc(owner.firestore, getOrganizationPath(owner.orgId));
+    await updateDoc(organization, { name: DEMO_COMPANY_NAME });
+    for (const booth of DEMO_BOOTHS) await seedBooth(owner, fleet, booth);
+    return fleet;
+  } catch (error) {
+    await fleet.stop();
+    throw error;
+  } finally {
+    await owner.close();
+  }
+}

@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Whatever has no rule here is denied to every client. See docs/data-access.md.
-// The limits repeat the constants of the same name in domain/src, and the tests compare them.
+// Rules cannot import, so a comment names the constant in domain/src that each limit repeats.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isSignedIn() {

@@ -1,0 +1,32 @@
+import { getOrganizationPath } from '@boothline/domain';
+import { expect } from 'vitest';
+
+import { test } from '../../../dev/testing/serverTest';
+import { matchRefusal, pairTestAgent, TEST_PRINTER } from '../../../dev/testing/testAgent';
+
+test('removes every document of the booth, and no other', async ({ agent, host, owner }) => {
+  async function listDocumentPaths() {
+    const collections = await host.firestore
+      .doc(getOrganizationPath(owner.orgId))
+      .listCollections();
+    const documents = await Promise.all(collections.map((entry) => entry.listDocuments()));
+    return documents.flat().map(({ path }) => path);
+  }
+  await agent.sendHeartbeat({ printer: TEST_PRINTER });
+  await agent.receiveCommand('start');
+  const expectedPaths = await listDocumentPaths();
+  const otherAgent = await pairTestAgent(host, owner);
+  await otherAgent.sendHeartbeat({ printer: TEST_PRINTER });
+  await otherAgent.receiveCommand('start');
+
+  await owner.call('deleteBooth', { boothId: otherAgent.boothId });
+
+  expect(await listDocumentPaths()).toEqual(expectedPaths);
+});
+
+test('revokes the token', async ({ agent, owner }) => {
+  await owner.call('deleteBooth', { boothId: agent.boothId });
+
+  expect(await agent.sendHeartbeat()).toMatchObject(matchRefusal(401, 'invalidToken'));
+  expect(await agent.getBooth()).toBeUndefined();
+});

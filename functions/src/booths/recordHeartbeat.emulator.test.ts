@@ -1,0 +1,87 @@
+import { AGENT_REQUEST_MAX_BYTES, HEARTBEAT_INTERVAL_MS } from '@boothline/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+import { expect } from 'vitest';
+
+import { test } from '../../../dev/testing/serverTest';
+import { matchRefusal, pairTestAgent, TEST_PRINTER } from '../../../dev/testing/testAgent';
+
+test('records state, position and printer at server time', async ({ agent, clock }) => {
+  clock.advance(HEARTBEAT_INTERVAL_MS);
+  const now = Timestamp.fromMillis(clock.now());
+  const report = { state: 'running', lat: 52.5, lng: 0 };
+
+  const { body } = await agent.sendHeartbeat({
+    ...report,
+    printer: TEST_PRINTER,
+    ts: '2001-01-01T00:00:00Z',
+  });
+
+  expect(Date.parse(body.serverTime)).toBe(clock.now());
+  expect(await agent.getBooth()).toMatchObject({ ...report, online: true, lastSeenAt: now });
+  expect((await agent.printerStatusRef.get()).data()).toEqual({
+    ...TEST_PRINTER,
+    boothId: agent.boothId,
+    updatedAt: now,
+  });
+});
+
+test('writes PrinterStatus only on change', async ({ agent, clock }) => {
+  await agent.sendHeartbeat({ printer: TEST_PRINTER });
+  const { updateTime } = await agent.printerStatusRef.get();
+  clock.advance(HEARTBEAT_INTERVAL_MS);
+
+  await agent.sendHeartbeat({ printer: TEST_PRINTER });
+  expect((await agent.printerStatusRef.get()).updateTime).toEqual(updateTime);
+
+  await agent.sendHeartbeat({ printer: { ...TEST_PRINTER, paperPct: null } });
+  expect((await agent.printerStatusRef.get()).get('paperPct')).toBeNull();
+});
+
+test('null keeps the last position and printer', async ({ agent }) => {
+  await agent.sendHeartbeat({ lat: 52.5, lng: 13.4, printer: TEST_PRINTER });
+
+  await agent.sendHeartbeat({ lat: null, lng: null, printer: null });
+
+  expect(await agent.getBooth()).toMatchObject({ lat: 52.5, lng: 13.4 });
+  expect((await agent.printerStatusRef.get()).data()).toMatchObject(TEST_PRINTER);
+});
+
+test('the state offline takes effect at once', async ({ agent }) => {
+  await agent.sendHeartbeat({ state: 'offline' });
+
+  expect(await agent.getBooth()).toMatchObject({ state: 'offline', online: false });
+});
+
+test.for([6, 7])('ignores sequence %i after sequence 7', async (sequence, { agent }) => {
+  await agent.sendHeartbeat({ state: 'offline', sequence: 7 });
+
+  const response = await agent.sendHeartbeat({ state: 'running', printer: TEST_PRINTER, sequence });
+
+  expect(response.status).toBe(200);
+  expect(await agent.getBooth()).toMatchObject({ state: 'offline', online: false });
+  expect((await agent.printerStatusRef.get()).exists).toBe(false);
+});
+
+test.for([
+  ['an unknown state', { state: 'asleep' }, 400, 'invalidRequest'],
+  ['a level over 100', { printer: { ...TEST_PRINTER, paperPct: 101 } }, 400, 'invalidRequest'],
+  ['a ts that is not ISO 8601', { ts: 'today' }, 400, 'invalidRequest'],
+  ['an oversized body', { note: 'x'.repeat(AGENT_REQUEST_MAX_BYTES) }, 413, 'payloadTooLarge'],
+] as const)('refuses %s', async ([, fields, status, code], { agent }) => {
+  const expectedBooth = await agent.getBooth();
+
+  const response = await agent.sendHeartbeat({ state: 'running', ...fields });
+
+  expect(response).toMatchObject(matchRefusal(status, code));
+  expect(await agent.getBooth()).toEqual(expectedBooth);
+});
+
+test("refuses another booth's ID", async ({ agent, host, owner }) => {
+  const otherAgent = await pairTestAgent(host, owner);
+
+  const response = await agent.sendHeartbeat({ boothId: otherAgent.boothId, state: 'running' });
+
+  expect(response).toMatchObject(matchRefusal(403, 'boothMismatch'));
+  expect(await agent.getBooth()).toMatchObject({ state: 'idle' });
+  expect(await otherAgent.getBooth()).toMatchObject({ state: 'idle' });
+});

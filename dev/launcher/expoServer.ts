@@ -27,7 +27,8 @@ export async function runExpoServer(options: ExpoServerOptions): Promise<number>
     [require.resolve('expo/bin/cli'), 'start', '--port', String(port), hostArgument],
     {
       cwd: PROJECT_DIRECTORY,
-      env: { ...process.env, ...hostEnvironment, ...environment },
+      // Expo's TypeScript setup would generate a `dev/tsconfig.json` that shadows the root's.
+      env: { ...process.env, EXPO_NO_TYPESCRIPT_SETUP: '1', ...hostEnvironment, ...environment },
       stdio: 'inherit',
     },
   );

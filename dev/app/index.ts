@@ -11,15 +11,23 @@ import { createFirebaseClient } from '../../src/services/firebase/firebaseClient
 import { createPhonePersistence } from '../../src/services/firebase/phonePersistence';
 import { PROJECT_ID } from '../backend/loopbackEnvironment';
 
-const hostUrl = process.env.EXPO_PUBLIC_DEV_HOST_URL;
-const authUrl = `http://${process.env.EXPO_PUBLIC_AUTH_EMULATOR_HOST}`;
-const firestoreUrl = new URL(`http://${process.env.EXPO_PUBLIC_FIRESTORE_EMULATOR_HOST}`);
+declare global {
+  /** Set by the browser tests, whose backend listens on free ports. */
+  var testBackendAddresses: Record<'hostUrl' | 'authHost' | 'firestoreHost', string> | undefined;
+}
+
+const { hostUrl, authHost, firestoreHost } = globalThis.testBackendAddresses ?? {
+  hostUrl: process.env.EXPO_PUBLIC_DEV_HOST_URL,
+  authHost: process.env.EXPO_PUBLIC_AUTH_EMULATOR_HOST,
+  firestoreHost: process.env.EXPO_PUBLIC_FIRESTORE_EMULATOR_HOST,
+};
+const firestoreUrl = new URL(`http://${firestoreHost}`);
 
 const firebase = createFirebaseClient(
   { apiKey: 'demo', projectId: PROJECT_ID, functionsUrl: `${hostUrl}/${PROJECT_ID}/us-central1` },
   Platform.OS === 'web' ? browserLocalPersistence : createPhonePersistence(),
 );
-connectAuthEmulator(firebase.auth, authUrl, { disableWarnings: true });
+connectAuthEmulator(firebase.auth, `http://${authHost}`, { disableWarnings: true });
 connectFirestoreEmulator(firebase.firestore, firestoreUrl.hostname, Number(firestoreUrl.port));
 
 registerRootComponent(createApp(createServices(firebase)));

@@ -1,15 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { strings } from '../../locales/en';
 
-const PULSE: CSSAnimationProperties = {
+const PULSE = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
   animationDuration: 800,
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
-};
+} as const;
 
 /** Pulses the `SkeletonBlock`s inside it while a screen loads. */
 export function Skeleton({ children }: { children: ReactNode }): ReactElement {

@@ -1,0 +1,39 @@
+import { expect } from '@playwright/test';
+
+import type { Backend } from '../../dev/backend/backend';
+import type { OperatorClient } from '../../dev/backend/operatorClient';
+
+async function postJson(backend: Backend, path: string, body: object, agentToken?: string) {
+  const response = await fetch(`${backend.agentUrl}/v1/${path}`, {
+    method: 'POST',
+    headers: {
+      'Content-Type': 'application/json',
+      ...(agentToken && { Authorization: `Bearer ${agentToken}` }),
+    },
+    body: JSON.stringify(body),
+  });
+  return { status: response.status, body: await response.json() };
+}
+
+export function submitPairingCode(backend: Backend, code: string, name: string) {
+  return postJson(backend, 'pair', { code, name, agentVersion: '0.1.0', os: 'Windows 11 Pro' });
+}
+
+/** Pairs a booth that speaks only the required protocol fields, and acts only when told to. */
+export async function pairStandInAgent(backend: Backend, owner: OperatorClient, name: string) {
+  const { code } = await owner.call('createPairingCode', {});
+  const { boothId, agentToken } = (await submitPairingCode(backend, code, name)).body;
+  const post = (path: string, body: object) => postJson(backend, path, body, agentToken);
+
+  return {
+    boothId: boothId as string,
+    sendHeartbeat: (fields: object = {}) =>
+      post('heartbeat', { boothId, state: 'idle', ts: new Date().toISOString(), ...fields }),
+    async receiveCommand() {
+      const { commands } = (await post('poll', { timeoutSec: 10 })).body;
+      expect(commands).toHaveLength(1);
+      return commands[0];
+    },
+    sendResult: (commandId: string, result: object) => post(`commands/${commandId}/result`, result),
+  };
+}

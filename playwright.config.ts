@@ -1,0 +1,30 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
+if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to its executable.');
+
+export default defineConfig({
+  globalSetup: './e2e/support/exportPreview.ts',
+  // Each worker runs its own emulators.
+  workers: 1,
+  timeout: 60_000,
+  expect: { timeout: 10_000 },
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    isMobile: true,
+    hasTouch: true,
+    actionTimeout: 10_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath,
+      args: ['--disable-background-networking', '--disable-component-update'],
+    },
+  },
+  projects: [
+    { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', use: { deviceScaleFactor: 2 } },
+  ],
+});

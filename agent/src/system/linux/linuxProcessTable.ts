@@ -83,7 +83,7 @@ async function findProcesses(executablePath: string): Promise<number[]> {
 
 export function createLinuxProcessTable(): ProcessTable {
   return {
-    scanIntervalMs: 3 * SECOND_MS,
+    scanIntervalMs: 5 * SECOND_MS,
     findProcesses,
     isAlive: (processId) => readProcessEntry(processId) !== null,
     requestExit: async (processId) => void process.kill(processId, 'SIGTERM'),

@@ -13,6 +13,8 @@ import { pairBooth } from '../booths/pairBooth';
 import { recordHeartbeat } from '../booths/recordHeartbeat';
 import { pollCommands } from '../commands/pollCommands';
 import { recordCommandResult } from '../commands/recordCommandResult';
+import type { StoredCommand } from '../database/documents';
+import { ListenerPool } from '../database/listenerPool';
 import type { Dependencies } from '../dependencies';
 import { AgentError } from '../requests/errors';
 import { getCallerAddress } from '../requests/getCallerAddress';
@@ -32,6 +34,7 @@ const limitBodySize: RequestHandler = (request, _response, next) => {
 /** The routes of the agent protocol, described in docs/agent-protocol.md. */
 export function createAgentApi(dependencies: Dependencies): Express {
   const api = express().disable('x-powered-by').disable('etag').use(limitBodySize);
+  const listeners = new ListenerPool<StoredCommand>();
 
   api.post('/v1/pair', async (request, response) => {
     const pairRequest = pairRequestSchema.parse(request.body);
@@ -47,9 +50,11 @@ export function createAgentApi(dependencies: Dependencies): Express {
   api.post('/v1/poll', async ({ headers, body }, response) => {
     const credentials = parseCredentials(headers.authorization);
     const poll = pollRequestSchema.parse(body);
-    const disconnection = new AbortController();
-    response.on('close', () => disconnection.abort());
-    response.json(await pollCommands(dependencies, poll, credentials, disconnection.signal));
+    const requestEnd = new AbortController();
+    // Emitted after the response is sent, or earlier if the agent disconnects.
+    response.on('close', () => requestEnd.abort());
+    const { signal } = requestEnd;
+    response.json(await pollCommands(dependencies, poll, credentials, { listeners, signal }));
   });
 
   api.post('/v1/commands/:commandId/result', async ({ headers, body, params }, response) => {

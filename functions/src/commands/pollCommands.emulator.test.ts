@@ -1,27 +1,21 @@
 import { MINUTE_MS, POLL_MAX_TIMEOUT_SEC, pollResponseSchema } from '@boothline/domain';
-import { Query } from 'firebase-admin/firestore';
-import { expect, onTestFinished, vi } from 'vitest';
+import { expect, vi } from 'vitest';
 
 import { test } from '../../../dev/testing/serverTest';
 import { matchRefusal, pairTestAgent } from '../../../dev/testing/testAgent';
+import { ListenerPool } from '../database/listenerPool';
 import { MAX_COMMANDS_PER_POLL } from './pollCommands';
 
 const getCommandIds = ({ body }) => body.commands.map(({ id }) => id);
 
-/** Starts a long poll, and resolves once the server's listener has its first snapshot. */
+/** Starts a long poll, and resolves once the server has verified the token and is waiting. */
 async function openPoll(agent, fields = {}) {
-  const { onSnapshot } = Query.prototype;
-  const handleSnapshot = vi.fn();
-  const spy = vi
-    .spyOn(Query.prototype, 'onSnapshot')
-    .mockImplementation(function (onNext, onError) {
-      return onSnapshot.call(this, handleSnapshot.mockImplementation(onNext), onError);
-    });
-  onTestFinished(() => spy.mockRestore());
+  const observeQuery = vi.spyOn(ListenerPool.prototype, 'observeQuery');
   const response = agent.poll({ timeoutSec: POLL_MAX_TIMEOUT_SEC, ...fields });
-  await vi.waitFor(() => expect(handleSnapshot).toHaveBeenCalled(), { timeout: 10_000 });
-  spy.mockRestore();
-  return { response };
+  await vi.waitFor(() => expect(observeQuery).toHaveBeenCalled(), { timeout: 10_000 });
+  const signal = observeQuery.mock.lastCall.at(-1);
+  observeQuery.mockRestore();
+  return { response, signal };
 }
 
 test('a waiting poll receives a new command, which becomes acked', async ({ agent, owner }) => {
@@ -35,6 +29,14 @@ test('a waiting poll receives a new command, which becomes acked', async ({ agen
     { id: commandId, type: 'start', payload: {}, expiresAt: expiresAt.toDate().toISOString() },
   ]);
   expect(status).toBe('acked');
+});
+
+test('releases its listener after responding', async ({ agent }) => {
+  const { response, signal } = await openPoll(agent, { timeoutSec: 0.05 });
+
+  await response;
+
+  await vi.waitFor(() => expect(signal.aborted).toBe(true));
 });
 
 test('delivers the oldest commands first, up to the limit', async ({ agent, owner }) => {

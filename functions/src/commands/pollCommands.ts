@@ -12,9 +12,10 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
 import { requireUnchanged, retryOnConflict } from '../database/conflicts';
 import type { StoredCommand } from '../database/documents';
+import type { ListenerPool } from '../database/listenerPool';
 import { getBoothRefs, type Reference } from '../database/references';
 import type { Dependencies } from '../dependencies';
-import { waitForCommands } from './waitForCommands';
+import { type CommandSnapshot, waitForCommands } from './waitForCommands';
 
 export const MAX_COMMANDS_PER_POLL = 20;
 
@@ -53,22 +54,30 @@ async function acknowledgeCommands(
   return delivered;
 }
 
-/** The long poll. An idle one costs two reads. `signal` aborts when the agent disconnects. */
+/** The long poll. `signal` must abort when the request ends, which releases its listener. */
 export async function pollCommands(
   dependencies: Dependencies,
   { timeoutSec, inProgressCommandIds = [] }: PollRequest,
   credentials: AgentCredentials,
-  signal: AbortSignal,
+  { listeners, signal }: { listeners: ListenerPool<StoredCommand>; signal: AbortSignal },
 ): Promise<PollResponse> {
   const { firestore, clock } = dependencies;
   await readAsAgent(firestore, credentials, []);
 
-  const snapshots = await waitForCommands(getBoothRefs(firestore, credentials).unfinishedCommands, {
-    isDeliverable: (command) =>
-      !inProgressCommandIds.includes(command.id) && canDeliver(command.data(), clock.now()),
-    timeoutMs: timeoutSec * SECOND_MS,
-    signal,
-  });
+  const { booth, unfinishedCommands } = getBoothRefs(firestore, credentials);
+  const isDeliverable = (command: CommandSnapshot): boolean =>
+    !inProgressCommandIds.includes(command.id) && canDeliver(command.data(), clock.now());
+  // A listener lags behind commits, so a poll that cannot wait runs the query itself.
+  const snapshots =
+    timeoutSec === 0
+      ? (await unfinishedCommands.get()).docs.filter(isDeliverable)
+      : await waitForCommands({
+          observeCommands: (observer) =>
+            listeners.observeQuery(booth.path, unfinishedCommands, observer, signal),
+          isDeliverable,
+          timeoutMs: timeoutSec * SECOND_MS,
+          signal,
+        });
 
   const commandRefs = snapshots.slice(0, MAX_COMMANDS_PER_POLL).map(({ ref }) => ref);
   const commands =

@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { getFreePort } from '../backend/emulatorWorkspace';
 import { getLoopbackEnvironment, LOOPBACK_HOST } from '../backend/loopbackEnvironment';
 import { startDevelopmentServices } from './developmentServices';
+import { exitWithMessage } from './exitWithMessage';
 import { runExpoServer } from './expoServer';
 import { BACKEND_INSTRUCTIONS, getAppInstructions } from './instructions';
 import { findLanAddress } from './lanAddress';
@@ -12,11 +13,6 @@ import { AUTH_PORT, EXPO_PORT, FIRESTORE_PORT, HOST_PORT } from './ports';
 import { findBusyPort, findMissingPrerequisite } from './preflight';
 
 const ALL_INTERFACES = '0.0.0.0';
-
-function exitWithMessage(message: string): never {
-  console.error(message);
-  process.exit(1);
-}
 
 function requireLanAddress(): string {
   return (

@@ -10,6 +10,7 @@ import { useServices } from '../../providers/ServicesProvider';
 import { hasErrorCode } from '../../services/appError';
 import { Button } from '../ui/Button';
 import { ErrorNotice, Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 import { FieldError } from '../ui/TextField';
 import { CodeInput } from './CodeInput';
 import { SignInHeading } from './SignInLayout';
@@ -78,19 +79,20 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
         isLoading={signIn.isRunning}
         onPress={submitCode}
       />
-      <View className="flex-row flex-wrap justify-between">
+      <View className="flex-row flex-wrap items-center justify-between">
         <Button variant="link" label={strings.signIn.changeEmail} onPress={onChangeEmail} />
-        <Button
-          variant="link"
-          label={
-            resendDelayMs > 0
-              ? strings.signIn.resendIn(formatCountdown(resendDelayMs))
-              : strings.signIn.resend
-          }
-          isDisabled={resendDelayMs > 0}
-          isLoading={resendCode.isRunning}
-          onPress={() => resendCode.run(email, handleCodeResent)}
-        />
+        {resendDelayMs > 0 ? (
+          <Text color="secondary" isTabular className="px-2">
+            {strings.signIn.resendIn(formatCountdown(resendDelayMs))}
+          </Text>
+        ) : (
+          <Button
+            variant="link"
+            label={strings.signIn.resend}
+            isLoading={resendCode.isRunning}
+            onPress={() => resendCode.run(email, handleCodeResent)}
+          />
+        )}
       </View>
     </>
   );

@@ -1,3 +1,4 @@
+import { PAIRING_CODE_TTL_MS } from '@boothline/domain';
 import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
@@ -17,7 +18,8 @@ export function AddBoothScreen({ navigation, route }: RootScreenProps<'AddBooth'
   const { boothId } = route.params;
   const pairing = usePairing(boothId);
   const { pairedBoothId, pairingCode } = pairing;
-  const remainingMs = (pairingCode?.expiresAt ?? 0) - useServerNow();
+  const now = useServerNow();
+  const remainingMs = pairingCode ? Math.min(pairingCode.expiresAt - now, PAIRING_CODE_TTL_MS) : 0;
   const { steps } = strings.addBooth;
 
   useEffect(() => {

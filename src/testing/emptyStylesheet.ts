@@ -1,0 +1,2 @@
+// Stands for the Tailwind stylesheet, which only Metro compiles.
+export {};

@@ -34,6 +34,8 @@ export const heartbeatRequestSchema = z.object({
   printer: printerReportSchema.nullable().default(null),
   lat: z.number().min(-90).max(90).nullable().default(null),
   lng: z.number().min(-180).max(180).nullable().default(null),
+  /** When `lat` and `lng` were determined. Defaults to the time of the request. */
+  locatedAt: isoTimeSchema.optional(),
   ts: isoTimeSchema,
   sequence: sequenceSchema.optional(),
 });

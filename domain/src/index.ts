@@ -8,3 +8,4 @@ export * from './pairing';
 export * from './paths';
 export * from './printer';
 export * from './time';
+export * from './printerErrors';

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { printerErrorCodeSchema } from './printerErrors';
+
 export const DEFAULT_THRESHOLD_PCT = 15;
 export const DEFAULT_COUNTER_LABEL = 'Prints';
 
@@ -14,7 +16,16 @@ export const printerReportSchema = z.object({
   ribbonPct: percentageSchema.nullable(),
   remainingPrints: printCountSchema.nullable(),
   totalPrints: printCountSchema.nullable(),
+  /** What is wrong, in an operator's words. */
   error: z.string().min(1).max(200).nullable().default(null),
+  /** Selects the advice for `error`. A code that this version does not know is dropped. */
+  errorCode: printerErrorCodeSchema.optional().catch(undefined),
+  /** Tells a swapped printer from a reset count. */
+  serialNumber: z.string().min(1).max(100).optional(),
+  /** The levels are counted prints against a roll's capacity, not the printer's own figures. */
+  isEstimated: z.boolean().optional(),
+  /** The printer could not be read, so a null `error` does not mean that an error has cleared. */
+  isUnreadable: z.boolean().optional(),
 });
 export type PrinterReport = z.infer<typeof printerReportSchema>;
 

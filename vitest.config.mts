@@ -1,6 +1,8 @@
 import { defineConfig } from 'vitest/config';
 
 const EMULATOR_TESTS = ['**/*.emulator.test.ts'];
+/** These need programs beyond the README's prerequisites, which `.ci/run` installs. */
+const SYSTEM_TESTS = ['**/*.system.test.ts'];
 const EXCLUDED = ['**/node_modules/**', '**/dist/**'];
 
 export default defineConfig({
@@ -10,7 +12,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{agent,benchmarks,dev,domain,functions}/**/*.test.ts'],
-          exclude: [...EXCLUDED, ...EMULATOR_TESTS, 'dev/app/**'],
+          exclude: [...EXCLUDED, ...EMULATOR_TESTS, ...SYSTEM_TESTS, 'dev/app/**'],
           setupFiles: ['dev/testing/seedPropertyTests.ts'],
           testTimeout: 20_000,
         },
@@ -27,6 +29,9 @@ export default defineConfig({
           testTimeout: 30_000,
           hookTimeout: 120_000,
         },
+      },
+      {
+        test: { name: 'system', include: SYSTEM_TESTS, exclude: EXCLUDED, testTimeout: 30_000 },
       },
     ],
   },

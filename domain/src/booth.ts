@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createLineSchema } from './text';
 import { SECOND_MS } from './time';
 
 export const BOOTH_NAME_MAX_LENGTH = 60;
@@ -10,11 +11,7 @@ export const OFFLINE_TIMEOUT_MS = 90 * SECOND_MS;
 export const boothStateSchema = z.enum(['offline', 'idle', 'running', 'locked', 'stopped']);
 export type BoothState = z.infer<typeof boothStateSchema>;
 
-/** Collapses whitespace, including line ends, to single spaces. */
-export const boothNameSchema = z
-  .string()
-  .transform((input) => input.replace(/\s+/g, ' ').trim())
-  .pipe(z.string().min(1).max(BOOTH_NAME_MAX_LENGTH));
+export const boothNameSchema = createLineSchema(BOOTH_NAME_MAX_LENGTH);
 
 /** `organizations/{orgId}/booths/{boothId}` */
 export interface Booth<Time = number> {

@@ -1,7 +1,12 @@
-export type OrganizationCollection = 'members' | 'booths' | 'printerStatuses' | 'commands';
+export type OrganizationCollection =
+  'members' | 'booths' | 'printerStatuses' | 'commands' | 'alerts';
 
 export function getUserPath(userId: string): string {
   return `users/${userId}`;
+}
+
+export function getAlertPrefsPath(userId: string): string {
+  return `${getUserPath(userId)}/settings/alertPrefs`;
 }
 
 export function getOrganizationPath(orgId: string): string {

@@ -1,9 +1,12 @@
 import { z } from 'zod';
 
 import { printerErrorCodeSchema } from './printerErrors';
+import { createLineSchema } from './text';
 
-export const DEFAULT_THRESHOLD_PCT = 15;
 export const DEFAULT_COUNTER_LABEL = 'Prints';
+export const COUNTER_LABEL_MAX_LENGTH = 24;
+
+export const counterLabelSchema = createLineSchema(COUNTER_LABEL_MAX_LENGTH);
 
 const percentageSchema = z.int().min(0).max(100);
 const printCountSchema = z.int().min(0).max(100_000_000);

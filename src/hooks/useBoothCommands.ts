@@ -45,8 +45,10 @@ export function useBoothCommands(boothId: string): BoothCommands {
     setUnsentCommand((current) => (current === command ? null : current));
   }, COMMAND_TTL_MS);
 
+  // A write whose acknowledgement was lost is refused when the SDK repeats it, yet it is stored.
+  const isStored = storedCommand !== null && storedCommand.expiresAt === unsentCommand?.expiresAt;
   // After a timeout the command stays on screen, where it shows as expired.
-  const error = hasErrorCode(send.error, 'timeout') ? null : send.error;
+  const error = isStored || hasErrorCode(send.error, 'timeout') ? null : send.error;
   const isUnsentLatest =
     unsentCommand !== null && !error && unsentCommand.expiresAt > (storedCommand?.expiresAt ?? 0);
 

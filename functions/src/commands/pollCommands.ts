@@ -13,7 +13,7 @@ import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
 import { requireUnchanged, retryOnConflict } from '../database/conflicts';
 import type { StoredCommand } from '../database/documents';
 import type { ListenerPool } from '../database/listenerPool';
-import { getBoothRefs, type Reference } from '../database/references';
+import { getBoothRefs, getUnfinishedCommands, type Reference } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { type CommandSnapshot, waitForCommands } from './waitForCommands';
 
@@ -64,16 +64,26 @@ export async function pollCommands(
   const { firestore, clock } = dependencies;
   await readAsAgent(firestore, credentials, []);
 
-  const { booth, unfinishedCommands } = getBoothRefs(firestore, credentials);
+  const { orgId, boothId } = credentials;
   const isDeliverable = (command: CommandSnapshot): boolean =>
-    !inProgressCommandIds.includes(command.id) && canDeliver(command.data(), clock.now());
-  // A listener lags behind commits, so a poll that cannot wait runs the query itself.
+    command.get('boothId') === boothId &&
+    !inProgressCommandIds.includes(command.id) &&
+    canDeliver(command.data(), clock.now());
+  // A listener lags behind commits, so a poll that cannot wait runs its own query.
   const snapshots =
     timeoutSec === 0
-      ? (await unfinishedCommands.get()).docs.filter(isDeliverable)
+      ? (await getBoothRefs(firestore, credentials).unfinishedCommands.get()).docs.filter(
+          isDeliverable,
+        )
       : await waitForCommands({
+          // One listener serves all of an organization's booths, however many there are.
           observeCommands: (observer) =>
-            listeners.observeQuery(booth.path, unfinishedCommands, observer, signal),
+            listeners.observeQuery(
+              orgId,
+              getUnfinishedCommands(firestore, orgId),
+              observer,
+              signal,
+            ),
           isDeliverable,
           timeoutMs: timeoutSec * SECOND_MS,
           signal,

@@ -3,8 +3,8 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { waitForCommands } from './waitForCommands';
 
 const TIMEOUT_MS = 45_000;
-const ACKED = { data: () => ({ status: 'acked' }) };
-const PENDING = { data: () => ({ status: 'pending' }) };
+const ACKED = { id: 'first', data: () => ({ status: 'acked' }) };
+const PENDING = { id: 'second', data: () => ({ status: 'pending' }) };
 
 function startWait() {
   const observeCommands = vi.fn();
@@ -37,8 +37,9 @@ test('returns a pending command at once, with older acked ones', async () => {
   expect(onSettled).toHaveBeenCalledWith([ACKED, PENDING]);
 });
 
-test('redelivers an acked command after one second', async () => {
+test('redelivers an acked command after one second, despite further snapshots', async () => {
   const { emitSnapshot, onSettled } = startWait();
+  await emitSnapshot([ACKED]);
   await emitSnapshot([ACKED]);
 
   await vi.advanceTimersByTimeAsync(999);

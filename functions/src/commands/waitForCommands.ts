@@ -30,21 +30,25 @@ export function waitForCommands(options: WaitOptions): Promise<CommandSnapshot[]
     if (signal.aborted) return resolve([]);
     signal.addEventListener('abort', () => resolve([]));
 
-    let commands: CommandSnapshot[] | undefined;
-    function resolveIfAny(): void {
-      if (commands?.length) resolve(commands);
+    let commands: CommandSnapshot[] = [];
+    let delayedIds: string[] | undefined;
+    function resolveIfDue(): void {
+      if (commands.some(({ id }) => !delayedIds?.includes(id))) resolve(commands);
     }
-    timers.push(setTimeout(() => resolve(commands ?? []), timeoutMs));
+    function endDelay(): void {
+      delayedIds = [];
+      resolveIfDue();
+    }
+    timers.push(setTimeout(endDelay, REDELIVERY_DELAY_MS));
+    timers.push(setTimeout(() => resolve(commands), timeoutMs));
 
     observeCommands({
       onDocuments(documents) {
-        const isFirstResult = commands === undefined;
         commands = documents.filter(isDeliverable);
-        if (isFirstResult && commands.every((command) => command.data().status === 'acked')) {
-          timers.push(setTimeout(resolveIfAny, REDELIVERY_DELAY_MS));
-        } else {
-          resolveIfAny();
-        }
+        delayedIds ??= commands
+          .filter((command) => command.data().status === 'acked')
+          .map(({ id }) => id);
+        resolveIfDue();
       },
       onError: reject,
     });

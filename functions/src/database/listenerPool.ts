@@ -17,8 +17,8 @@ interface PooledListener<T extends DocumentData> {
 }
 
 /**
- * Shares one Firestore listener between consecutive requests for the same query. Opening one for
- * each request costs a stream and a read, and closing one can fail a commit in the emulator.
+ * Shares one Firestore listener among concurrent and consecutive requests for the same query, which
+ * saves a stream and a read for each request.
  */
 export class ListenerPool<T extends DocumentData> {
   private readonly listeners = new Map<string, PooledListener<T>>();

@@ -8,7 +8,7 @@ import type {
   Timestamp,
 } from 'firebase-admin/firestore';
 
-import type { OrganizationDocuments, ServerDocuments } from './documents';
+import type { OrganizationDocuments, ServerDocuments, StoredCommand } from './documents';
 
 // The second type argument makes `update` check its fields too.
 export type Reference<T extends DocumentData> = DocumentReference<T, T>;
@@ -50,6 +50,15 @@ export function getCollectionGroup<Name extends keyof OrganizationDocuments>(
   return query as Query<OrganizationDocuments[Name], OrganizationDocuments[Name]>;
 }
 
+export type CommandQuery = Query<StoredCommand, StoredCommand>;
+
+/** Queries an organization's `pending` and `acked` commands, oldest first. */
+export function getUnfinishedCommands(firestore: Firestore, orgId: string): CommandQuery {
+  return getCollection(firestore, orgId, 'commands')
+    .where('status', 'in', ['pending', 'acked'])
+    .orderBy('createdAt');
+}
+
 export interface BoothKey {
   orgId: string;
   boothId: string;
@@ -60,18 +69,16 @@ export interface BoothRefs {
   booth: Reference<OrganizationDocuments['booths']>;
   secrets: Reference<OrganizationDocuments['boothSecrets']>;
   printerStatus: Reference<OrganizationDocuments['printerStatuses']>;
-  commands: Query<OrganizationDocuments['commands'], OrganizationDocuments['commands']>;
-  /** The `pending` and `acked` commands, oldest first. */
-  unfinishedCommands: BoothRefs['commands'];
+  commands: CommandQuery;
+  unfinishedCommands: CommandQuery;
 }
 
 export function getBoothRefs(firestore: Firestore, { orgId, boothId }: BoothKey): BoothRefs {
-  const commands = getCollection(firestore, orgId, 'commands').where('boothId', '==', boothId);
   return {
     booth: getCollection(firestore, orgId, 'booths').doc(boothId),
     secrets: getCollection(firestore, orgId, 'boothSecrets').doc(boothId),
     printerStatus: getCollection(firestore, orgId, 'printerStatuses').doc(boothId),
-    commands,
-    unfinishedCommands: commands.where('status', 'in', ['pending', 'acked']).orderBy('createdAt'),
+    commands: getCollection(firestore, orgId, 'commands').where('boothId', '==', boothId),
+    unfinishedCommands: getUnfinishedCommands(firestore, orgId).where('boothId', '==', boothId),
   };
 }

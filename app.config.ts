@@ -16,6 +16,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
     android: {
       package: applicationId,
+      googleServicesFile: process.env.BOOTHLINE_GOOGLE_SERVICES_FILE,
       // A backup would copy the sign-in session to another phone.
       allowBackup: false,
       adaptiveIcon: {
@@ -28,7 +29,10 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         'android.permission.SYSTEM_ALERT_WINDOW',
       ],
     },
+    extra: { eas: { projectId: process.env.BOOTHLINE_EXPO_PROJECT_ID } },
     plugins: [
+      ['expo-notifications', { icon: `${assetDirectory}/notification-icon.png`, color: '#2563eb' }],
+      ['react-native-maps', { androidGoogleMapsApiKey: process.env.BOOTHLINE_GOOGLE_MAPS_API_KEY }],
       [
         'expo-splash-screen',
         {

@@ -1,10 +1,12 @@
 import { registerRootComponent } from 'expo';
 
+import { NativeMapSurface } from './src/components/map/NativeMapSurface';
 import { createApp } from './src/createApp';
 import { createServices } from './src/services/createServices';
 import { createFirebaseClient } from './src/services/firebase/firebaseClient';
 import { parseFirebaseSettings } from './src/services/firebase/firebaseSettings';
 import { createPhonePersistence } from './src/services/firebase/phonePersistence';
+import { createExpoPushDevice } from './src/services/push/expoPushDevice';
 
 const settings = parseFirebaseSettings({
   EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
@@ -12,5 +14,9 @@ const settings = parseFirebaseSettings({
   EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
 });
 const firebase = createFirebaseClient(settings, createPhonePersistence());
+const services = createServices(firebase, {
+  pushDevice: createExpoPushDevice(),
+  MapSurface: NativeMapSurface,
+});
 
-registerRootComponent(createApp(createServices(firebase)));
+registerRootComponent(createApp(services));

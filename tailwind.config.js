@@ -10,7 +10,9 @@ function toCssVariables(palette) {
 module.exports = {
   content: [path.join(__dirname, 'src/**/*.{ts,tsx}'), path.join(__dirname, 'dev/app/**/*.tsx')],
   presets: [require('nativewind/preset')],
-  darkMode: 'media',
+  // The media query below sets the theme, and no `dark:` class is used. With 'media', NativeWind
+  // throws when it loads the stylesheet in the browser preview.
+  darkMode: 'class',
   theme: {
     colors: {
       transparent: 'transparent',

@@ -1,4 +1,4 @@
-/** Renders the app's icons from `assets/mark.svg`. Run with `npx tsx scripts/renderIcons.ts`. */
+/** Renders the app's icons from the SVGs in `assets/`. Run with `npx tsx scripts/renderIcons.ts`. */
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -40,3 +40,10 @@ for (const icon of ICONS) {
   writeFileSync(path.join(ASSETS_DIRECTORY, icon.fileName), png);
   console.log(`Rendered assets/${icon.fileName}`);
 }
+
+// Android draws a notification's icon from its alpha channel alone, so the frames are cut out.
+const notificationSvg = readFileSync(path.join(ASSETS_DIRECTORY, 'notification-icon.svg'), 'utf8');
+writeFileSync(
+  path.join(ASSETS_DIRECTORY, 'notification-icon.png'),
+  new Resvg(notificationSvg).render().asPng(),
+);

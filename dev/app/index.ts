@@ -10,10 +10,14 @@ import { createServices } from '../../src/services/createServices';
 import { createFirebaseClient } from '../../src/services/firebase/firebaseClient';
 import { createPhonePersistence } from '../../src/services/firebase/phonePersistence';
 import { PROJECT_ID } from '../backend/loopbackEnvironment';
+import { DevMapSurface } from './DevMapSurface';
+import { FakePushDevice } from './fakePushDevice';
 
 declare global {
   /** Set by the browser tests, whose backend listens on free ports. */
   var testBackendAddresses: Record<'hostUrl' | 'authHost' | 'firestoreHost', string> | undefined;
+  /** Lets the browser tests answer the permission dialog and tap a notification. */
+  var fakePushDevice: FakePushDevice;
 }
 
 const { hostUrl, authHost, firestoreHost } = globalThis.testBackendAddresses ?? {
@@ -30,4 +34,9 @@ const firebase = createFirebaseClient(
 connectAuthEmulator(firebase.auth, `http://${authHost}`, { disableWarnings: true });
 connectFirestoreEmulator(firebase.firestore, firestoreUrl.hostname, Number(firestoreUrl.port));
 
-registerRootComponent(createApp(createServices(firebase)));
+const pushDevice = new FakePushDevice();
+globalThis.fakePushDevice = pushDevice;
+
+registerRootComponent(
+  createApp(createServices(firebase, { pushDevice, MapSurface: DevMapSurface })),
+);

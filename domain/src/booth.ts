@@ -23,10 +23,14 @@ export interface Booth<Time = number> {
   online: boolean;
   /** Server time of the last heartbeat. */
   lastSeenAt: Time;
+  /** The booth is offline without having announced a shutdown. */
+  isConnectionLost: boolean;
   /** Set while a Restart is in progress: the time by which the booth must be back. */
   restartDeadline: Time | null;
   lat: number | null;
   lng: number | null;
+  /** When `lat` and `lng` were determined. */
+  locatedAt: Time | null;
   counterVisible: boolean;
   counterLabel: string;
   counterBaseline: number;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { emailSchema, signInCodeSchema } from './account';
+import { pushTokenSchema } from './alert';
 import { documentIdSchema } from './documentId';
 
 export const CALLABLE_REQUEST_SCHEMAS = {
@@ -10,6 +11,8 @@ export const CALLABLE_REQUEST_SCHEMAS = {
   /** With `boothId`, the code pairs that booth again instead of adding one. */
   createPairingCode: z.object({ boothId: documentIdSchema.optional() }),
   deleteBooth: z.object({ boothId: documentIdSchema }),
+  registerPushToken: z.object({ token: pushTokenSchema, platform: z.enum(['ios', 'android']) }),
+  unregisterPushToken: z.object({ token: pushTokenSchema }),
 };
 
 export type CallableName = keyof typeof CALLABLE_REQUEST_SCHEMAS;
@@ -27,6 +30,8 @@ interface CallableResponses {
   getServerTime: { serverTime: string };
   createPairingCode: { code: string; expiresAt: string; pairingId: string };
   deleteBooth: EmptyResponse;
+  registerPushToken: EmptyResponse;
+  unregisterPushToken: EmptyResponse;
 }
 
 export type CallableResponse<Name extends CallableName> = CallableResponses[Name];

@@ -12,8 +12,11 @@ export function useSignInWithCode(email: string): Action<string> {
 }
 
 export function useSignOut(): Action<void> {
-  const { auth } = useServices();
-  return useAction(() => auth.signOut());
+  const { auth, pushRegistration } = useServices();
+  return useAction(async () => {
+    await pushRegistration.unregister();
+    await auth.signOut();
+  });
 }
 
 export function useReconnect(): Action<void> {

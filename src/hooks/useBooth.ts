@@ -18,12 +18,10 @@ export function usePrinterStatus(boothId: string): PrinterStatus | null {
   return useLiveQuery(printerStatuses, (statuses) => statuses[boothId] ?? null).data ?? null;
 }
 
-export function useUpdateBooth(boothId: string): Action<Partial<BoothSettings>> {
+export function useSaveBooth(boothId: string): (settings: Partial<BoothSettings>) => Promise<void> {
   const { booths } = useServices();
   const { orgId } = useSessionScope().session;
-  return useAction((settings: Partial<BoothSettings>) =>
-    booths.updateBooth(orgId, boothId, settings),
-  );
+  return (settings) => booths.updateBooth(orgId, boothId, settings);
 }
 
 export function useDeleteBooth(boothId: string): Action<void> {

@@ -1,26 +1,64 @@
-import { getBoothStatus } from '@boothline/domain';
+import {
+  getBoothStatus,
+  getPrinterIssue,
+  hasLostConnection,
+  isOnlineStatus,
+} from '@boothline/domain';
 import { useMemo } from 'react';
 
 import { useSessionScope } from '../providers/SessionProvider';
-import { type FleetEntry, sortFleet } from '../services/booths/fleetFilter';
+import { type FleetEntry, sortByName, sortByUrgency } from '../services/booths/fleetFilter';
+import { useThresholdPct } from './useAlertPrefs';
 import { useLiveQuery } from './useLiveQuery';
 import { useStatusTime } from './useNow';
 
 export interface Fleet {
-  /** Undefined until the fleet has loaded. A routine heartbeat keeps its identity. */
+  /**
+   * Booths that need attention first, then by name. Undefined until the fleet has loaded. A
+   * heartbeat that changes no status and no issue keeps its identity.
+   */
   entries: FleetEntry[] | undefined;
   error: Error | null;
 }
 
 export function useFleet(): Fleet {
+  const { queries } = useSessionScope();
   const statusTime = useStatusTime();
-  const { data, error } = useLiveQuery(useSessionScope().queries.booths, (booths) =>
-    Object.values(booths).map((booth) => ({
+  const thresholdPct = useThresholdPct();
+
+  const { data: booths, error } = useLiveQuery(queries.booths, (fleet) =>
+    Object.values(fleet).map((booth) => ({
       id: booth.id,
       name: booth.name,
       status: getBoothStatus(booth, statusTime),
+      isLost: hasLostConnection(booth, statusTime),
     })),
   );
-  const entries = useMemo(() => data && sortFleet(data), [data]);
+  const { data: printerIssues } = useLiveQuery(queries.printerStatuses, (printers) =>
+    Object.fromEntries(
+      Object.values(printers).map((printer) => [
+        printer.id,
+        getPrinterIssue(printer, thresholdPct),
+      ]),
+    ),
+  );
+
+  const entries = useMemo(() => {
+    if (!booths) return undefined;
+    const withIssues = sortByName(booths).map(({ isLost, ...booth }): FleetEntry => {
+      if (isOnlineStatus(booth.status))
+        return { ...booth, issue: printerIssues?.[booth.id] ?? null };
+      return { ...booth, issue: isLost ? 'offline' : null };
+    });
+    return sortByUrgency(withIssues);
+  }, [booths, printerIssues]);
   return { entries, error };
+}
+
+/** Returns every booth, sorted by name. */
+export function useBoothNames(): { id: string; name: string }[] {
+  const { data } = useLiveQuery(useSessionScope().queries.booths, (fleet) =>
+    Object.values(fleet).map(({ id, name }) => ({ id, name })),
+  );
+  return useMemo(() => sortByName(data ?? []), [data]);
 }

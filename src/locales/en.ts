@@ -1,4 +1,4 @@
-import type { BoothStatus, CommandType, Role } from '@boothline/domain';
+import type { AlertType, BoothStatus, CommandType, Role } from '@boothline/domain';
 
 import type { AppErrorCode } from '../services/appError';
 import type { FleetFilter } from '../services/booths/fleetFilter';
@@ -12,6 +12,9 @@ export const strings = {
     loading: 'Loading',
     retry: 'Retry',
     save: 'Save',
+    saved: 'Saved',
+    none: 'None',
+    ownerOnly: 'Only the account owner can change this.',
     tryAgain: 'Try again',
     unknownValue: '—',
     discardTitle: 'Discard your changes?',
@@ -21,6 +24,8 @@ export const strings = {
   },
 
   time: {
+    today: 'Today',
+    yesterday: 'Yesterday',
     justNow: 'just now',
     secondsAgo: (count: number): string => `${count} s ago`,
     minutesAgo: (count: number): string => `${count} min ago`,
@@ -98,8 +103,13 @@ export const strings = {
     noMatchTitle: 'No booths match',
     noMatchMessage: 'Try another name or status.',
     showAll: 'Show all booths',
+    attentionCount: (count: number): string => `${count} booths need attention`,
+    moreIssues: (count: number): string =>
+      count === 1 ? '1 more booth needs attention' : `${count} more booths need attention`,
+    showAllIssues: (count: number): string => `Show all ${count}`,
     filters: {
       all: 'All',
+      attention: 'Needs attention',
       running: 'Running',
       idle: 'Idle',
       stopped: 'Stopped',
@@ -126,6 +136,8 @@ export const strings = {
     backToFleet: 'Back to Fleet',
     about: 'About this booth',
     system: 'System',
+    location: 'Location',
+    mute: { title: 'Mute notifications', detail: 'Alerts are still listed' },
     agentVersion: 'Boothline version',
     pairedAt: 'Paired',
   },
@@ -136,7 +148,93 @@ export const strings = {
     ribbon: 'Ribbon',
     printsLeft: 'prints left',
     none: 'No printer reported',
-    noneMessage: 'Paper and ribbon levels appear when the booth reports its printer.',
+    noneMessage: 'Choose the printer on the booth’s setup page to see its paper and ribbon.',
+    unknownModel: 'Unknown model',
+    staleNote: 'Last known levels. They may have changed since.',
+    unreadableNote: 'The booth can’t read its printer right now. Its setup page says why.',
+    unknownNote: 'This printer doesn’t say how full its roll is.',
+    estimatedNote:
+      'Estimated from prints counted. After a roll change, choose “New roll loaded” on the booth’s setup page.',
+  },
+
+  counter: {
+    title: 'Counter',
+    hidden: 'Hidden',
+    total: (count: string): string => `The printer has made ${count} prints in all`,
+    noTotal: 'Counting starts when the booth reports its printer',
+    show: 'Show counter',
+    showDetail: 'On this booth’s Fleet card',
+    label: 'Label',
+    labelInvalid: (maxLength: number): string => `Enter a label of up to ${maxLength} characters.`,
+    reset: 'Reset counter',
+    resetDetail: 'Count from 0, for a new event',
+    resetTitle: (boothName: string): string => `Reset the counter of ${boothName}?`,
+    resetMessage: 'It counts from 0 again. The printer’s own total stays.',
+    resetConfirm: 'Reset',
+  },
+
+  alerts: {
+    title: 'Alerts',
+    unread: (count: string): string => `${count} unread`,
+    allRead: 'All caught up',
+    markRead: (title: string): string => `Mark as read: ${title}`,
+    markAllRead: 'Mark all read',
+    emptyTitle: 'No alerts',
+    emptyMessage: 'You’ll hear about low paper, printer errors and booths that go offline.',
+    cleared: {
+      paperLow: (time: string): string => `Refilled at ${time}`,
+      ribbonLow: (time: string): string => `Refilled at ${time}`,
+      printerError: (time: string): string => `Cleared at ${time}`,
+      offline: (time: string): string => `Back online at ${time}`,
+    } satisfies Record<AlertType, (time: string) => string>,
+  },
+
+  alertSettings: {
+    title: 'Alert Settings',
+    types: 'Alert me about',
+    byType: {
+      paperLow: { title: 'Paper low' },
+      ribbonLow: { title: 'Ribbon low' },
+      printerError: { title: 'Printer errors', detail: 'Jams, open covers and faults' },
+      offline: { title: 'Booth offline', detail: 'Not when it is shut down' },
+    } satisfies Record<AlertType, { title: string; detail?: string }>,
+    threshold: 'Low level',
+    thresholdDetail: (thresholdPct: number): string =>
+      `Paper or ribbon counts as low at ${thresholdPct}% or less.`,
+    mutedBooths: 'Muted booths',
+    mutedTitle: 'Muted Booths',
+    mutedExplanation:
+      'Switch on a booth to stop its notifications for you. Its alerts are still listed.',
+  },
+
+  push: {
+    channelName: 'Booth alerts',
+    askable: {
+      title: 'Turn on notifications',
+      detail: 'Know about low paper or a jam before a guest does',
+    },
+    denied: {
+      title: 'Notifications are off',
+      detail: 'Alerts are still listed. Open your phone’s settings to get notified.',
+    },
+    failed: {
+      title: 'Notifications aren’t working',
+      detail: 'This phone couldn’t be set up. Tap to try again.',
+    },
+  },
+
+  map: {
+    title: 'Map',
+    overline: 'Last reported positions',
+    showAll: 'Show all booths',
+    clusterTitle: 'Booths',
+    boothCount: (count: number): string => `${count} booths`,
+    onlineCount: (count: number): string => `${count} online`,
+    groupTitle: 'Booths Here',
+    located: (age: string): string => `Located ${age}`,
+    noLocation: 'No location',
+    emptyTitle: 'No positions yet',
+    emptyMessage: 'Turn on location on the booth PC, or type its coordinates on its setup page.',
   },
 
   commands: {

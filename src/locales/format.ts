@@ -1,6 +1,14 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@boothline/domain';
-import { format, isSameDay } from 'date-fns';
+import {
+  type Booth,
+  DAY_MS,
+  getCounterValue,
+  HOUR_MS,
+  MINUTE_MS,
+  SECOND_MS,
+} from '@boothline/domain';
+import { differenceInCalendarDays, format, isSameDay } from 'date-fns';
 
+import { UNREAD_ALERT_LIMIT } from '../services/alerts/unreadAlertLimit';
 import { AppError } from '../services/appError';
 import { strings } from './en';
 
@@ -8,6 +16,23 @@ const countFormat = new Intl.NumberFormat('en');
 
 export function formatCount(count: number | null): string {
   return count === null ? strings.common.unknownValue : countFormat.format(count);
+}
+
+export function formatCounter(booth: Booth, totalPrints: number | null): string {
+  return formatCount(
+    totalPrints === null ? null : getCounterValue(totalPrints, booth.counterBaseline),
+  );
+}
+
+export function formatUnreadCount(count: number): string {
+  return count < UNREAD_ALERT_LIMIT ? String(count) : `${UNREAD_ALERT_LIMIT - 1}+`;
+}
+
+/** Returns "Today", "Yesterday" or "Saturday 12 June". */
+export function formatDay(time: number, now: number): string {
+  const dayCount = differenceInCalendarDays(now, time);
+  if (dayCount === 0) return strings.time.today;
+  return dayCount === 1 ? strings.time.yesterday : format(time, 'EEEE d MMMM');
 }
 
 export function formatDate(time: number): string {

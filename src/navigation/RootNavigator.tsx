@@ -1,14 +1,24 @@
-import { type LinkingOptions, NavigationContainer } from '@react-navigation/native';
+import {
+  type LinkingOptions,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { type ReactElement, useState } from 'react';
 
+import { usePushHandling } from '../hooks/usePush';
 import { useIsOwner } from '../hooks/useSession';
 import { strings } from '../locales/en';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { AlertSettingsScreen } from '../screens/alerts/AlertSettingsScreen';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
+import { MutedBoothsScreen } from '../screens/alerts/MutedBoothsScreen';
 import { AddBoothScreen } from '../screens/booths/AddBoothScreen';
 import { BoothDetailScreen } from '../screens/booths/BoothDetailScreen';
+import { CounterScreen } from '../screens/booths/CounterScreen';
 import { EditBoothScreen } from '../screens/booths/EditBoothScreen';
+import { BoothGroupScreen } from '../screens/map/BoothGroupScreen';
 import { FONT_FAMILIES } from '../theme/fonts';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -31,9 +41,17 @@ export function RootNavigator(): ReactElement {
   const theme = useNavigationTheme();
   const [linking] = useState(createLinking);
   const isOwner = useIsOwner();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
+  const [isReady, setIsReady] = useState(false);
+  usePushHandling(navigationRef, isReady);
 
   return (
-    <NavigationContainer theme={theme} linking={linking}>
+    <NavigationContainer
+      ref={navigationRef}
+      theme={theme}
+      linking={linking}
+      onReady={() => setIsReady(true)}
+    >
       <Stack.Navigator
         screenOptions={{
           headerBackButtonDisplayMode: 'minimal',
@@ -54,6 +72,31 @@ export function RootNavigator(): ReactElement {
           name="Account"
           component={AccountScreen}
           options={{ title: strings.account.title }}
+        />
+        <Stack.Screen
+          name="Counter"
+          component={CounterScreen}
+          options={{ title: strings.counter.title }}
+        />
+        <Stack.Screen
+          name="BoothGroup"
+          component={BoothGroupScreen}
+          options={{ title: strings.map.groupTitle }}
+        />
+        <Stack.Screen
+          name="Alerts"
+          component={AlertsScreen}
+          options={{ title: strings.alerts.title }}
+        />
+        <Stack.Screen
+          name="AlertSettings"
+          component={AlertSettingsScreen}
+          options={{ title: strings.alertSettings.title }}
+        />
+        <Stack.Screen
+          name="MutedBooths"
+          component={MutedBoothsScreen}
+          options={{ title: strings.alertSettings.mutedTitle }}
         />
         {isOwner && (
           <Stack.Group>

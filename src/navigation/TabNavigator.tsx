@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/ui/Icon';
 import { strings } from '../locales/en';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
+import { MapScreen } from '../screens/map/MapScreen';
 import { FONT_FAMILIES } from '../theme/fonts';
 import { usePalette } from '../theme/usePalette';
 import type { TabParamList } from './routes';
@@ -49,6 +50,11 @@ export function TabNavigator(): ReactElement {
         name="Fleet"
         component={FleetScreen}
         options={getTabOptions(strings.fleet.title, 'camera', 'camera-outline')}
+      />
+      <Tab.Screen
+        name="Map"
+        component={MapScreen}
+        options={getTabOptions(strings.map.title, 'map', 'map-outline')}
       />
     </Tab.Navigator>
   );

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Fleet: undefined;
+  Map: undefined;
 };
 
 export type RootStackParamList = {
@@ -11,6 +12,11 @@ export type RootStackParamList = {
   EditBooth: { boothId: string };
   /** With `boothId`, pairs that booth again. */
   AddBooth: { boothId?: string };
+  Counter: { boothId: string };
+  BoothGroup: { boothIds: string[] };
+  Alerts: undefined;
+  AlertSettings: undefined;
+  MutedBooths: undefined;
   Account: undefined;
 };
 

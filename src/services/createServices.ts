@@ -1,41 +1,56 @@
 import { type Clock, systemClock } from '@boothline/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { type AlertService, createAlertService } from './alerts/alertService';
 import { type AuthService, createAuthService } from './auth/authService';
 import { type BoothService, createBoothService } from './booths/boothService';
 import { type CommandService, createCommandService } from './commands/commandService';
 import { type ConnectionService, createConnectionService } from './connection/connectionService';
 import { createDeviceMonitor, type DeviceMonitor } from './connection/deviceMonitor';
 import type { FirebaseClient } from './firebase/firebaseClient';
+import type { MapSurface } from './map/mapSurface';
 import {
   createOrganizationService,
   type OrganizationService,
 } from './organization/organizationService';
+import type { PushDevice } from './push/pushDevice';
+import { createPushRegistration, type PushRegistration } from './push/pushRegistration';
 
 export type KeyValueStorage = Pick<
   typeof AsyncStorage,
   'getItem' | 'setItem' | 'removeItem' | 'getAllKeys' | 'multiGet' | 'multiSet' | 'multiRemove'
 >;
 
+/** The parts that need native code, which the entry point hands in. */
+export interface PhoneAdapters {
+  pushDevice: PushDevice;
+  MapSurface: MapSurface;
+}
+
 /** Everything that the app needs from outside: the backend and the phone. */
-export interface Services {
+export interface Services extends PhoneAdapters {
+  alerts: AlertService;
   auth: AuthService;
   booths: BoothService;
   commands: CommandService;
   connection: ConnectionService;
   organization: OrganizationService;
+  pushRegistration: PushRegistration;
   device: DeviceMonitor;
   deviceClock: Clock;
   storage: KeyValueStorage;
 }
 
-export function createServices(firebase: FirebaseClient): Services {
+export function createServices(firebase: FirebaseClient, adapters: PhoneAdapters): Services {
   return {
+    ...adapters,
+    alerts: createAlertService(firebase),
     auth: createAuthService(firebase),
     booths: createBoothService(firebase),
     commands: createCommandService(firebase),
     connection: createConnectionService(firebase),
     organization: createOrganizationService(firebase),
+    pushRegistration: createPushRegistration(firebase, adapters.pushDevice),
     device: createDeviceMonitor(),
     deviceClock: systemClock,
     storage: AsyncStorage,

@@ -1,4 +1,4 @@
-import type { PrinterStatus } from '@boothline/domain';
+import { getPrinterErrorText, type PrinterStatus } from '@boothline/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -12,7 +12,16 @@ import { Text } from '../ui/Text';
 import { PrinterLevels } from './PrinterLevels';
 
 function getPrinterName({ brand, model }: PrinterStatus): string {
+  if (model === '') return brand === 'other' ? strings.printer.unknownModel : brand;
   return brand === 'other' || model.startsWith(brand) ? model : `${brand} ${model}`;
+}
+
+/** Says why the levels are not live figures from the printer. */
+function getLevelNote(printer: PrinterStatus, isStale: boolean): string | null {
+  if (isStale) return strings.printer.staleNote;
+  if (printer.isUnreadable) return strings.printer.unreadableNote;
+  if (printer.paperPct === null && printer.error === null) return strings.printer.unknownNote;
+  return printer.isEstimated ? strings.printer.estimatedNote : null;
 }
 
 export function PrinterCard({
@@ -31,6 +40,8 @@ export function PrinterCard({
     );
   }
 
+  const errorText = getPrinterErrorText(printer);
+  const levelNote = getLevelNote(printer, isStale);
   return (
     <Card className="gap-3">
       <View className="flex-row items-center gap-3">
@@ -41,7 +52,8 @@ export function PrinterCard({
           <Text variant="heading">{getPrinterName(printer)}</Text>
         </View>
         <View accessible className="items-end">
-          <Text variant="title" isTabular>
+          <Text variant="title" isTabular color={isStale ? 'secondary' : 'content'}>
+            {printer.isEstimated && printer.remainingPrints !== null && '~'}{' '}
             {formatCount(printer.remainingPrints)}
           </Text>
           <Text variant="caption" color="secondary">
@@ -50,7 +62,19 @@ export function PrinterCard({
         </View>
       </View>
       <PrinterLevels printer={printer} isStale={isStale} />
-      {printer.error !== null && <Notice tone="danger" icon="alert-circle" title={printer.error} />}
+      {errorText && (
+        <Notice
+          tone={isStale ? 'neutral' : 'danger'}
+          icon="alert-circle"
+          title={errorText.title}
+          message={errorText.advice}
+        />
+      )}
+      {levelNote !== null && (
+        <Text variant="caption" color="secondary">
+          {levelNote}
+        </Text>
+      )}
     </Card>
   );
 }

@@ -1,7 +1,8 @@
-import { DEFAULT_THRESHOLD_PCT, type PrinterStatus } from '@boothline/domain';
+import type { PrinterStatus } from '@boothline/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useThresholdPct } from '../../hooks/useAlertPrefs';
 import { strings } from '../../locales/en';
 import { LevelMeter } from '../ui/LevelMeter';
 
@@ -11,7 +12,11 @@ interface PrinterLevelsProps {
 }
 
 export function PrinterLevels({ printer, isStale }: PrinterLevelsProps): ReactElement {
-  const meterProps = { thresholdPct: DEFAULT_THRESHOLD_PCT, isStale };
+  const meterProps = {
+    thresholdPct: useThresholdPct(),
+    isStale,
+    isEstimated: printer.isEstimated ?? false,
+  };
   return (
     <View className="grow flex-row gap-4">
       <LevelMeter label={strings.printer.paper} levelPct={printer.paperPct} {...meterProps} />

@@ -1,7 +1,6 @@
 import {
   type Booth,
   type BoothStatus,
-  getCounterValue,
   isOnlineStatus,
   type PrinterStatus,
   SECOND_MS,
@@ -10,12 +9,14 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useBooth, usePrinterStatus } from '../../hooks/useBooth';
+import { useIsOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
-import { formatAge, formatCount } from '../../locales/format';
+import { formatAge, formatCounter } from '../../locales/format';
 import { OnlineDot, StatusBadge } from '../booths/BoothStatus';
 import { PrinterLevels } from '../booths/PrinterLevels';
 import { CARD_CLASS_NAME } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
 function LastSeenText({ lastSeenAt }: Pick<Booth, 'lastSeenAt'>): string {
@@ -23,13 +24,10 @@ function LastSeenText({ lastSeenAt }: Pick<Booth, 'lastSeenAt'>): string {
 }
 
 function PrintCounter({ booth, printer }: { booth: Booth; printer: PrinterStatus }): ReactElement {
-  const { totalPrints } = printer;
   return (
     <View className="min-w-[68px] max-w-[40%]">
       <Text variant="figure" isTabular>
-        {formatCount(
-          totalPrints === null ? null : getCounterValue(totalPrints, booth.counterBaseline),
-        )}
+        {formatCounter(booth, printer.totalPrints)}
       </Text>
       <Text variant="caption" color="secondary" numberOfLines={1}>
         {booth.counterLabel}
@@ -52,6 +50,7 @@ export const BoothCard = memo(function BoothCard({
 }: BoothCardProps): ReactElement | null {
   const { data: booth } = useBooth(boothId);
   const printer = usePrinterStatus(boothId);
+  const isAppOffline = useIsOffline();
   if (!booth) return null;
   const isOnline = isOnlineStatus(status);
 
@@ -83,10 +82,18 @@ export const BoothCard = memo(function BoothCard({
         <View className="flex-row items-center gap-4">
           {booth.counterVisible && <PrintCounter booth={booth} printer={printer} />}
           <View className="flex-1">
-            <PrinterLevels printer={printer} isStale={!isOnline} />
+            <PrinterLevels printer={printer} isStale={!isOnline || isAppOffline} />
           </View>
         </View>
       )}
+      {isOnline && printer?.error ? (
+        <View className="flex-row items-center gap-2 rounded-xl bg-dangerTint px-3 py-2">
+          <Icon name="alert-circle" color="danger" size={17} />
+          <Text variant="captionStrong" color="danger" numberOfLines={2} className="flex-1">
+            {printer.error}
+          </Text>
+        </View>
+      ) : null}
     </Pressable>
   );
 });

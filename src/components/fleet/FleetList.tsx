@@ -8,17 +8,19 @@ import {
   type FleetEntry,
   type FleetFilter,
   matchesFilter,
+  needsAttention,
   searchFleet,
 } from '../../services/booths/fleetFilter';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { AttentionPanel } from './AttentionPanel';
 import { BoothCard } from './BoothCard';
 import { FleetToolbar } from './FleetToolbar';
 
 /** The bottom padding lets the last card scroll clear of the floating button. */
 const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 80 };
 
-/** The search field, the status chips and the cards that match them. */
+/** The attention panel, the search field, the status chips and the cards that match them. */
 export const FleetList = memo(function FleetList({
   entries,
 }: {
@@ -46,8 +48,16 @@ export const FleetList = memo(function FleetList({
     setSearchText(null);
   }
 
-  return (
+  const [firstIssue, ...otherIssues] = entries.filter(needsAttention);
+  const header = (
     <>
+      {firstIssue && searchText === null && (
+        <AttentionPanel
+          entries={[firstIssue, ...otherIssues]}
+          onOpenBooth={openBooth}
+          onShowAll={() => setFilter('attention')}
+        />
+      )}
       <FleetToolbar
         entries={foundEntries}
         filter={filter}
@@ -55,30 +65,32 @@ export const FleetList = memo(function FleetList({
         onFilterChange={setFilter}
         onSearchTextChange={setSearchText}
       />
-      {visibleEntries.length === 0 ? (
-        <EmptyState
-          icon="search"
-          tone="neutral"
-          title={strings.fleet.noMatchTitle}
-          message={strings.fleet.noMatchMessage}
-        >
-          <Button variant="secondary" label={strings.fleet.showAll} onPress={showAllBooths} />
-        </EmptyState>
-      ) : (
-        <FlashList
-          // A new filter starts at the top.
-          key={filter}
-          data={visibleEntries}
-          renderItem={renderItem}
-          keyExtractor={(entry) => entry.id}
-          contentContainerStyle={CONTENT_STYLE}
-          // Anchoring would hide a booth that moves to the top of the list.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          refreshControl={refreshControl}
-        />
-      )}
     </>
+  );
+  const noMatch = (
+    <EmptyState
+      icon="search"
+      tone="neutral"
+      title={strings.fleet.noMatchTitle}
+      message={strings.fleet.noMatchMessage}
+    >
+      <Button variant="secondary" label={strings.fleet.showAll} onPress={showAllBooths} />
+    </EmptyState>
+  );
+
+  return (
+    <FlashList
+      data={visibleEntries}
+      renderItem={renderItem}
+      keyExtractor={(entry) => entry.id}
+      ListHeaderComponent={header}
+      ListEmptyComponent={noMatch}
+      contentContainerStyle={CONTENT_STYLE}
+      // Anchoring would hide a booth that moves to the top of the list.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    />
   );
 });

@@ -35,7 +35,7 @@ export function FleetToolbar({
   })).filter(({ value, count }) => count > 0 || value === filter || value === 'all');
 
   return (
-    <View className="gap-1 pb-2">
+    <View className="-mx-5 gap-1 pb-2">
       {searchText !== null && (
         <View className="flex-row items-center gap-2 px-5">
           <View className="flex-1">

@@ -6,6 +6,13 @@ import { Icon, type IconName } from './Icon';
 
 const VARIANTS = {
   round: { className: 'h-11 w-11 rounded-full bg-muted', color: 'onMuted', iconSize: 19 },
+  square: { className: 'h-11 w-11 rounded-xl bg-muted', color: 'onMuted', iconSize: 21 },
+  plain: { className: 'h-11 w-11', color: 'primary', iconSize: 24 },
+  raised: {
+    className: 'h-11 w-11 rounded-xl border border-border bg-surface',
+    color: 'content',
+    iconSize: 21,
+  },
   floating: {
     className: 'h-14 w-14 rounded-full bg-action shadow-lg',
     color: 'onAction',

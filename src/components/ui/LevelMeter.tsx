@@ -3,13 +3,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '../../locales/en';
+import type { ColorToken } from '../../theme/palette';
 import { Text } from './Text';
 
-const BAR_CLASS_NAMES: Record<LevelSeverity | 'stale', string> = {
-  normal: 'bg-levelNormal',
-  low: 'bg-levelLow',
-  critical: 'bg-levelCritical',
-  stale: 'bg-levelStale',
+const SEVERITY_STYLES: Record<
+  LevelSeverity | 'stale',
+  { barClassName: string; textColor: ColorToken }
+> = {
+  normal: { barClassName: 'bg-levelNormal', textColor: 'content' },
+  low: { barClassName: 'bg-levelLow', textColor: 'content' },
+  critical: { barClassName: 'bg-levelCritical', textColor: 'danger' },
+  stale: { barClassName: 'bg-levelStale', textColor: 'secondary' },
 };
 
 interface LevelMeterProps {
@@ -18,13 +22,19 @@ interface LevelMeterProps {
   levelPct: number | null;
   thresholdPct: number;
   isStale: boolean;
+  isEstimated: boolean;
 }
 
+/** The gaps that cut an estimated level's bar into segments. */
+const SEGMENT_GAP_COUNT = 9;
+
+/** A stale level is grey, an estimated one is segmented with a "~", and an unknown one is empty. */
 export function LevelMeter({
   label,
   levelPct,
   thresholdPct,
   isStale,
+  isEstimated,
 }: LevelMeterProps): ReactElement {
   const severity =
     isStale || levelPct === null ? 'stale' : getLevelSeverity(levelPct, thresholdPct);
@@ -34,19 +44,24 @@ export function LevelMeter({
         <Text variant="caption" color="secondary">
           {label}
         </Text>
-        <Text
-          variant="captionStrong"
-          isTabular
-          color={severity === 'critical' ? 'danger' : 'content'}
-        >
-          {levelPct === null ? strings.common.unknownValue : `${levelPct}%`}
+        <Text variant="captionStrong" isTabular color={SEVERITY_STYLES[severity].textColor}>
+          {levelPct === null
+            ? strings.common.unknownValue
+            : `${isEstimated ? '~' : ''}${levelPct}%`}
         </Text>
       </View>
       <View className="h-1.5 overflow-hidden rounded-full bg-muted">
         <View
-          className={`h-full rounded-full ${BAR_CLASS_NAMES[severity]}`}
+          className={`h-full rounded-full ${SEVERITY_STYLES[severity].barClassName}`}
           style={{ width: `${levelPct ?? 0}%` }}
         />
+        {isEstimated && (
+          <View className="absolute inset-0 flex-row justify-evenly">
+            {Array.from({ length: SEGMENT_GAP_COUNT }, (_, index) => (
+              <View key={index} className="w-0.5 bg-surface" />
+            ))}
+          </View>
+        )}
       </View>
     </View>
   );

@@ -33,10 +33,12 @@ export function ListGroup({
   );
 }
 
-interface ListRowProps {
+export interface ListRowProps {
   title: string;
   detail?: string;
   value?: string;
+  /** Drawn after the text, such as a badge. */
+  accessory?: ReactNode;
   icon?: IconName;
   tone?: Tone;
   /** Makes the row a button with a chevron. */
@@ -50,6 +52,7 @@ export function ListRow({
   title,
   detail,
   value,
+  accessory,
   icon,
   tone = 'neutral',
   onPress,
@@ -71,6 +74,7 @@ export function ListRow({
           {value}
         </Text>
       ) : null}
+      {accessory}
     </>
   );
 

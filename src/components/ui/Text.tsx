@@ -20,6 +20,7 @@ const VARIANTS = {
   bodyStrong: { fontFamily: semibold, fontSize: 15, lineHeight: 21 },
   caption: { fontFamily: regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: semibold, fontSize: 13, lineHeight: 18 },
+  small: { fontFamily: regular, fontSize: 11, lineHeight: 14 },
   label: {
     fontFamily: semibold,
     fontSize: 11,

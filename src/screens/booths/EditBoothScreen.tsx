@@ -1,11 +1,12 @@
+import { BOOTH_NAME_MAX_LENGTH, boothNameSchema } from '@boothline/domain';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { BoothLoader } from '../../components/booths/BoothLoader';
-import { BoothNameForm } from '../../components/booths/BoothNameForm';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
+import { TextSettingForm } from '../../components/layout/TextSettingForm';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { ListGroup, ListRow } from '../../components/ui/List';
-import { useBooth, useDeleteBooth } from '../../hooks/useBooth';
+import { useBooth, useDeleteBooth, useSaveBooth } from '../../hooks/useBooth';
 import { useIsOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -14,6 +15,7 @@ export function EditBoothScreen({ navigation, route }: RootScreenProps<'EditBoot
   const { boothId } = route.params;
   const isOffline = useIsOffline();
   const isDeleted = useBooth(boothId).data === null;
+  const saveBooth = useSaveBooth(boothId);
   const deleteBooth = useDeleteBooth(boothId);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
 
@@ -31,7 +33,14 @@ export function EditBoothScreen({ navigation, route }: RootScreenProps<'EditBoot
       <BoothLoader boothId={boothId}>
         {(booth) => (
           <ScreenContent>
-            <BoothNameForm booth={booth} onSaved={navigation.goBack} />
+            <TextSettingForm
+              label={strings.editBooth.nameLabel}
+              initialText={booth.name}
+              schema={boothNameSchema}
+              invalidMessage={strings.editBooth.nameInvalid(BOOTH_NAME_MAX_LENGTH)}
+              onSave={(name) => saveBooth({ name })}
+              onSaved={navigation.goBack}
+            />
             <ListGroup title={strings.editBooth.manage}>
               <ListRow
                 icon="link"

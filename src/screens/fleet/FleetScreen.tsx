@@ -4,14 +4,14 @@ import { getHours } from 'date-fns';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
+import { AlertsButton } from '../../components/alerts/AlertsButton';
+import { EmptyFleet } from '../../components/fleet/EmptyFleet';
 import { FleetList } from '../../components/fleet/FleetList';
 import { FleetSkeleton } from '../../components/fleet/FleetSkeleton';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { Avatar } from '../../components/ui/Avatar';
-import { Button } from '../../components/ui/Button';
-import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useFleet } from '../../hooks/useFleet';
@@ -26,27 +26,9 @@ function FleetContent(): ReactElement {
   const { entries, error } = useFleet();
   const isOwner = useIsOwner();
   const isOffline = useIsOffline();
-  const openAddBooth = (): void => navigation.navigate('AddBooth', {});
 
   if (error || !entries) return <QueryFallback error={error} skeleton={<FleetSkeleton />} />;
-  if (entries.length === 0) {
-    return (
-      <EmptyState
-        icon="camera"
-        title={strings.fleet.emptyTitle}
-        message={isOwner ? strings.fleet.emptyMessage : strings.fleet.emptyStaffMessage}
-      >
-        {isOwner && (
-          <Button
-            label={strings.fleet.addBooth}
-            icon="add"
-            isDisabled={isOffline}
-            onPress={openAddBooth}
-          />
-        )}
-      </EmptyState>
-    );
-  }
+  if (entries.length === 0) return <EmptyFleet />;
   return (
     <>
       <FleetList entries={entries} />
@@ -56,7 +38,7 @@ function FleetContent(): ReactElement {
             variant="floating"
             icon="add"
             label={strings.fleet.addBooth}
-            onPress={openAddBooth}
+            onPress={() => navigation.navigate('AddBooth', {})}
           />
         </View>
       )}
@@ -74,6 +56,7 @@ export function FleetScreen(): ReactElement {
   return (
     <Screen hasNativeHeader={false}>
       <TabHeader title={strings.fleet.title} overline={strings.fleet.greeting(hour)}>
+        <AlertsButton />
         <Pressable
           role="button"
           aria-label={strings.account.title}

@@ -14,7 +14,10 @@ export interface PairingCode {
 }
 
 /** The fields of a booth that its owner writes. */
-export type BoothSettings = Pick<Booth, 'name'>;
+export type BoothSettings = Pick<
+  Booth,
+  'name' | 'counterVisible' | 'counterLabel' | 'counterBaseline'
+>;
 
 export interface BoothService {
   subscribeToBooths(orgId: string, observer: Observer<DocumentMap<Booth>>): Unsubscribe;

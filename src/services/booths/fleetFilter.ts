@@ -1,13 +1,30 @@
-import type { BoothStatus } from '@boothline/domain';
+import type { AlertType, BoothStatus } from '@boothline/domain';
 
 /** The part of a booth that decides whether and where the Fleet lists it. */
 export interface FleetEntry {
   id: string;
   name: string;
   status: BoothStatus;
+  /** Why the booth needs attention. */
+  issue: AlertType | null;
 }
 
-export const FLEET_FILTERS = ['all', 'running', 'idle', 'stopped', 'locked', 'offline'] as const;
+export interface AttentionEntry extends FleetEntry {
+  issue: AlertType;
+}
+
+/** From the most urgent: guests cannot print, may not be served at all, or soon cannot print. */
+const ISSUE_ORDER = ['printerError', 'offline', 'paperLow', 'ribbonLow', null];
+
+export const FLEET_FILTERS = [
+  'all',
+  'attention',
+  'running',
+  'idle',
+  'stopped',
+  'locked',
+  'offline',
+] as const;
 export type FleetFilter = (typeof FLEET_FILTERS)[number];
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
@@ -20,8 +37,13 @@ function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-export function matchesFilter({ status }: FleetEntry, filter: FleetFilter): boolean {
-  return filter === 'all' || filter === (status === 'restarting' ? 'offline' : status);
+export function needsAttention(entry: FleetEntry): entry is AttentionEntry {
+  return entry.issue !== null;
+}
+
+export function matchesFilter(entry: FleetEntry, filter: FleetFilter): boolean {
+  if (filter === 'attention') return needsAttention(entry);
+  return filter === 'all' || filter === (entry.status === 'restarting' ? 'offline' : entry.status);
 }
 
 export function searchFleet(entries: FleetEntry[], searchText: string): FleetEntry[] {
@@ -31,6 +53,11 @@ export function searchFleet(entries: FleetEntry[], searchText: string): FleetEnt
 }
 
 /** Sorts by name, with "Booth 2" before "Booth 10". */
-export function sortFleet(entries: FleetEntry[]): FleetEntry[] {
+export function sortByName<Entry extends { name: string }>(entries: Entry[]): Entry[] {
   return [...entries].sort((first, second) => nameCollator.compare(first.name, second.name));
+}
+
+/** Keeps the order of booths that are equally urgent. */
+export function sortByUrgency(entries: FleetEntry[]): FleetEntry[] {
+  return ISSUE_ORDER.flatMap((issue) => entries.filter((entry) => entry.issue === issue));
 }

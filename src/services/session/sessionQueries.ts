@@ -1,4 +1,11 @@
-import type { Booth, Command, Organization, PrinterStatus } from '@boothline/domain';
+import type {
+  Alert,
+  AlertPrefs,
+  Booth,
+  Command,
+  Organization,
+  PrinterStatus,
+} from '@boothline/domain';
 
 import type { Session } from '../auth/authService';
 import type { LiveQuery } from '../cache/liveQueries';
@@ -6,19 +13,25 @@ import type { ConnectionMonitor } from '../connection/connectionMonitor';
 import type { Services } from '../createServices';
 import type { DocumentMap, WithId } from '../subscription';
 
+export const ALERT_PAGE_SIZE = 50;
+
 /** Every live query of a signed-in user. */
 export interface SessionQueries {
   organization: LiveQuery<Organization | null>;
   booths: LiveQuery<DocumentMap<Booth>>;
   printerStatuses: LiveQuery<DocumentMap<PrinterStatus>>;
+  alertPrefs: LiveQuery<Partial<AlertPrefs> | null>;
+  unreadAlerts: LiveQuery<WithId<Alert>[]>;
+  getAlerts(count: number): LiveQuery<WithId<Alert>[]>;
   getLatestCommand(boothId: string): LiveQuery<WithId<Command>[]>;
 }
 
 export function createSessionQueries(
   services: Services,
-  { orgId }: Session,
+  session: Session,
   connectionMonitor: ConnectionMonitor,
 ): SessionQueries {
+  const { orgId } = session;
   return {
     organization: {
       queryKey: [orgId, 'organization'],
@@ -40,6 +53,18 @@ export function createSessionQueries(
       queryKey: [orgId, 'printerStatuses'],
       subscribe: (observer) => services.booths.subscribeToPrinterStatuses(orgId, observer),
     },
+    alertPrefs: {
+      queryKey: [orgId, 'alertPrefs'],
+      subscribe: (observer) => services.alerts.subscribeToPrefs(session, observer),
+    },
+    unreadAlerts: {
+      queryKey: [orgId, 'unreadAlerts'],
+      subscribe: (observer) => services.alerts.subscribeToUnreadAlerts(session, observer),
+    },
+    getAlerts: (count) => ({
+      queryKey: [orgId, 'alerts', count],
+      subscribe: (observer) => services.alerts.subscribeToAlerts(session, count, observer),
+    }),
     getLatestCommand: (boothId) => ({
       queryKey: [orgId, 'latestCommand', boothId],
       subscribe: (observer) => services.commands.subscribeToLatestCommand(orgId, boothId, observer),

@@ -13,7 +13,7 @@ import { createConnectionMonitor } from '../connection/connectionMonitor';
 import { createServerClock, type ServerClock } from '../connection/serverClock';
 import type { Services } from '../createServices';
 import type { Unsubscribe } from '../subscription';
-import { createSessionQueries, type SessionQueries } from './sessionQueries';
+import { ALERT_PAGE_SIZE, createSessionQueries, type SessionQueries } from './sessionQueries';
 
 /** The state that lives exactly as long as one signed-in session. */
 export interface SessionScope {
@@ -45,6 +45,9 @@ export function createSessionScope(
     queries.organization,
     queries.booths,
     queries.printerStatuses,
+    queries.alertPrefs,
+    queries.unreadAlerts,
+    queries.getAlerts(ALERT_PAGE_SIZE),
   ];
   const cachedKeys = cachedQueries.map((query) => query.queryKey);
   const cache = createOfflineCache(services.storage, queryClient, session.userId, cachedKeys);

@@ -12,7 +12,10 @@ const SESSION_STORAGE_KEY = 'cache/v1/session';
  * Keeps `store` in step with Firebase. The stored session opens the app first, because Firebase
  * waits for the network before it reports a user.
  */
-export function startSessionSync({ auth, storage }: Services, store: SessionStore): Unsubscribe {
+export function startSessionSync(
+  { auth, pushDevice, storage }: Services,
+  store: SessionStore,
+): Unsubscribe {
   let isStopped = false;
   let unsubscribeFromUserId: Unsubscribe | undefined;
   let unsubscribeFromSession: Unsubscribe | undefined;
@@ -32,6 +35,7 @@ export function startSessionSync({ auth, storage }: Services, store: SessionStor
   function handleUserId(userId: string | null): void {
     unsubscribeFromSession?.();
     if (userId !== getCurrentSession()?.userId) {
+      if (getCurrentSession()) pushDevice.unregister().catch(console.warn);
       store.setState({ status: userId ? 'loadingAccount' : 'signedOut' }, true);
       clearOfflineCache(storage).catch(console.warn);
     }

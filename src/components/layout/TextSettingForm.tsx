@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { useAction } from '../../hooks/useAction';
+import { useIsOffline } from '../../hooks/useConnection';
+import { strings } from '../../locales/en';
+import { Button } from '../ui/Button';
+import { ErrorNotice } from '../ui/Notice';
+import { TextField } from '../ui/TextField';
+import { DiscardGuard } from './DiscardGuard';
+
+interface TextSettingFormProps {
+  label: string;
+  initialText: string;
+  schema: z.ZodType<string, string>;
+  /** Shown at the field when `schema` refuses the input. */
+  invalidMessage: string;
+  onSave(text: string): Promise<void>;
+  /** May leave the screen. Must keep its identity between renders. */
+  onSaved?(): void;
+}
+
+/** One text field with its Save button. It asks before unsaved input is left behind. */
+export function TextSettingForm({
+  label,
+  initialText,
+  schema,
+  invalidMessage,
+  onSave,
+  onSaved,
+}: TextSettingFormProps): ReactElement {
+  const isOffline = useIsOffline();
+  const save = useAction(onSave);
+  const [hasSaved, setHasSaved] = useState(false);
+  const { control, handleSubmit, reset } = useForm({
+    resolver: zodResolver(z.object({ text: schema })),
+    defaultValues: { text: initialText },
+  });
+  const { field, fieldState } = useController({ control, name: 'text' });
+  const canSave = fieldState.isDirty && !isOffline;
+  const isSaved = hasSaved && !fieldState.isDirty;
+
+  const submitForm = handleSubmit(({ text }) =>
+    save.run(text, () => {
+      reset({ text });
+      setHasSaved(true);
+    }),
+  );
+
+  // Waits for the render that lifts the DiscardGuard.
+  useEffect(() => {
+    if (isSaved) onSaved?.();
+  }, [isSaved, onSaved]);
+
+  return (
+    <>
+      <TextField
+        label={label}
+        value={field.value}
+        onChangeText={field.onChange}
+        errorText={fieldState.error && invalidMessage}
+        readOnly={save.isRunning}
+        autoCapitalize="words"
+        enterKeyHint="done"
+        onSubmitEditing={() => canSave && submitForm()}
+      />
+      <ErrorNotice error={save.error} />
+      <Button
+        label={isSaved ? strings.common.saved : strings.common.save}
+        icon={isSaved ? 'checkmark' : undefined}
+        isDisabled={!canSave}
+        isLoading={save.isRunning}
+        onPress={submitForm}
+      />
+      <DiscardGuard hasChanges={fieldState.isDirty} />
+    </>
+  );
+}

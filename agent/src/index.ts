@@ -5,6 +5,7 @@ export { OperatorError } from './errors';
 export type { Logger } from './logger';
 export type { PowerAction, PowerControl } from './power/powerControl';
 export type { PrinterSource } from './printer/printerSource';
+export { createStatusFileSource } from './printer/statusFile/statusFileSource';
 export {
   createHttpServerClient,
   type ServerClient,

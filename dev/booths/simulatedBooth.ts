@@ -2,6 +2,7 @@ import {
   createAgent,
   createFileStorage,
   createHttpServerClient,
+  createStatusFileSource,
   uptimeClock,
   type Agent,
   type AgentDependencies,
@@ -28,6 +29,8 @@ export interface SimulatedBoothOptions {
   stateDirectory: string;
   os?: string;
   printer?: PrinterReport | null;
+  /** Reads this Hot Folder Print status file with the real source, instead of `printer`. */
+  statusFilePath?: string;
   location?: Coordinates;
   isSoftwareRunning?: boolean;
   rebootDurationMs?: number;
@@ -69,7 +72,13 @@ export async function createSimulatedBooth(
 ): Promise<SimulatedBooth> {
   const { serverUrl, pollIntervalMs, rebootDurationMs = DEFAULT_REBOOT_DURATION_MS } = options;
   const software = new FakeBoothSoftware();
-  const printerSource = new FakePrinterSource(options.printer);
+  const system = { wallClock: systemClock, monotonicClock: uptimeClock, logger: silentLogger };
+  const simulationController = new AbortController();
+  const { signal } = simulationController;
+  const fakePrinterSource = new FakePrinterSource(options.printer);
+  const statusFileSource = options.statusFilePath
+    ? await createStatusFileSource(options.statusFilePath, { ...system, signal })
+    : null;
   const powerControl = new FakePowerControl(performPowerAction);
   const network = new FakeNetwork();
   const createClient = network.wrapClientFactory(createHttpServerClient);
@@ -77,15 +86,13 @@ export async function createSimulatedBooth(
     os: options.os ?? 'Windows 11 Pro',
     software,
     powerControl,
-    printerSource,
+    printerSource: statusFileSource ?? fakePrinterSource,
     location: options.location,
     createServerClient: pollIntervalMs
       ? withIntervalPolling(createClient, pollIntervalMs)
       : createClient,
     storage: await createFileStorage(options.stateDirectory),
-    wallClock: systemClock,
-    monotonicClock: uptimeClock,
-    logger: silentLogger,
+    ...system,
   };
 
   software.setRunning(options.isSoftwareRunning ?? false);
@@ -130,10 +137,10 @@ export async function createSimulatedBooth(
         state: isPoweredOn ? state : 'offline',
         isPoweredOn,
         isNetworkConnected: network.isConnected(),
-        printer: printerSource.getReport(),
+        printer: statusFileSource?.getPrinter()?.report ?? fakePrinterSource.getReport(),
       };
     },
-    setPrinter: (report) => printerSource.setReport(report),
+    setPrinter: (report) => fakePrinterSource.setReport(report),
     setSoftwareRunning: (isRunning) => software.setRunning(isRunning && isPoweredOn),
     setLaunchError(text) {
       software.launchError = text;
@@ -145,6 +152,9 @@ export async function createSimulatedBooth(
       await setPower(true);
     },
     powerOff: () => setPower(false),
-    stop: () => setPower(false),
+    stop() {
+      simulationController.abort();
+      return setPower(false);
+    },
   };
 }

@@ -8,8 +8,20 @@ service cloud.firestore {
       return request.auth != null;
     }
 
+    function isUser(userId) {
+      return isSignedIn() && request.auth.uid == userId;
+    }
+
+    function getChangedFields() {
+      return request.resource.data.diff(resource.data).affectedKeys();
+    }
+
     function changesOnly(fields) {
-      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+      return getChangedFields().hasOnly(fields);
+    }
+
+    function isUnchanged(field) {
+      return !(field in getChangedFields());
     }
 
     // One trimmed, non-empty line.
@@ -18,7 +30,34 @@ service cloud.firestore {
     }
 
     match /users/{userId} {
-      allow get: if isSignedIn() && request.auth.uid == userId;
+      // Every field is optional, so an absent one is checked as a valid default.
+      function isAlertPrefs(prefs) {
+        let fields = ['paperLow', 'ribbonLow', 'printerError', 'offline', 'thresholdPct', 'mutedBoothIds'];
+        let thresholdPct = prefs.get('thresholdPct', 15);
+        let mutedBoothIds = prefs.get('mutedBoothIds', []);
+        return prefs.keys().hasOnly(fields)
+          && prefs.get('paperLow', true) is bool
+          && prefs.get('ribbonLow', true) is bool
+          && prefs.get('printerError', true) is bool
+          && prefs.get('offline', true) is bool
+          // MIN_THRESHOLD_PCT, MAX_THRESHOLD_PCT
+          && thresholdPct is int && thresholdPct >= 5 && thresholdPct <= 50
+          // MAX_BOOTHS_PER_ORGANIZATION
+          && mutedBoothIds is list && mutedBoothIds.size() <= 2000
+          // Rules have no loops, so the IDs are checked as one string.
+          && mutedBoothIds.join('/').matches('([A-Za-z0-9_-]{1,128}(/|$))*');
+      }
+
+      allow get: if isUser(userId);
+
+      match /settings/alertPrefs {
+        allow get: if isUser(userId);
+        allow create, update: if isUser(userId) && isAlertPrefs(request.resource.data);
+      }
+
+      match /pushTokens/{tokenId} {
+        allow read: if isUser(userId);
+      }
     }
 
     match /organizations/{orgId} {
@@ -57,6 +96,16 @@ service cloud.firestore {
           && command.expiresAt <= request.time + duration.value(75, 's');
       }
 
+      function isBoothSettingsUpdate(booth) {
+        return changesOnly(['name', 'counterVisible', 'counterLabel', 'counterBaseline'])
+          // BOOTH_NAME_MAX_LENGTH
+          && (isUnchanged('name') || isName(booth.name, 60))
+          && (isUnchanged('counterVisible') || booth.counterVisible is bool)
+          // COUNTER_LABEL_MAX_LENGTH
+          && (isUnchanged('counterLabel') || isName(booth.counterLabel, 24))
+          && (isUnchanged('counterBaseline') || booth.counterBaseline is int);
+      }
+
       allow get: if isMember();
       // ORGANIZATION_NAME_MAX_LENGTH
       allow update: if isOwner() && changesOnly(['name']) && isName(request.resource.data.name, 60);
@@ -67,12 +116,19 @@ service cloud.firestore {
 
       match /booths/{boothId} {
         allow read: if isMember();
-        // BOOTH_NAME_MAX_LENGTH
-        allow update: if isOwner() && changesOnly(['name']) && isName(request.resource.data.name, 60);
+        allow update: if isOwner() && isBoothSettingsUpdate(request.resource.data);
       }
 
       match /printerStatuses/{boothId} {
         allow read: if isMember();
+      }
+
+      match /alerts/{alertId} {
+        allow read: if isMember() && isUser(resource.data.userId);
+        allow update: if isMember()
+          && isUser(resource.data.userId)
+          && changesOnly(['readAt'])
+          && request.resource.data.readAt == request.time;
       }
 
       match /commands/{commandId} {

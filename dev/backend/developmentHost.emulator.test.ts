@@ -30,11 +30,12 @@ test('/dev/emails lists mail oldest first, for one address or for all', async ()
 });
 
 test("/dev/pushes lists one user's pushes", async () => {
-  await host.push.send('first', 'Title', 'Body');
-  await host.push.send('second', 'Other', 'Other');
+  const data = { boothId: 'booth', alertIds: ['alert'] };
+  await host.push.send('first', 'Title', 'Body', data);
+  await host.push.send('second', 'Other', 'Other', data);
 
   expect(await getJson('/dev/pushes?userId=first')).toEqual([
-    { userId: 'first', title: 'Title', body: 'Body' },
+    { userId: 'first', title: 'Title', body: 'Body', data },
   ]);
 });
 

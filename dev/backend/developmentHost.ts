@@ -90,9 +90,9 @@ export async function startDevelopmentHost(
   const firestore = getFirestore(adminApp);
   const auth = getAuth(adminApp);
   const inbox = await startInbox();
-  const push = new FakePush();
+  const push = new FakePush({ firestore, clock });
   const mailer = createSmtpMailer({ url: inbox.smtpUrl, from: MAIL_FROM });
-  const functions = createFunctions({ firestore, auth, mailer, clock });
+  const functions = createFunctions({ firestore, auth, mailer, push, clock });
 
   const app = express()
     .use(FUNCTIONS_PATH, createFunctionsRouter(functions))

@@ -1,23 +1,23 @@
-import type { PushService } from '@boothline/functions';
+import type { AlertPushData } from '@boothline/domain';
+import { type PushService, PushTokenStore } from '@boothline/functions';
 
 export interface Push {
   userId: string;
   title: string;
   body: string;
+  data: AlertPushData;
 }
 
-/** Records registrations and pushes in memory. */
-export class FakePush implements PushService {
-  readonly userIdsByToken = new Map<string, string>();
+/** Stores tokens as in production, and records each push in memory, even for a user without one. */
+export class FakePush extends PushTokenStore implements PushService {
   private readonly pushes: Push[] = [];
 
-  async register(userId: string, token: string): Promise<void> {
-    this.userIdsByToken.set(token, userId);
+  async send(userId: string, title: string, body: string, data: AlertPushData): Promise<void> {
+    this.pushes.push({ userId, title, body, data });
   }
 
-  async send(userId: string, title: string, body: string): Promise<void> {
-    this.pushes.push({ userId, title, body });
-  }
+  /** A recorded push has no receipt. */
+  async checkReceipts(): Promise<void> {}
 
   /** Returns the pushes sent to `userId`, or all pushes, oldest first. */
   getPushes(userId?: string): Push[] {

@@ -2,7 +2,12 @@ import { expect, test } from 'vitest';
 
 import { readConfiguration } from './configuration';
 
-const VALID = { SMTP_URL: 'smtps://mail.example.com', MAIL_FROM: 'Boothline <a@example.com>' };
+const VALID = {
+  SMTP_URL: 'smtps://mail.example.com',
+  MAIL_FROM: 'Boothline <a@example.com>',
+  EXPO_PUSH_URL: 'https://push.example.com',
+  EXPO_ACCESS_TOKEN: 'token',
+};
 
 test('returns only the configuration variables', () => {
   expect(readConfiguration({ ...VALID, PATH: '/bin' })).toEqual(VALID);

@@ -10,6 +10,7 @@ import { deleteBooth } from './booths/deleteBooth';
 import { detectOfflineBooths } from './booths/detectOfflineBooths';
 import { expireCommands } from './commands/expireCommands';
 import type { Dependencies } from './dependencies';
+import { registerPushToken, unregisterPushToken } from './push/pushTokenCallables';
 import { defineCallable } from './requests/defineCallable';
 
 /** Each booth holds one long poll open, so one instance serves many requests at once. */
@@ -22,9 +23,10 @@ const AGENT_API_OPTIONS: HttpsOptions = {
 };
 
 const EVERY_MINUTE = '* * * * *';
+const EVERY_15_MINUTES = '*/15 * * * *';
 
 export type Functions = Record<CallableName | 'handleAgentRequest', HttpsFunction> &
-  Record<'expireCommands' | 'detectOfflineBooths', ScheduleFunction>;
+  Record<'expireCommands' | 'detectOfflineBooths' | 'checkPushReceipts', ScheduleFunction>;
 
 /** Returns every Cloud Function, keyed by its deployed name. */
 export function createFunctions(dependencies: Dependencies): Functions {
@@ -36,10 +38,13 @@ export function createFunctions(dependencies: Dependencies): Functions {
     })),
     createPairingCode: defineCallable(dependencies, 'createPairingCode', createPairingCode),
     deleteBooth: defineCallable(dependencies, 'deleteBooth', deleteBooth),
+    registerPushToken: defineCallable(dependencies, 'registerPushToken', registerPushToken),
+    unregisterPushToken: defineCallable(dependencies, 'unregisterPushToken', unregisterPushToken),
 
     handleAgentRequest: onRequest(AGENT_API_OPTIONS, createAgentApi(dependencies)),
 
     expireCommands: onSchedule(EVERY_MINUTE, () => expireCommands(dependencies)),
     detectOfflineBooths: onSchedule(EVERY_MINUTE, () => detectOfflineBooths(dependencies)),
+    checkPushReceipts: onSchedule(EVERY_15_MINUTES, () => dependencies.push.checkReceipts()),
   };
 }

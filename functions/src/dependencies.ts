@@ -3,11 +3,13 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Mailer } from './adapters/mailer';
+import type { PushService } from './adapters/pushService';
 
 /** Everything that the functions use outside their own process. */
 export interface Dependencies {
   firestore: Firestore;
   auth: Auth;
   mailer: Mailer;
+  push: PushService;
   clock: Clock;
 }

@@ -4,3 +4,4 @@ export type { PushService } from './adapters/pushService';
 export { createSmtpMailer } from './adapters/smtpMailer';
 export { createFunctions } from './createFunctions';
 export type { Dependencies } from './dependencies';
+export { PushTokenStore } from './push/pushTokenStore';

@@ -24,8 +24,14 @@ beforeAll(async () => {
   inbox = await startInbox();
   await buildFunctions(directory);
   await symlink(path.resolve('node_modules'), path.join(directory, 'node_modules'), 'junction');
-  await writeFile(path.join(directory, '.env.local'), 'MAIL_FROM=no-reply@example.com');
-  await writeFile(path.join(directory, '.secret.local'), `SMTP_URL=${inbox.smtpUrl}`);
+  await writeFile(
+    path.join(directory, '.env.local'),
+    `MAIL_FROM=no-reply@example.com\nEXPO_PUSH_URL=http://${LOOPBACK_HOST}:${await getFreePort()}`,
+  );
+  await writeFile(
+    path.join(directory, '.secret.local'),
+    `SMTP_URL=${inbox.smtpUrl}\nEXPO_ACCESS_TOKEN=test`,
+  );
 
   const port = await getFreePort();
   emulators = await startEmulators({ functions: { directory, port } });

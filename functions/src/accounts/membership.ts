@@ -5,10 +5,14 @@ import { getCollection, getUserRef } from '../database/references';
 import type { Caller } from '../requests/defineCallable';
 import { CallableError } from '../requests/errors';
 
-/** Reads the Member document on every call, so that a removal takes effect at once. */
-async function requireMember(firestore: Firestore, { userId }: Caller): Promise<Member> {
+export function requireUserId({ userId }: Caller): string {
   if (userId === null) throw new CallableError('unauthenticated', 'The caller is signed out');
+  return userId;
+}
 
+/** Reads the Member document on every call, so that a removal takes effect at once. */
+export async function requireMember(firestore: Firestore, caller: Caller): Promise<Member> {
+  const userId = requireUserId(caller);
   const user = (await getUserRef(firestore, userId).get()).data();
   const snapshot =
     user && (await getCollection(firestore, user.orgId, 'members').doc(userId).get());

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@boothline/domain';
 import { createTransport } from 'nodemailer';
 
+import { isLoopbackHost } from './loopback';
 import type { Mailer } from './mailer';
 
-const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '::1'];
 /** Shorter than the 15 s for which the app waits, so that it can show the failure. */
 const SMTP_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -24,7 +24,7 @@ export function getConnectionOptions(smtpUrl: string): ConnectionOptions {
     host,
     port: Number(port) || (secure ? 465 : 587),
     secure,
-    requireTLS: !LOOPBACK_HOSTS.includes(host),
+    requireTLS: !isLoopbackHost(hostname),
     ...(username && {
       auth: { user: decodeURIComponent(username), pass: decodeURIComponent(password) },
     }),

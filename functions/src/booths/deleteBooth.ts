@@ -18,16 +18,18 @@ export async function deleteBooth(
     throw new CallableError('boothNotFound', `Booth ${boothId} does not exist`);
   }
 
-  // Revokes the token. The rules accept no further command for an offline booth.
+  // Revokes the token. The rules accept no further command for an offline booth, and without
+  // a `restartDeadline` the schedule raises no further alert for it.
   await firestore
     .batch()
     .delete(refs.secrets)
-    .update(refs.booth, { state: 'offline', online: false })
+    .update(refs.booth, { state: 'offline', online: false, restartDeadline: null })
     .commit();
 
-  const { docs: commands } = await refs.commands.select().get();
+  const results = await Promise.all([refs.commands.select().get(), refs.alerts.select().get()]);
+  const documents = results.flatMap(({ docs }) => docs);
   const writer = firestore.bulkWriter();
-  await Promise.all([...commands.map((command) => writer.delete(command.ref)), writer.close()]);
+  await Promise.all([...documents.map(({ ref }) => writer.delete(ref)), writer.close()]);
 
   await firestore.batch().delete(refs.printerStatus).delete(refs.booth).commit();
   return {};

@@ -4,6 +4,7 @@ import { DEFAULT_COUNTER_LABEL, type PairRequest, type PairResponse } from '@boo
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { deriveAgentToken } from '../agentApi/agentToken';
+import { clearOfflineAlerts } from '../alerts/offlineAlerts';
 import { cancelUnfinishedCommands } from '../commands/cancelUnfinishedCommands';
 import { requireUnchanged, retryOnConflict } from '../database/conflicts';
 import type { StoredBooth } from '../database/documents';
@@ -17,6 +18,7 @@ import { BOOTH_LIMIT_MESSAGE, isBoothLimitReached } from './boothLimit';
 const NEW_BOOTH_DEFAULTS = {
   lat: null,
   lng: null,
+  locatedAt: null,
   counterVisible: true,
   counterLabel: DEFAULT_COUNTER_LABEL,
   counterBaseline: 0,
@@ -51,6 +53,7 @@ async function redeemPairingCode(
     state: 'idle',
     stateSequence: null,
     online: true,
+    isConnectionLost: false,
     lastSeenAt: now,
     restartDeadline: null,
     pairedAt: now,
@@ -62,10 +65,12 @@ async function redeemPairingCode(
     .update(codeSnapshot.ref, { isUsed: true }, requireUnchanged(codeSnapshot))
     .set(refs.secrets, { tokenHash: computeHash(agentToken) }, { merge: true });
   if (pairingCode.isRepairing) {
-    if (!(await refs.booth.get()).exists) {
+    const booth = await refs.booth.get();
+    if (!booth.exists) {
       throw new AgentError('pairingCodeNotFound', 'code belongs to a deleted booth');
     }
-    batch.update(refs.booth, pairedFields);
+    batch.update(refs.booth, pairedFields, requireUnchanged(booth));
+    await clearOfflineAlerts(batch, refs, booth.data(), now);
     await cancelUnfinishedCommands(batch, refs, now);
   } else {
     if (await isBoothLimitReached(firestore, orgId)) {

@@ -1,48 +1,86 @@
-import { isDeepStrictEqual } from 'node:util';
-
-import type { HeartbeatRequest, HeartbeatResponse } from '@boothline/domain';
+import {
+  canChangeAlerts,
+  getContinuedBaseline,
+  type HeartbeatRequest,
+  type HeartbeatResponse,
+} from '@boothline/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
+import { clearOfflineAlerts } from '../alerts/offlineAlerts';
+import { updatePrinterAlerts } from '../alerts/printerAlerts';
+import { pushAlerts } from '../alerts/pushAlerts';
+import type { RaisedAlert } from '../alerts/raiseAlert';
 import { requireUnchanged, retryOnConflict } from '../database/conflicts';
+import type { StoredBooth } from '../database/documents';
 import { getBoothRefs } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { AgentError } from '../requests/errors';
+import { getChangedPrinterStatus } from './printerStatus';
 import { getStateUpdate, isReportStale } from './stateReport';
 
+function getPositionUpdate(
+  { lat, lng, locatedAt }: HeartbeatRequest,
+  now: Timestamp,
+): Partial<StoredBooth> {
+  if (lat === null || lng === null) return {};
+  const time = Math.min(locatedAt ? Date.parse(locatedAt) : Infinity, now.toMillis());
+  // A Timestamp cannot hold every ISO 8601 year.
+  return { lat, lng, locatedAt: Timestamp.fromMillis(Math.max(0, time)) };
+}
+
+/** Commits the Booth, its PrinterStatus and its alerts atomically, and returns the new alerts. */
+async function writeHeartbeat(
+  dependencies: Dependencies,
+  heartbeat: HeartbeatRequest,
+  credentials: AgentCredentials,
+): Promise<RaisedAlert[]> {
+  const { firestore, clock } = dependencies;
+  const refs = getBoothRefs(firestore, credentials);
+  const [boothSnapshot, printerSnapshot] = await readAsAgent(firestore, credentials, [
+    refs.booth,
+    refs.printerStatus,
+  ]);
+  const booth = boothSnapshot.data();
+  if (!booth || heartbeat.boothId !== credentials.boothId) {
+    throw new AgentError(
+      'boothMismatch',
+      `boothId ${heartbeat.boothId} does not belong to this token`,
+    );
+  }
+
+  const now = Timestamp.fromMillis(clock.now());
+  if (isReportStale(booth, heartbeat)) {
+    await refs.booth.update({ lastSeenAt: now }, requireUnchanged(boothSnapshot));
+    return [];
+  }
+
+  const batch = firestore.batch();
+  const update = { ...getStateUpdate(heartbeat, now), ...getPositionUpdate(heartbeat, now) };
+  const previousPrinter = printerSnapshot.data();
+  const printer = getChangedPrinterStatus(previousPrinter, heartbeat, now);
+  if (printer) {
+    batch.set(refs.printerStatus, printer);
+    update.counterBaseline = getContinuedBaseline(booth.counterBaseline, previousPrinter, printer);
+  }
+  batch.update(refs.booth, update, requireUnchanged(boothSnapshot));
+
+  await clearOfflineAlerts(batch, refs, booth, now);
+  const alerts =
+    printer && canChangeAlerts(previousPrinter, printer)
+      ? await updatePrinterAlerts(dependencies, batch, booth, printer)
+      : [];
+  await batch.commit();
+  return alerts;
+}
+
 /** A routine heartbeat costs three reads in one round trip, and one write. */
-export function recordHeartbeat(
-  { firestore, clock }: Dependencies,
+export async function recordHeartbeat(
+  dependencies: Dependencies,
   heartbeat: HeartbeatRequest,
   credentials: AgentCredentials,
 ): Promise<HeartbeatResponse> {
-  const { boothId, printer, lat, lng } = heartbeat;
-  const refs = getBoothRefs(firestore, credentials);
-
-  return retryOnConflict(async () => {
-    const [booth, printerStatus] = await readAsAgent(firestore, credentials, [
-      refs.booth,
-      refs.printerStatus,
-    ]);
-    if (boothId !== credentials.boothId) {
-      throw new AgentError('boothMismatch', `boothId ${boothId} does not belong to this token`);
-    }
-
-    const now = Timestamp.fromMillis(clock.now());
-    const batch = firestore.batch();
-    if (isReportStale(booth.data(), heartbeat)) {
-      batch.update(refs.booth, { lastSeenAt: now }, requireUnchanged(booth));
-    } else {
-      const position = lat !== null && lng !== null ? { lat, lng } : {};
-      const update = { ...getStateUpdate(heartbeat, now), ...position };
-      batch.update(refs.booth, update, requireUnchanged(booth));
-
-      const stored = printerStatus.data();
-      if (printer && !isDeepStrictEqual(stored, { ...stored, ...printer })) {
-        batch.set(refs.printerStatus, { ...printer, boothId, updatedAt: now });
-      }
-    }
-    await batch.commit();
-    return { serverTime: new Date(clock.now()).toISOString() };
-  });
+  const alerts = await retryOnConflict(() => writeHeartbeat(dependencies, heartbeat, credentials));
+  await pushAlerts(dependencies, alerts);
+  return { serverTime: new Date(dependencies.clock.now()).toISOString() };
 }

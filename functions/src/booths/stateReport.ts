@@ -21,6 +21,7 @@ export function getStateUpdate(
   return {
     state,
     online: state !== 'offline',
+    isConnectionLost: false,
     lastSeenAt: now,
     ...(sequence !== undefined && { stateSequence: sequence }),
   };

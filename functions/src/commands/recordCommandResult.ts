@@ -6,6 +6,7 @@ import {
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
+import { clearOfflineAlerts } from '../alerts/offlineAlerts';
 import { getStateUpdate, isReportStale, type StateReport } from '../booths/stateReport';
 import { requireUnchanged, retryOnConflict } from '../database/conflicts';
 import type { StoredBooth, StoredCommand } from '../database/documents';
@@ -45,10 +46,10 @@ export function recordCommandResult(
   credentials: AgentCredentials,
 ): Promise<void> {
   const commandRef = getCollection(firestore, credentials.orgId, 'commands').doc(commandId);
-  const boothRef = getBoothRefs(firestore, credentials).booth;
+  const refs = getBoothRefs(firestore, credentials);
 
   return retryOnConflict(async () => {
-    const [snapshot, booth] = await readAsAgent(firestore, credentials, [commandRef, boothRef]);
+    const [snapshot, booth] = await readAsAgent(firestore, credentials, [commandRef, refs.booth]);
     const command = snapshot.data();
     if (!command) throw new AgentError('commandNotFound', `Command ${commandId} does not exist`);
     if (command.boothId !== credentials.boothId) {
@@ -69,8 +70,9 @@ export function recordCommandResult(
     );
     const boothUpdate = getBoothUpdate(booth.data(), command, result, now);
     if (Object.keys(boothUpdate).length > 0) {
-      batch.update(boothRef, boothUpdate, requireUnchanged(booth));
+      batch.update(refs.booth, boothUpdate, requireUnchanged(booth));
     }
+    if (boothUpdate.state) await clearOfflineAlerts(batch, refs, booth.data(), now);
     await batch.commit();
   });
 }

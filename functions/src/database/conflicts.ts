@@ -17,8 +17,19 @@ export function requireUnchanged(snapshot: Pick<DocumentSnapshot, 'updateTime'>)
 }
 
 /** True if a write failed because its document was changed, created or deleted concurrently. */
-export function isConflict(error: unknown): boolean {
+function isConflict(error: unknown): boolean {
   return error instanceof Error && 'code' in error && CONFLICT_STATUSES.includes(error.code);
+}
+
+/** Resolves with false if `write` failed with a conflict, and with true if it succeeded. */
+export async function tryWrite(write: Promise<unknown>): Promise<boolean> {
+  try {
+    await write;
+    return true;
+  } catch (error) {
+    if (!isConflict(error)) throw error;
+    return false;
+  }
 }
 
 /**

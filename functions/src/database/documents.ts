@@ -1,4 +1,4 @@
-import type { Booth, Command, Member, PrinterStatus } from '@boothline/domain';
+import type { Alert, Booth, Command, Member, OpenAlert, PrinterStatus } from '@boothline/domain';
 import type { Timestamp } from 'firebase-admin/firestore';
 
 export interface StoredBooth extends Booth<Timestamp> {
@@ -18,6 +18,23 @@ export interface BoothSecrets {
 /** A Firestore TTL policy removes the document some time after `deleteAt`. */
 interface TemporaryDocument {
   deleteAt: Timestamp;
+}
+
+export interface StoredAlert extends Alert<Timestamp>, OpenAlert, TemporaryDocument {}
+
+/** `users/{uid}/pushTokens/{hash of token}` */
+export interface PushToken {
+  userId: string;
+  token: string;
+  platform: 'ios' | 'android';
+  registeredAt: Timestamp;
+}
+
+/** A push that the push service has accepted, and whose receipt has not been read. */
+export interface PushTicket extends TemporaryDocument {
+  userId: string;
+  token: string;
+  sentAt: Timestamp;
 }
 
 export interface SignInCode extends TemporaryDocument {
@@ -47,6 +64,7 @@ export interface ServerDocuments {
   signInCodes: SignInCode;
   pairingCodes: PairingCode;
   rateLimits: RateLimitWindow;
+  pushTickets: PushTicket;
 }
 
 /** The document type of each collection under `organizations/{orgId}`. */
@@ -56,4 +74,5 @@ export interface OrganizationDocuments {
   boothSecrets: BoothSecrets;
   printerStatuses: PrinterStatus<Timestamp>;
   commands: StoredCommand;
+  alerts: StoredAlert;
 }

@@ -1,4 +1,11 @@
-import { getOrganizationPath, getUserPath, type Organization, type User } from '@boothline/domain';
+import {
+  type AlertPrefs,
+  getAlertPrefsPath,
+  getOrganizationPath,
+  getUserPath,
+  type Organization,
+  type User,
+} from '@boothline/domain';
 import type {
   CollectionReference,
   DocumentData,
@@ -8,7 +15,13 @@ import type {
   Timestamp,
 } from 'firebase-admin/firestore';
 
-import type { OrganizationDocuments, ServerDocuments, StoredCommand } from './documents';
+import type {
+  OrganizationDocuments,
+  PushToken,
+  ServerDocuments,
+  StoredAlert,
+  StoredCommand,
+} from './documents';
 
 // The second type argument makes `update` check its fields too.
 export type Reference<T extends DocumentData> = DocumentReference<T, T>;
@@ -16,6 +29,17 @@ export type Collection<T extends DocumentData> = CollectionReference<T, T>;
 
 export function getUserRef(firestore: Firestore, userId: string): Reference<User> {
   return firestore.doc(getUserPath(userId)) as Reference<User>;
+}
+
+export function getAlertPrefsRef(
+  firestore: Firestore,
+  userId: string,
+): Reference<Partial<AlertPrefs>> {
+  return firestore.doc(getAlertPrefsPath(userId));
+}
+
+export function getPushTokens(firestore: Firestore, userId: string): Collection<PushToken> {
+  return getUserRef(firestore, userId).collection('pushTokens') as Collection<PushToken>;
 }
 
 export function getOrganizationRef(
@@ -64,21 +88,26 @@ export interface BoothKey {
   boothId: string;
 }
 
-/** The documents and commands of one booth. */
+/** The documents, commands and alerts of one booth. */
 export interface BoothRefs {
   booth: Reference<OrganizationDocuments['booths']>;
   secrets: Reference<OrganizationDocuments['boothSecrets']>;
   printerStatus: Reference<OrganizationDocuments['printerStatuses']>;
   commands: CommandQuery;
   unfinishedCommands: CommandQuery;
+  alerts: Query<StoredAlert, StoredAlert>;
+  openAlerts: Query<StoredAlert, StoredAlert>;
 }
 
 export function getBoothRefs(firestore: Firestore, { orgId, boothId }: BoothKey): BoothRefs {
+  const alerts = getCollection(firestore, orgId, 'alerts').where('boothId', '==', boothId);
   return {
     booth: getCollection(firestore, orgId, 'booths').doc(boothId),
     secrets: getCollection(firestore, orgId, 'boothSecrets').doc(boothId),
     printerStatus: getCollection(firestore, orgId, 'printerStatuses').doc(boothId),
     commands: getCollection(firestore, orgId, 'commands').where('boothId', '==', boothId),
     unfinishedCommands: getUnfinishedCommands(firestore, orgId).where('boothId', '==', boothId),
+    alerts,
+    openAlerts: alerts.where('clearedAt', '==', null),
   };
 }

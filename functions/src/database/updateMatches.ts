@@ -1,9 +1,9 @@
 import type { DocumentData, Query, UpdateData } from 'firebase-admin/firestore';
 
-import { isConflict, requireUnchanged } from './conflicts';
+import { requireUnchanged, tryWrite } from './conflicts';
 
 /** Bounds the work of one scheduled run. The next run takes the remainder. */
-const MAX_MATCHES = 2000;
+export const MAX_MATCHES = 2000;
 
 /** Applies `update` to each match of `query`, except one that changes after the query has run. */
 export async function updateMatches<T extends DocumentData>(
@@ -12,10 +12,6 @@ export async function updateMatches<T extends DocumentData>(
 ): Promise<void> {
   const { docs } = await query.limit(MAX_MATCHES).get();
   await Promise.all(
-    docs.map((snapshot) =>
-      snapshot.ref.update(update, requireUnchanged(snapshot)).catch((error: unknown) => {
-        if (!isConflict(error)) throw error;
-      }),
-    ),
+    docs.map((snapshot) => tryWrite(snapshot.ref.update(update, requireUnchanged(snapshot)))),
   );
 }

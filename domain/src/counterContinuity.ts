@@ -1,0 +1,34 @@
+import { getCounterValue, type PrinterReport } from './printer';
+
+/** Returns the report to store: `report`, with what it could not read taken from `previous`. */
+export function mergePrinterReport(
+  previous: PrinterReport | undefined,
+  report: PrinterReport,
+): PrinterReport {
+  if (!previous) return report;
+  const merged = { ...report };
+  if (report.isUnreadable && previous.model !== '') {
+    merged.brand = previous.brand;
+    merged.model = previous.model;
+  }
+  // The serial number stays with its count, so that a swap is detected once the new count is known.
+  if (previous.totalPrints !== null && (report.isUnreadable || report.totalPrints === null)) {
+    merged.totalPrints = previous.totalPrints;
+    merged.serialNumber = previous.serialNumber;
+  } else if (report.isUnreadable) {
+    merged.serialNumber ??= previous.serialNumber;
+  }
+  return merged;
+}
+
+/** Returns the baseline with which the displayed count continues after a swap or a lower count. */
+export function getContinuedBaseline(
+  counterBaseline: number,
+  previous: PrinterReport | undefined,
+  { totalPrints, serialNumber }: PrinterReport,
+): number {
+  if (!previous || previous.totalPrints === null || totalPrints === null) return counterBaseline;
+  const isSameCount = serialNumber === previous.serialNumber && totalPrints >= previous.totalPrints;
+  if (isSameCount) return counterBaseline;
+  return totalPrints - getCounterValue(previous.totalPrints, counterBaseline);
+}

@@ -1,0 +1,43 @@
+import { DAY_MS } from '@boothline/domain';
+import { Timestamp, type WriteBatch } from 'firebase-admin/firestore';
+
+import type { StoredAlert } from '../database/documents';
+import { getCollection } from '../database/references';
+import type { Dependencies } from '../dependencies';
+import type { Recipient } from './recipients';
+
+export const ALERT_TTL_MS = 90 * DAY_MS;
+
+type AlertContent = Pick<StoredAlert, 'boothId' | 'type' | 'title' | 'message' | 'errorKey'>;
+
+/** An Alert in a batch, with what its push needs once the batch is committed. */
+export interface RaisedAlert extends AlertContent {
+  id: string;
+  userId: string;
+  boothName: string;
+  isMuted: boolean;
+}
+
+/**
+ * Adds an Alert to `batch`. The batch must also update the Booth with a precondition, which keeps
+ * a concurrent request from raising the same alert.
+ */
+export function raiseAlert(
+  { firestore, clock }: Dependencies,
+  batch: WriteBatch,
+  { orgId, userId, prefs }: Recipient,
+  { boothName, ...content }: AlertContent & { boothName: string },
+): RaisedAlert {
+  const now = clock.now();
+  const alertRef = getCollection(firestore, orgId, 'alerts').doc();
+  batch.create(alertRef, {
+    ...content,
+    userId,
+    createdAt: Timestamp.fromMillis(now),
+    readAt: null,
+    clearedAt: null,
+    deleteAt: Timestamp.fromMillis(now + ALERT_TTL_MS),
+  });
+  const isMuted = prefs.mutedBoothIds.includes(content.boothId);
+  return { ...content, id: alertRef.id, userId, boothName, isMuted };
+}

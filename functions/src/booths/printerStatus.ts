@@ -1,0 +1,22 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { type HeartbeatRequest, mergePrinterReport, type PrinterStatus } from '@boothline/domain';
+import type { Timestamp } from 'firebase-admin/firestore';
+
+/** Firestore refuses a field whose value is undefined. */
+function omitUndefined<Fields extends object>(fields: Fields): Fields {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined),
+  ) as Fields;
+}
+
+/** Returns the PrinterStatus that replaces `stored`, or null if the heartbeat changes nothing. */
+export function getChangedPrinterStatus(
+  stored: PrinterStatus<Timestamp> | undefined,
+  { boothId, printer }: HeartbeatRequest,
+  now: Timestamp,
+): PrinterStatus<Timestamp> | null {
+  if (!printer) return null;
+  const status = { ...omitUndefined(mergePrinterReport(stored, printer)), boothId, updatedAt: now };
+  return isDeepStrictEqual({ ...stored, updatedAt: now }, status) ? null : status;
+}

@@ -9,6 +9,8 @@ const TRANSPILED_PACKAGES = [
   'nativewind',
   'firebase',
   '@firebase',
+  'kdbush',
+  'supercluster',
   'p-timeout',
   'react-error-boundary',
 ];

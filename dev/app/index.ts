@@ -3,6 +3,7 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence, connectAuthEmulator } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { colorScheme } from 'nativewind';
 import { Platform } from 'react-native';
 
 import { createApp } from '../../src/createApp';
@@ -33,6 +34,9 @@ const firebase = createFirebaseClient(
 );
 connectAuthEmulator(firebase.auth, `http://${authHost}`, { disableWarnings: true });
 connectFirestoreEmulator(firebase.firestore, firestoreUrl.hostname, Number(firestoreUrl.port));
+
+// In a browser, NativeWind starts in the light theme unless told to follow the system.
+if (Platform.OS === 'web') colorScheme.set('system');
 
 const pushDevice = new FakePushDevice();
 globalThis.fakePushDevice = pushDevice;

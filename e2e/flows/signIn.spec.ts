@@ -31,3 +31,17 @@ test('signing out leaves nothing on the phone', async ({ app, page, email }) => 
   await expect(app.getButton('Email me a code')).toBeVisible();
   await expect.poll(getStorageKeys).toEqual([]);
 });
+
+test('"Try again" signs in when the connection failed after the code was accepted', async ({
+  app,
+  page,
+  email,
+}) => {
+  await app.open();
+  await page.route(/signInWithCustomToken/, (route) => route.abort(), { times: 1 });
+  await app.getField('Sign-in code').fill(await app.requestCode(email));
+
+  await app.tapButton('Try again');
+
+  await expect(app.getText('No booths yet')).toBeVisible();
+});

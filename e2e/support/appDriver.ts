@@ -37,6 +37,16 @@ export class AppDriver {
     await this.getButton(name).last().tap();
   }
 
+  async openTab(name: string) {
+    await this.page.getByRole('tab', { name }).tap();
+  }
+
+  async setSwitch(name: string, isOn: boolean) {
+    const control = this.page.getByRole('switch', { name, exact: true });
+    await control.tap();
+    await expect(control).toBeChecked({ checked: isOn });
+  }
+
   async goBack() {
     await this.page.getByLabel(/back$/).filter({ visible: true }).last().tap();
   }

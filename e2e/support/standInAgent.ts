@@ -24,11 +24,18 @@ export async function pairStandInAgent(backend: Backend, owner: OperatorClient, 
   const { code } = await owner.call('createPairingCode', {});
   const { boothId, agentToken } = (await submitPairingCode(backend, code, name)).body;
   const post = (path: string, body: object) => postJson(backend, path, body, agentToken);
+  const sendHeartbeat = (fields: object = {}) =>
+    post('heartbeat', { boothId, state: 'idle', ts: new Date().toISOString(), ...fields });
 
   return {
     boothId: boothId as string,
-    sendHeartbeat: (fields: object = {}) =>
-      post('heartbeat', { boothId, state: 'idle', ts: new Date().toISOString(), ...fields }),
+    sendHeartbeat,
+    /** Reports a running booth whose DNP printer has the given fields. */
+    async reportPrinter(fields: object) {
+      const levels = { paperPct: 80, ribbonPct: 80, remainingPrints: 320, totalPrints: 500 };
+      const printer = { brand: 'DNP', model: 'DS620', ...levels, error: null, ...fields };
+      expect((await sendHeartbeat({ state: 'running', printer })).status).toBe(200);
+    },
     async receiveCommand() {
       const { commands } = (await post('poll', { timeoutSec: 10 })).body;
       expect(commands).toHaveLength(1);

@@ -18,8 +18,3 @@ export function useSignOut(): Action<void> {
     await auth.signOut();
   });
 }
-
-export function useReconnect(): Action<void> {
-  const { connection } = useServices();
-  return useAction(() => connection.reconnect());
-}

@@ -1,10 +1,17 @@
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
+import { type Action, useAction } from './useAction';
 
 export function useIsOffline(): boolean {
   return useStore(useSessionScope().connection, ({ status }) => status === 'offline');
+}
+
+/** Whether the server is confirming the data on screen right now. */
+export function useIsLive(): boolean {
+  return useStore(useSessionScope().connection, ({ status }) => status === 'online');
 }
 
 /** Returns when the data on screen was last current, or null while online or never synced. */
@@ -29,4 +36,9 @@ export function useRefresh(): Refresh {
   }
 
   return { isRefreshing, refresh };
+}
+
+export function useReconnect(): Action<void> {
+  const { connection } = useServices();
+  return useAction(() => connection.reconnect());
 }

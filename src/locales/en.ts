@@ -251,6 +251,8 @@ export const strings = {
     noResult: 'The booth never reported back.',
     expired: (name: string, time: string): string => `${name} expired at ${time}`,
     expiredMessage: 'The booth didn’t answer within a minute, so it won’t run later.',
+    unconfirmed: (name: string): string => `${name} not confirmed`,
+    unconfirmedMessage: 'The result appears when your phone is back online. It won’t start late.',
     notSent: 'Not sent',
     boothOffline: 'Booth offline',
     boothOfflineMessage: 'Nothing was sent. Check that the PC is on and connected.',
@@ -277,7 +279,8 @@ export const strings = {
     renew: 'Get a new code',
     waiting: 'Waiting for your booth…',
     offline: 'You need a connection to pair a booth.',
-    pairAgainNote: 'The booth keeps its name and history. The PC paired now is disconnected.',
+    pairAgainNote:
+      'The booth keeps its name and history. Once the code is used, its current PC is disconnected.',
     steps: {
       open: {
         title: 'Open Boothline on the booth PC',
@@ -295,6 +298,7 @@ export const strings = {
     manage: 'Manage',
     pairAgain: 'Pair again',
     pairAgainDetail: 'For a new or reinstalled PC',
+    saveNameFirst: 'Save the name first',
     delete: 'Delete booth',
     deleteDetail: 'Removes it from your fleet',
     deleteTitle: (boothName: string): string => `Delete ${boothName}?`,

@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@boothline/domain';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, type ReactElement, type ReactNode, useContext, useState } from 'react';
 
@@ -9,7 +10,8 @@ const ServicesContext = createContext<Services | null>(null);
 function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
-      queries: { staleTime: Infinity, retry: false, networkMode: 'always' },
+      // Data without a listener is dropped, so that a reopened screen never starts from old data.
+      queries: { staleTime: Infinity, gcTime: SECOND_MS, retry: false, networkMode: 'always' },
       mutations: { networkMode: 'always', gcTime: 0 },
     },
   });

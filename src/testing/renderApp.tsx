@@ -50,3 +50,8 @@ export async function fillField(label: string, text: string) {
 export function createPendingPromise() {
   return new Promise<never>(() => {});
 }
+
+export async function toggleSwitch(name: string) {
+  fireEvent.press(screen.getByRole('switch', { name }));
+  await applyChange();
+}

@@ -1,9 +1,9 @@
-import { useColorScheme } from 'react-native';
+import { useColorScheme } from 'nativewind';
 
 import { type Palette, palettes } from './palette';
 
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
+  return useColorScheme().colorScheme === 'dark';
 }
 
 /** Returns the theme's colours, for props that take a colour rather than a class. */

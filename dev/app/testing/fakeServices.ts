@@ -1,4 +1,6 @@
 import {
+  type Alert,
+  type AlertPrefs,
   type Booth,
   type Command,
   PAIRING_CODE_TTL_MS,
@@ -10,77 +12,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Session } from '../../../src/services/auth/authService';
 import type { Services } from '../../../src/services/createServices';
-import type { DocumentMap, Observer, WithId } from '../../../src/services/subscription';
-
-/** A value with listeners, which get the current one when they subscribe. */
-export class FakeSource<Data> {
-  readonly observers = new Set<Observer<Data>>();
-  /** While false, listeners get nothing, as with an unreachable server. */
-  isDelivering = true;
-
-  constructor(public data: Data) {}
-
-  subscribe(observer: Observer<Data>) {
-    this.observers.add(observer);
-    queueMicrotask(() => this.isDelivering && observer.onData(this.data, true));
-    return () => void this.observers.delete(observer);
-  }
-
-  listen(onChange: (data: Data) => void) {
-    return this.subscribe({ onData: onChange, onError: () => {} });
-  }
-
-  emit(data = this.data) {
-    this.data = data;
-    if (this.isDelivering) for (const observer of [...this.observers]) observer.onData(data, true);
-  }
-
-  fail(error: Error) {
-    for (const observer of this.observers) observer.onError(error);
-    this.observers.clear();
-  }
-}
-
-export function createBooth(fields: Partial<WithId<Booth>> = {}): WithId<Booth> {
-  return {
-    id: 'booth1',
-    orgId: 'org1',
-    name: 'Mirror 1',
-    agentVersion: '0.1.0',
-    os: 'Windows 11',
-    state: 'idle',
-    online: true,
-    lastSeenAt: Date.now(),
-    restartDeadline: null,
-    lat: null,
-    lng: null,
-    counterVisible: true,
-    counterLabel: 'Prints',
-    counterBaseline: 0,
-    pinEnabled: false,
-    lockEnforced: false,
-    lockImageKey: null,
-    pairedAt: Date.now(),
-    pairingId: 'earlierPairing',
-    ...fields,
-  };
-}
-
-export function createPrinterStatus(fields: Partial<PrinterStatus> = {}): WithId<PrinterStatus> {
-  return {
-    id: fields.boothId ?? 'booth1',
-    boothId: 'booth1',
-    brand: 'DNP',
-    model: 'DS620',
-    paperPct: 64,
-    ribbonPct: 63,
-    remainingPrints: 256,
-    totalPrints: 500,
-    error: null,
-    updatedAt: Date.now(),
-    ...fields,
-  };
-}
+import type { DocumentMap, WithId } from '../../../src/services/subscription';
+import { FakeMapSurface } from '../FakeMapSurface';
+import { FakePushDevice } from '../fakePushDevice';
+import { FakeSource } from './fakeSource';
 
 function toDocumentMap<Data>(documents: WithId<Data>[]): DocumentMap<Data> {
   return Object.fromEntries(documents.map((document) => [document.id, document]));
@@ -91,6 +26,8 @@ export interface FakeServicesOptions {
   isSignedIn?: boolean;
   booths?: WithId<Booth>[];
   printerStatuses?: WithId<PrinterStatus>[];
+  alerts?: WithId<Alert>[];
+  alertPrefs?: Partial<AlertPrefs>;
 }
 
 /** The app's services in memory. Tests drive `sources` and inspect the mocked writes. */
@@ -108,6 +45,8 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     booths: new FakeSource(toDocumentMap(booths)),
     printerStatuses: new FakeSource(toDocumentMap(printerStatuses)),
     latestCommand: new FakeSource<WithId<Command>[]>([]),
+    alerts: new FakeSource(options.alerts ?? []),
+    alertPrefs: new FakeSource(options.alertPrefs ?? null),
     network: new FakeSource(true),
     foreground: new FakeSource(true),
   };
@@ -116,7 +55,34 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     sources.booths.emit({ ...sources.booths.data, [booth.id]: booth });
   }
 
+  async function markRead(isMatch: (alert: WithId<Alert>) => boolean) {
+    sources.alerts.emit(
+      sources.alerts.data.map((alert) =>
+        isMatch(alert) ? { ...alert, readAt: Date.now() } : alert,
+      ),
+    );
+  }
+
+  const pushDevice = new FakePushDevice();
   const services: Services = {
+    pushDevice,
+    pushRegistration: { register: jest.fn(async () => {}), unregister: jest.fn(async () => {}) },
+    MapSurface: FakeMapSurface,
+    alerts: {
+      subscribeToAlerts: (_session, count, observer) =>
+        sources.alerts.select((alerts) => alerts.slice(0, count), observer),
+      subscribeToUnreadAlerts: (_session, observer) =>
+        sources.alerts.select((alerts) => alerts.filter(({ readAt }) => readAt === null), observer),
+      subscribeToPrefs: (_session, observer) => sources.alertPrefs.subscribe(observer),
+      markRead: jest.fn((_session, alertIds) => markRead(({ id }) => alertIds.includes(id))),
+      markAllRead: jest.fn(() => markRead(() => true)),
+      updatePrefs: jest.fn(async (_session, settings) =>
+        sources.alertPrefs.emit({ ...sources.alertPrefs.data, ...settings }),
+      ),
+      setBoothMuted: jest.fn(async (_session, boothId, isMuted) =>
+        sources.alertPrefs.emit({ mutedBoothIds: isMuted ? [boothId] : [] }),
+      ),
+    },
     auth: {
       requestSignInCode: jest.fn(async () => {}),
       signInWithCode: jest.fn(async () => sources.userId.emit('user1')),
@@ -172,6 +138,7 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
   return {
     services: jest.mocked(services),
     sources,
+    pushDevice,
     putBooth,
     setNetworkConnected(isConnected: boolean) {
       sources.booths.isDelivering = isConnected;

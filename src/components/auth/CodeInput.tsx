@@ -1,17 +1,24 @@
 import { SIGN_IN_CODE_LENGTH } from '@boothline/domain';
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { Platform, TextInput, View } from 'react-native';
 
 import { strings } from '../../locales/en';
 import { Text } from '../ui/Text';
 
+function findCode(text: string): string | undefined {
+  const groups = text.replace(/(\d)[\s-](?=\d)/g, '$1').match(/\d+/g);
+  return groups?.find((group) => group.length === SIGN_IN_CODE_LENGTH);
+}
+
 /** Returns the code in typed or pasted text, such as "123 456" or the email's whole subject. */
-export function extractCode(text: string): string {
-  const groups = text.replace(/(\d)[\s-](?=\d)/g, '$1').match(/\d+/g) ?? [];
-  const digits = groups.find((group) => group.length === SIGN_IN_CODE_LENGTH) ?? groups.join('');
-  // A code pasted after earlier digits replaces them, and a typed seventh digit is ignored.
-  const isPastedAtEnd = digits.length > SIGN_IN_CODE_LENGTH + 1;
-  return isPastedAtEnd ? digits.slice(-SIGN_IN_CODE_LENGTH) : digits.slice(0, SIGN_IN_CODE_LENGTH);
+export function extractCode(text: string, previousCode: string): string {
+  // A whole code that is pasted after earlier digits replaces them.
+  const appendedText = text.startsWith(previousCode) ? text.slice(previousCode.length) : '';
+  return (
+    findCode(appendedText) ??
+    findCode(text) ??
+    text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH)
+  );
 }
 
 interface CodeInputProps {
@@ -45,10 +52,11 @@ export function CodeInput({ code, hasError, onChange, onSubmit }: CodeInputProps
       <TextInput
         aria-label={strings.signIn.codeLabel}
         value={code}
-        onChangeText={(text) => onChange(extractCode(text))}
+        onChangeText={(text) => onChange(extractCode(text, code))}
         onSubmitEditing={() => onSubmit()}
         autoFocus
-        caretHidden
+        // Android offers no Paste in a field whose caret is hidden.
+        caretHidden={Platform.OS === 'ios'}
         inputMode="numeric"
         autoComplete="one-time-code"
         className="absolute inset-0 text-transparent"

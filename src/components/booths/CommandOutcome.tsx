@@ -1,9 +1,10 @@
-import { type CommandStatus } from '@boothline/domain';
+import { getCommandStatus } from '@boothline/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { CommandProgress } from '../../hooks/useBoothCommands';
+import { useIsLive } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { formatTime } from '../../locales/format';
 import { Icon } from '../ui/Icon';
@@ -28,13 +29,26 @@ function StatusLine({ text, isDone }: { text: string; isDone: boolean }): ReactE
 
 interface CommandOutcomeProps {
   command: CommandProgress;
-  status: CommandStatus;
   now: number;
 }
 
-export function CommandOutcome({ command, status, now }: CommandOutcomeProps): ReactElement {
+export function CommandOutcome({ command, now }: CommandOutcomeProps): ReactElement {
   const name = strings.commands.names[command.type];
   const time = formatTime(command.finishedAt ?? command.resultDeadline ?? command.expiresAt, now);
+  const status = getCommandStatus(command, now);
+
+  // Without live data, a timeout may only mean that this phone missed the result.
+  if (!useIsLive() && status !== command.status) {
+    const { unconfirmed, unconfirmedMessage } = strings.commands;
+    return (
+      <Notice
+        tone="neutral"
+        icon="help-circle"
+        title={unconfirmed(name)}
+        message={unconfirmedMessage}
+      />
+    );
+  }
 
   switch (status) {
     case 'pending':

@@ -2,7 +2,6 @@ import {
   type Booth,
   type BoothStatus,
   type CommandType,
-  getCommandStatus,
   isCommandFinished,
   isOnlineStatus,
 } from '@boothline/domain';
@@ -49,9 +48,14 @@ export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement
   const [typeToConfirm, setTypeToConfirm] = useState<CommandType | null>(null);
   const [wasRefused, setWasRefused] = useState(false);
 
+  if (isAppOffline && typeToConfirm !== null) setTypeToConfirm(null);
+
   const isBoothOnline = isOnlineStatus(status);
-  const commandStatus = latestCommand && getCommandStatus(latestCommand, now);
-  const isInProgress = commandStatus !== null && !isCommandFinished(commandStatus);
+  // A command that is still open after its 60 s must not lock the tiles of a reachable booth.
+  const isInProgress =
+    latestCommand !== null &&
+    !isCommandFinished(latestCommand.status) &&
+    (now < latestCommand.expiresAt || status === 'restarting');
 
   function getTileState(type: CommandType): CommandTileState {
     if (isInProgress && latestCommand?.type === type) return 'inProgress';
@@ -69,7 +73,8 @@ export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement
   }
 
   function handleTilePress(type: CommandType): void {
-    if (isBoothOnline && type in strings.commands.confirmations) setTypeToConfirm(type);
+    if (isBoothOnline && POWER_COMMANDS.some((powerType) => powerType === type))
+      setTypeToConfirm(type);
     else submitCommand(type);
   }
 
@@ -90,9 +95,7 @@ export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement
         <Notice tone="danger" icon="alert-circle" title={notSent} message={formatError(error)} />
       );
     }
-    return (
-      commandStatus && <CommandOutcome command={latestCommand} status={commandStatus} now={now} />
-    );
+    return latestCommand && <CommandOutcome command={latestCommand} now={now} />;
   }
 
   const isSingleRow = width / fontScale >= SINGLE_ROW_MIN_WIDTH;
@@ -116,7 +119,7 @@ export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement
       {POWER_COMMANDS.map((type) => (
         <ConfirmSheet
           key={type}
-          isOpen={typeToConfirm === type && !isAppOffline}
+          isOpen={typeToConfirm === type}
           icon={COMMAND_STYLES[type].icon}
           title={strings.commands.confirmations[type].title(booth.name)}
           message={strings.commands.confirmations[type].message}

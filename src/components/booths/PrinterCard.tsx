@@ -53,7 +53,7 @@ export function PrinterCard({
         </View>
         <View accessible className="items-end">
           <Text variant="title" isTabular color={isStale ? 'secondary' : 'content'}>
-            {printer.isEstimated && printer.remainingPrints !== null && '~'}{' '}
+            {printer.isEstimated && printer.remainingPrints !== null && '~'}
             {formatCount(printer.remainingPrints)}
           </Text>
           <Text variant="caption" color="secondary">

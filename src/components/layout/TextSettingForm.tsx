@@ -20,6 +20,7 @@ interface TextSettingFormProps {
   onSave(text: string): Promise<void>;
   /** May leave the screen. Must keep its identity between renders. */
   onSaved?(): void;
+  onDirtyChange?(isDirty: boolean): void;
 }
 
 /** One text field with its Save button. It asks before unsaved input is left behind. */
@@ -30,6 +31,7 @@ export function TextSettingForm({
   invalidMessage,
   onSave,
   onSaved,
+  onDirtyChange,
 }: TextSettingFormProps): ReactElement {
   const isOffline = useIsOffline();
   const save = useAction(onSave);
@@ -48,6 +50,10 @@ export function TextSettingForm({
       setHasSaved(true);
     }),
   );
+
+  useEffect(() => {
+    onDirtyChange?.(fieldState.isDirty);
+  }, [fieldState.isDirty, onDirtyChange]);
 
   // Waits for the render that lifts the DiscardGuard.
   useEffect(() => {

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { createBooth } from '../../../dev/app/testing/fakeServices';
+import { createBooth } from '../../../dev/app/testing/testDocuments';
 import { advanceTime, pressButton, renderApp } from '../../testing/renderApp';
 
 test('shows the address, company and role', async () => {

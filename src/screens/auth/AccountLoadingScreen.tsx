@@ -5,7 +5,8 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Spinner } from '../../components/ui/Spinner';
 import { Text } from '../../components/ui/Text';
-import { useReconnect, useSignOut } from '../../hooks/useAuthActions';
+import { useSignOut } from '../../hooks/useAuthActions';
+import { useReconnect } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { REQUEST_TIMEOUT_MS } from '../../services/withTimeout';
 

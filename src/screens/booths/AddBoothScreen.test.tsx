@@ -1,7 +1,7 @@
 import { PAIRING_CODE_TTL_MS } from '@boothline/domain';
 import { screen } from '@testing-library/react-native';
 
-import { createBooth } from '../../../dev/app/testing/fakeServices';
+import { createBooth } from '../../../dev/app/testing/testDocuments';
 import { AppError } from '../../services/appError';
 import {
   advanceTime,

@@ -1,7 +1,8 @@
 import { type Booth, COMMAND_TTL_MS, HOUR_MS } from '@boothline/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { createBooth, createFakeServices } from '../../../dev/app/testing/fakeServices';
+import { createFakeServices } from '../../../dev/app/testing/fakeServices';
+import { createBooth } from '../../../dev/app/testing/testDocuments';
 import { AppError } from '../../services/appError';
 import {
   advanceTime,
@@ -119,4 +120,46 @@ test('says so when another member deletes the booth', async () => {
   await applyChange(() => sources.booths.emit({}));
 
   expect(screen.getByText('This booth is gone')).toBeOnTheScreen();
+});
+
+test('a command that is stored shows no error when its repeated write is refused', async () => {
+  const { services } = await openBooth();
+  const storeCommand = services.commands.sendCommand.getMockImplementation()!;
+  services.commands.sendCommand.mockImplementation(async (orgId, command) => {
+    await storeCommand(orgId, command);
+    throw new AppError('refused', '');
+  });
+  await pressButton('Start');
+
+  expect(screen.getByText('Start pending…')).toBeOnTheScreen();
+});
+
+test('a command is not called expired while the phone cannot know its result', async () => {
+  const { setNetworkConnected } = await openBooth();
+  await pressButton('Start');
+  await applyChange(() => setNetworkConnected(false));
+  await advanceTime(COMMAND_TTL_MS + 2000);
+
+  expect(screen.getByText('Start not confirmed')).toBeOnTheScreen();
+});
+
+test('a confirmation that lost its connection does not come back', async () => {
+  const { setNetworkConnected } = await openBooth();
+  await pressButton('Shutdown');
+  await applyChange(() => setNetworkConnected(false));
+  await applyChange(() => setNetworkConnected(true));
+
+  expect(screen.queryByText('Shut down Mirror 1?')).toBeNull();
+});
+
+test('a Restart that an online booth never answers frees the tiles after 60 s', async () => {
+  const { sources } = await openBooth();
+  await pressButton('Restart');
+  await pressButton('Restart booth');
+  await applyChange(() =>
+    sources.latestCommand.emit([{ ...sources.latestCommand.data[0], status: 'acked' }]),
+  );
+  await advanceTime(COMMAND_TTL_MS + 2000);
+
+  expect(getButton('Restart')).toBeEnabled();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createBooth } from '../../../dev/app/testing/fakeServices';
+import { createBooth } from '../../../dev/app/testing/testDocuments';
 import { AppError } from '../../services/appError';
 import { applyChange, fillField, getButton, pressButton, renderApp } from '../../testing/renderApp';
 

@@ -18,6 +18,7 @@ export function EditBoothScreen({ navigation, route }: RootScreenProps<'EditBoot
   const saveBooth = useSaveBooth(boothId);
   const deleteBooth = useDeleteBooth(boothId);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
+  const [isNameUnsaved, setIsNameUnsaved] = useState(false);
 
   useEffect(() => {
     if (isDeleted) navigation.popToTop();
@@ -40,14 +41,19 @@ export function EditBoothScreen({ navigation, route }: RootScreenProps<'EditBoot
               invalidMessage={strings.editBooth.nameInvalid(BOOTH_NAME_MAX_LENGTH)}
               onSave={(name) => saveBooth({ name })}
               onSaved={navigation.goBack}
+              onDirtyChange={setIsNameUnsaved}
             />
             <ListGroup title={strings.editBooth.manage}>
               <ListRow
                 icon="link"
                 tone="primary"
                 title={strings.editBooth.pairAgain}
-                detail={strings.editBooth.pairAgainDetail}
-                isDisabled={isOffline}
+                detail={
+                  isNameUnsaved
+                    ? strings.editBooth.saveNameFirst
+                    : strings.editBooth.pairAgainDetail
+                }
+                isDisabled={isOffline || isNameUnsaved}
                 onPress={() => navigation.navigate('AddBooth', { boothId })}
               />
               <ListRow

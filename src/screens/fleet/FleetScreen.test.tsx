@@ -2,11 +2,8 @@ import { HOUR_MS, OFFLINE_TIMEOUT_MS } from '@boothline/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import {
-  createBooth,
-  createFakeServices,
-  createPrinterStatus,
-} from '../../../dev/app/testing/fakeServices';
+import { createFakeServices } from '../../../dev/app/testing/fakeServices';
+import { createBooth, createPrinterStatus } from '../../../dev/app/testing/testDocuments';
 import {
   advanceTime,
   applyChange,

@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 
-import { createBooth, createFakeServices } from '../../../dev/app/testing/fakeServices';
+import { createFakeServices } from '../../../dev/app/testing/fakeServices';
+import { createBooth } from '../../../dev/app/testing/testDocuments';
 import { CONNECT_TIMEOUT_MS, STALL_TIMEOUT_MS } from '../connection/connectionMonitor';
 import { createSessionScope } from './sessionScope';
 

@@ -1,21 +1,24 @@
-import { spawn } from 'node:child_process';
+import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
+import { formatStatusFile } from '../dev/booths/statusFile';
 import { buildAgent } from './buildAgent';
 import { createTemporaryDirectory } from './src/testing/temporaryFiles';
 
 const SERVER_URL = 'https://example.com/handleAgentRequest';
 let outputDirectory: string;
 
+const getAgentPath = () => path.join(outputDirectory, 'boothline-agent.js');
+
 /** With an empty PATH and a home of its own, the agent can reach no system program or setting. */
 async function startAgent(homeDirectory: string, port = '0') {
-  const args = [path.join(outputDirectory, 'boothline-agent.js'), '--port', port, '--no-browser'];
+  const args = [getAgentPath(), '--port', port, '--no-browser', '--no-discovery'];
   const supervisor = spawn(process.execPath, args, {
     env: { HOME: homeDirectory, PATH: homeDirectory },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -63,6 +66,33 @@ describe.runIf(process.platform === 'linux')('the built agent, outside the check
     const first = await startAgent(await createTemporaryDirectory());
     const second = await startAgent(await createTemporaryDirectory(), new URL(first.setupUrl).port);
     expect(second.setupUrl).not.toBe(first.setupUrl);
+  });
+
+  test('counts a trigger, and keeps the count and its address across a restart', async () => {
+    const homeDirectory = await createTemporaryDirectory();
+    const readStatus = async (setupUrl: string) => (await fetch(`${setupUrl}api/status`)).json();
+    const first = await startAgent(homeDirectory);
+    const { triggerUrl } = (await readStatus(first.setupUrl)).localApi;
+    await fetch(`${triggerUrl}?event_type=printing&param1=a.jpg&param2=3`);
+    const countPath = path.join(homeDirectory, '.local/state/boothline/prints.json');
+    await expect.poll(() => readFile(countPath, 'utf8')).toContain('3');
+    first.supervisor.kill();
+    await first.closed;
+
+    const second = await startAgent(homeDirectory, new URL(first.setupUrl).port);
+    expect(await readStatus(second.setupUrl)).toMatchObject({
+      printer: { report: { totalPrints: 3 } },
+      localApi: { triggerUrl, isPortTemporary: false },
+    });
+  });
+
+  test('prints the report of a status file', async () => {
+    const filePath = path.join(await createTemporaryDirectory(), 'printer_status.txt');
+    await writeFile(filePath, formatStatusFile({}));
+    const args = [getAgentPath(), 'printer', '--status-file', filePath];
+    expect(JSON.parse(String(execFileSync(process.execPath, args)))).toMatchObject({
+      paperPct: 50,
+    });
   });
 
   test('restarts after a crash', async () => {

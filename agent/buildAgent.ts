@@ -5,6 +5,7 @@ import { build } from 'esbuild';
 
 import { serverUrlSchema } from './src/server/serverUrl';
 import {
+  PRINTER_COMMAND_FILE_NAME,
   SETUP_PAGE_DIRECTORY_NAME,
   SUPERVISOR_FILE_NAME,
   WORKER_FILE_NAME,
@@ -38,6 +39,7 @@ export async function buildAgent(outputDirectory: string, serverUrl: string): Pr
   await Promise.all([
     buildProgram('src/program/supervisorMain.ts', SUPERVISOR_FILE_NAME),
     buildProgram('src/program/workerMain.ts', WORKER_FILE_NAME),
+    buildProgram('src/program/printerMain.ts', PRINTER_COMMAND_FILE_NAME),
     build({
       ...sharedOptions,
       entryPoints: ['index.html', 'icon.svg', 'page.css', 'page.ts'].map(

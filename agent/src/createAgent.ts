@@ -4,6 +4,7 @@ import pLimit from 'p-limit';
 import { BOOTH_STORE, BoothController } from './boothController';
 import { COMMAND_STORE, CommandJournal } from './commands/commandJournal';
 import type { AgentDependencies } from './dependencies';
+import { LOCATION_STORE, LocationTracker } from './location/locationTracker';
 import { PAIRING_STORE, type Pairing } from './pairingStore';
 import { requestPairing, type PairingInput } from './requestPairing';
 import { Connection, type ConnectionStatus } from './session/connection';
@@ -21,6 +22,7 @@ export interface AgentStatus {
 }
 
 export interface Agent {
+  readonly location: Pick<LocationTracker, 'getStatus' | 'setManualCoordinates'>;
   /** Replaces any earlier pairing and returns the booth's ID. Rejects with a `ServerError`. */
   pair(input: PairingInput): Promise<string>;
   getStatus(): AgentStatus;
@@ -34,11 +36,17 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
   const pairingStore = await openStore(PAIRING_STORE, dependencies);
   const commandStore = await openStore(COMMAND_STORE, dependencies);
   const boothStore = await openStore(BOOTH_STORE, dependencies);
+  const locationStore = await openStore(LOCATION_STORE, dependencies);
   const booth = new BoothController(boothStore, dependencies);
   const journal = new CommandJournal(commandStore);
   const serverClock = new ServerClock(monotonicClock, wallClock);
   const enqueuePairing = pLimit(1);
   const agentController = new AbortController();
+  const location = new LocationTracker(locationStore, {
+    ...dependencies,
+    serverClock,
+    signal: agentController.signal,
+  });
   let session: { connection: Connection; controller: AbortController } | null = null;
 
   const logSaveFailure = (error: unknown): void => logger.error('Saving the pairing failed', error);
@@ -73,6 +81,7 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
       boothId,
       sessionNumber,
       booth,
+      location,
       journal,
       connection,
       serverClock,
@@ -99,6 +108,7 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
   if (saved.pairing && !saved.isRevoked) await startSession(saved.pairing);
 
   return {
+    location,
     pair: (input) => enqueuePairing(() => pairBooth(input)),
     getStatus() {
       const { pairing } = pairingStore.get();
@@ -116,7 +126,8 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
       agentController.abort();
       endSession();
       booth.close();
-      await Promise.all([pairingStore, commandStore, boothStore].map((store) => store.flush()));
+      const stores = [pairingStore, commandStore, boothStore, locationStore];
+      await Promise.all(stores.map((store) => store.flush()));
     },
   };
 }

@@ -1,16 +1,12 @@
 import type { Clock } from '@boothline/domain';
 
+import type { ReadLocation } from './location/coordinates';
 import type { Logger } from './logger';
 import type { PowerControl } from './power/powerControl';
 import type { PrinterSource } from './printer/printerSource';
 import type { ServerClientFactory } from './server/serverClient';
 import type { BoothSoftware } from './software/boothSoftware';
 import type { Storage } from './storage/storage';
-
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
 
 export interface AgentDependencies {
   /** The operating system's name as the app shows it, such as `Windows 11 Pro`. */
@@ -19,7 +15,8 @@ export interface AgentDependencies {
   powerControl: PowerControl;
   /** Without a source, heartbeats report `printer: null`. */
   printerSource?: PrinterSource;
-  location?: Coordinates;
+  /** Without it, only coordinates that the operator typed in are reported. */
+  readLocation?: ReadLocation;
   createServerClient: ServerClientFactory;
   storage: Storage;
   /** The PC's clock, which may be wrong and may step. */

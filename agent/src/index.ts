@@ -1,11 +1,14 @@
+export { BoothActivity, type ActivityEvent } from './activity/boothActivity';
 export { ChangeEmitter, type ChangeSource } from './changeEmitter';
 export { createAgent, type Agent, type AgentStatus } from './createAgent';
-export type { AgentDependencies, Coordinates } from './dependencies';
+export type { AgentDependencies } from './dependencies';
 export { OperatorError } from './errors';
+export type { Coordinates } from './location/coordinates';
 export type { Logger } from './logger';
 export type { PowerAction, PowerControl } from './power/powerControl';
 export type { PrinterSource } from './printer/printerSource';
 export { createStatusFileSource } from './printer/statusFile/statusFileSource';
+export type { UsbBus, UsbChannel, UsbDevice } from './printer/usb/usbBus';
 export {
   createHttpServerClient,
   type ServerClient,

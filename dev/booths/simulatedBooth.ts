@@ -87,7 +87,7 @@ export async function createSimulatedBooth(
     software,
     powerControl,
     printerSource: statusFileSource ?? fakePrinterSource,
-    location: options.location,
+    readLocation: async () => options.location ?? null,
     createServerClient: pollIntervalMs
       ? withIntervalPolling(createClient, pollIntervalMs)
       : createClient,

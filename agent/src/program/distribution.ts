@@ -1,4 +1,5 @@
 /** The entries of the built directory. */
 export const SUPERVISOR_FILE_NAME = 'boothline-agent.js';
 export const WORKER_FILE_NAME = 'worker.js';
+export const PRINTER_COMMAND_FILE_NAME = 'printer.js';
 export const SETUP_PAGE_DIRECTORY_NAME = 'setup';

@@ -7,6 +7,8 @@ test('parses the options that it formats', () => {
   const options = fc.record({
     stateDirectory: fc.option(fc.stringMatching(/^\/[\w "'=-]+$/), { nil: undefined }),
     port: fc.option(fc.nat(65_535), { nil: undefined }),
+    statusFilePath: fc.option(fc.stringMatching(/^\/[\w ]+\.txt$/), { nil: undefined }),
+    shouldDiscover: fc.boolean(),
     shouldOpenBrowser: fc.boolean(),
     isBackground: fc.boolean(),
   });

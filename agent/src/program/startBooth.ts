@@ -3,10 +3,14 @@ import path from 'node:path';
 import { systemClock } from '@boothline/domain';
 import express from 'express';
 
+import { BoothActivity } from '../activity/boothActivity';
+import { createLocalApi, getLocalApiUrls } from '../activity/localApi';
+import { loadLocalApiKey } from '../activity/localApiKey';
 import { createAgent } from '../createAgent';
 import { getErrorMessage } from '../errors';
 import type { Logger } from '../logger';
 import { createSystemPowerControl } from '../power/systemPowerControl';
+import { openPrinterMonitor } from '../printer/openPrinterMonitor';
 import { createHttpServerClient } from '../server/serverClient';
 import { startLocalServer } from '../setup/localServer';
 import { SETTINGS_STORE } from '../setup/settingsStore';
@@ -18,6 +22,7 @@ import { startKeepAwake } from '../system/keepAwake';
 import type { Platform } from '../system/platform';
 import { runProgram } from '../system/runProgram';
 import { uptimeClock } from '../time/uptimeClock';
+import { createPrinterScanners } from './createPrinterScanners';
 import { SETUP_PAGE_DIRECTORY_NAME, SUPERVISOR_FILE_NAME } from './distribution';
 import { formatOptions, type ProgramOptions } from './options';
 
@@ -37,10 +42,22 @@ export async function startBooth(
   await software.refresh();
   void software.watchProcesses();
 
+  const activity = new BoothActivity();
+  const printerMonitor = await openPrinterMonitor(createPrinterScanners(options, platform), {
+    activity,
+    storage,
+    monotonicClock: uptimeClock,
+    logger,
+    // The scans end with the process.
+    signal: new AbortController().signal,
+  });
+
   const agent = await createAgent({
     os: await platform.readOsName(),
     software,
     powerControl: await createSystemPowerControl(platform, runProgram),
+    printerSource: printerMonitor,
+    readLocation: options.shouldDiscover ? platform.readLocation : undefined,
     createServerClient: createHttpServerClient,
     storage,
     wallClock: systemClock,
@@ -48,12 +65,20 @@ export async function startBooth(
     logger,
   });
 
+  const port = options.port ?? DEFAULT_SETUP_PORT;
+  const localApiKey = await loadLocalApiKey({ storage, logger });
   const setupApi = createSetupApi({
     agent,
     settings,
     software,
     platform,
     keepAwake: startKeepAwake(platform.keepAwakeCall, logger),
+    printerMonitor,
+    getLocalApiStatus: () => ({
+      ...getLocalApiUrls(url, localApiKey),
+      isPortTemporary: new URL(url).port !== String(port),
+      lastEvent: activity.getLastEvent(),
+    }),
     autostartCommandLine: [
       process.execPath,
       path.join(__dirname, SUPERVISOR_FILE_NAME),
@@ -68,10 +93,10 @@ export async function startBooth(
     .use('/api', setupApi)
     .use(express.static(path.join(__dirname, SETUP_PAGE_DIRECTORY_NAME)));
 
-  const port = options.port ?? DEFAULT_SETUP_PORT;
-  const { url } = await startLocalServer(routes, port).catch((error: unknown) => {
+  const keyedRoutes = [createLocalApi(localApiKey, activity)];
+  const { url } = await startLocalServer(routes, port, keyedRoutes).catch((error: unknown) => {
     logger.error(`Port ${port} is unavailable (${getErrorMessage(error)}); using a free port`);
-    return startLocalServer(routes, 0);
+    return startLocalServer(routes, 0, keyedRoutes);
   });
   return url;
 }

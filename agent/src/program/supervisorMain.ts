@@ -1,13 +1,17 @@
 // The entry of `boothline-agent.js`. It imports no library, so that its process stays small.
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import path from 'node:path';
 
 import { getErrorMessage } from '../errors';
-import { WORKER_FILE_NAME } from './distribution';
-import { formatOptions, parseOptions, USAGE, type ProgramOptions } from './options';
+import { PRINTER_COMMAND_FILE_NAME, WORKER_FILE_NAME } from './distribution';
+import {
+  formatOptions,
+  parseOptions,
+  USAGE,
+  USAGE_EXIT_CODE,
+  type ProgramOptions,
+} from './options';
 import { superviseWorker } from './supervisor';
-
-const USAGE_EXIT_CODE = 2;
 
 function startInBackground(options: ProgramOptions): void {
   const args = [__filename, ...formatOptions({ ...options, isBackground: false })];
@@ -32,10 +36,21 @@ function runSupervisor(options: ProgramOptions): void {
   void superviseWorker((isRestart) => startWorker(options, isRestart), controller.signal);
 }
 
-try {
-  const options = parseOptions(process.argv.slice(2));
+function runAgent(options: ProgramOptions): void {
   if (options.isBackground) startInBackground(options);
   else runSupervisor(options);
+}
+
+function spawnPrinterCommand(args: string[]): void {
+  const filePath = path.join(__dirname, PRINTER_COMMAND_FILE_NAME);
+  const { status } = spawnSync(process.execPath, [filePath, ...args], { stdio: 'inherit' });
+  process.exitCode = status ?? 1;
+}
+
+try {
+  const args = process.argv.slice(2);
+  if (args[0] === 'printer') spawnPrinterCommand(args);
+  else runAgent(parseOptions(args));
 } catch (error) {
   console.error(`${getErrorMessage(error)}\n${USAGE}`);
   process.exitCode = USAGE_EXIT_CODE;

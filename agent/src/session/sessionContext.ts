@@ -1,6 +1,7 @@
 import type { BoothController } from '../boothController';
 import type { CommandJournal } from '../commands/commandJournal';
 import type { AgentDependencies } from '../dependencies';
+import type { LocationTracker } from '../location/locationTracker';
 import type { ServerClock } from '../time/serverClock';
 import type { Connection } from './connection';
 
@@ -10,6 +11,7 @@ export interface SessionContext extends AgentDependencies {
   /** Higher than that of every earlier session on this PC. */
   sessionNumber: number;
   booth: BoothController;
+  location: LocationTracker;
   journal: CommandJournal;
   connection: Connection;
   serverClock: ServerClock;

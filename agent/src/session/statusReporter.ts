@@ -20,7 +20,7 @@ const SEQUENCES_PER_SESSION = 1_000_000_000;
  */
 export const CHANGE_DEBOUNCE_MS = 20;
 
-/** Sends a heartbeat at a fixed interval, and whenever the state or the printer changes. */
+/** Sends a heartbeat at a fixed interval, and whenever the state, printer or position changes. */
 export class StatusReporter {
   private sequence: number;
   private sentState: BoothState | null = null;
@@ -45,10 +45,11 @@ export class StatusReporter {
 
   /** Subscribes to changes, and resolves once the server has accepted the first heartbeat. */
   async start(): Promise<void> {
-    const { booth, printerSource, signal } = this.context;
-    const unsubscribers = [booth, printerSource].map((source) =>
-      source?.onChange(() => void this.handleChange()),
-    );
+    const { booth, printerSource, location, signal } = this.context;
+    const unsubscribers = [
+      ...[booth, printerSource].map((source) => source?.onChange(() => void this.handleChange())),
+      location.onChange(() => this.intervalController.abort()),
+    ];
     signal.addEventListener('abort', () => {
       for (const unsubscribe of unsubscribers) unsubscribe?.();
       this.intervalController.abort();
@@ -85,8 +86,7 @@ export class StatusReporter {
       boothId,
       ...this.createStateReport(),
       printer: this.sentPrinter,
-      lat: location?.lat ?? null,
-      lng: location?.lng ?? null,
+      ...(location.stampPosition() ?? { lat: null, lng: null }),
       ts: new Date(serverClock.now()).toISOString(),
     };
     await serverClock.synchronize(() => client.sendHeartbeat(request));

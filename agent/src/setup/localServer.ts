@@ -37,9 +37,16 @@ const setSecurityHeaders = helmet({
   xFrameOptions: { action: 'deny' },
 });
 
-/** Serves `routes` to this PC only, and only to pages of its own origin. Port 0 picks a free one. */
-export async function startLocalServer(routes: RequestHandler, port: number): Promise<LocalServer> {
-  const app = express().use(setSecurityHeaders, refuseForeignRequests, routes);
+/**
+ * Serves `routes` to this PC only, and only to pages of its own origin. `keyedRoutes` are for other
+ * programs on this PC, and must check a secret of their own. Port 0 picks a free one.
+ */
+export async function startLocalServer(
+  routes: RequestHandler,
+  port: number,
+  keyedRoutes: RequestHandler[] = [],
+): Promise<LocalServer> {
+  const app = express().use(setSecurityHeaders, ...keyedRoutes, refuseForeignRequests, routes);
   const server = app.listen(port, LOOPBACK_ADDRESS);
   await once(server, 'listening');
   return { url: `http://${LOOPBACK_ADDRESS}:${(server.address() as AddressInfo).port}/`, server };

@@ -1,11 +1,15 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { silentLogger } from '../../../dev/booths/silentLogger';
+import { BoothActivity } from '../activity/boothActivity';
+import { openPrinterMonitor } from '../printer/openPrinterMonitor';
 import { openStore } from '../storage/store';
 import { createXdgAutostart } from '../system/linux/xdgAutostart';
+import { FakeScanner } from '../testing/fakeScanner';
 import { postSetupForm } from '../testing/postSetupForm';
 import { createScript, createTemporaryDirectory } from '../testing/temporaryFiles';
 import { createTestBooth, PAIRING_INPUT } from '../testing/testBooth';
+import { createTestSignal } from '../testing/testSignal';
 import { startLocalServer } from './localServer';
 import { SETTINGS_STORE } from './settingsStore';
 import { createSetupApi } from './setupApi';
@@ -22,6 +26,11 @@ async function startSetupApi() {
       hasAutomaticLogon: async () => false,
     },
     keepAwake: { isActive: () => true },
+    printerMonitor: await openPrinterMonitor(
+      { spooler: new FakeScanner({ model: 'DS-RX1' }, { model: 'Selphy' }) },
+      { ...booth, activity: new BoothActivity(), signal: createTestSignal() },
+    ),
+    getLocalApiStatus: () => null,
     autostartCommandLine: ['node'],
     defaultServerUrl: '',
     logger: silentLogger,
@@ -86,4 +95,43 @@ test('reports a setting that cannot be saved', async () => {
   const { postForm, storage } = await startSetupApi();
   storage.isFull = true;
   expect((await postForm('settings', { isAutostartEnabled: false })).errors.form).toContain('disk');
+});
+
+test('watches the printer that the operator chose', async () => {
+  const { postForm } = await startSetupApi();
+  const { printer } = await postForm('printer', { sourceId: 'spooler', printerName: 'Selphy' });
+  expect(printer.report.model).toBe('Selphy');
+});
+
+test.each([
+  ['', 100],
+  [' 350 ', 50],
+])('loads a roll of 700 with %j prints left', async (remainingPrints, paperPct) => {
+  const { postForm } = await startSetupApi();
+  const { printer } = await postForm('roll', { capacity: '700', remainingPrints });
+  expect(printer.report).toMatchObject({ paperPct, isEstimated: true });
+});
+
+test.each([
+  ['', '', 'capacity'],
+  ['0', '', 'capacity'],
+  ['1.400', '', 'capacity'],
+  ['400', '401', 'remainingPrints'],
+  ['400', 'half', 'remainingPrints'],
+])('refuses a roll of %j with %j left', async (capacity, remainingPrints, fieldName) => {
+  const { postForm } = await startSetupApi();
+  const { errors } = await postForm('roll', { capacity, remainingPrints });
+  expect(errors).toEqual({ [fieldName]: expect.stringContaining('Enter') });
+});
+
+test('saves pasted coordinates', async () => {
+  const { postForm } = await startSetupApi();
+  const { location } = await postForm('location', { coordinates: '51.5074, -0.1278' });
+  expect(location).toEqual({ origin: 'manual', position: { lat: 51.5074, lng: -0.1278 } });
+});
+
+test('explains unclear coordinates beside their field', async () => {
+  const { postForm } = await startSetupApi();
+  const { errors } = await postForm('location', { coordinates: 'London' });
+  expect(errors).toEqual({ coordinates: expect.stringContaining('like 51.5074, -0.1278') });
 });

@@ -3,12 +3,20 @@ import express, { type ErrorRequestHandler, type Router } from 'express';
 import { version as agentVersion } from '../../package.json';
 import type { Agent } from '../createAgent';
 import type { Logger } from '../logger';
+import type { PrinterMonitor } from '../printer/printerMonitor';
 import type { Store } from '../storage/store';
 import type { KeepAwake } from '../system/keepAwake';
 import type { Platform } from '../system/platform';
 import type { Settings } from './settingsStore';
-import { getFormErrors, pairFormSchema, settingsFormSchema } from './setupForms';
-import type { FormRefusal, SetupStatus } from './setupProtocol';
+import {
+  getFormErrors,
+  locationFormSchema,
+  pairFormSchema,
+  printerFormSchema,
+  rollFormSchema,
+  settingsFormSchema,
+} from './setupForms';
+import type { FormRefusal, LocalApiStatus, SetupStatus } from './setupProtocol';
 
 const UNEXPECTED_ERROR_TEXT =
   "That didn't work. Check that this PC's disk has space and try again.";
@@ -19,6 +27,8 @@ export interface SetupDependencies {
   software: { refresh(): Promise<void> };
   platform: Pick<Platform, 'autostart' | 'hasAutomaticLogon'>;
   keepAwake: KeepAwake;
+  printerMonitor: PrinterMonitor;
+  getLocalApiStatus(): LocalApiStatus;
   /** Starts this agent with its current options. */
   autostartCommandLine: string[];
   defaultServerUrl: string;
@@ -26,7 +36,7 @@ export interface SetupDependencies {
 }
 
 export function createSetupApi(dependencies: SetupDependencies): Router {
-  const { agent, settings, software, platform, keepAwake, logger } = dependencies;
+  const { agent, settings, software, platform, keepAwake, printerMonitor, logger } = dependencies;
 
   async function getStatus(): Promise<SetupStatus> {
     const [isAutostartEnabled, hasAutomaticLogon] = await Promise.all([
@@ -41,6 +51,9 @@ export function createSetupApi(dependencies: SetupDependencies): Router {
       isAutostartEnabled,
       hasAutomaticLogon,
       isKeepingAwake: keepAwake.isActive(),
+      printer: printerMonitor.getOverview(),
+      location: agent.location.getStatus(),
+      localApi: dependencies.getLocalApiStatus(),
     };
   }
 
@@ -76,6 +89,19 @@ export function createSetupApi(dependencies: SetupDependencies): Router {
         await platform.autostart.enable(dependencies.autostartCommandLine);
       else await platform.autostart.disable();
       await saveSoftwarePath(form.softwarePath);
+      response.json(await getStatus());
+    })
+    .post('/printer', async (request, response) => {
+      await printerMonitor.chooseSource(printerFormSchema.parse(request.body));
+      response.json(await getStatus());
+    })
+    .post('/roll', async (request, response) => {
+      const { capacity, remainingPrints } = rollFormSchema.parse(request.body);
+      await printerMonitor.loadRoll(capacity, remainingPrints);
+      response.json(await getStatus());
+    })
+    .post('/location', async (request, response) => {
+      await agent.location.setManualCoordinates(locationFormSchema.parse(request.body).coordinates);
       response.json(await getStatus());
     })
     .use(sendRefusal);

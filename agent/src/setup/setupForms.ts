@@ -6,11 +6,15 @@ import {
 } from '@boothline/domain';
 import { z } from 'zod';
 
-import { OperatorError } from '../errors';
+import { getErrorMessage, OperatorError } from '../errors';
+import { parseCoordinates } from '../location/parseCoordinates';
+import { printerChoiceSchema } from '../printer/printerChoice';
 import { ServerError, type ServerErrorCode } from '../server/serverError';
 import { serverUrlSchema } from '../server/serverUrl';
 import { executablePathSchema } from '../software/executablePath';
 import type { FormErrors } from './setupProtocol';
+
+const MAX_ROLL_CAPACITY = 5000;
 
 export const pairFormSchema = z.object({
   serverUrl: serverUrlSchema,
@@ -22,6 +26,46 @@ export const pairFormSchema = z.object({
 export const settingsFormSchema = z.object({
   softwarePath: executablePathSchema,
   isAutostartEnabled: z.boolean(),
+});
+
+export const printerFormSchema = printerChoiceSchema.extend({
+  printerName: z
+    .string()
+    .default('')
+    .transform((name) => name || null),
+});
+
+const CAPACITY_TEXT = `Enter the number of prints on a full roll, from 1 to ${MAX_ROLL_CAPACITY}.`;
+const REMAINING_TEXT = 'Enter a number no higher than a full roll, or leave this empty.';
+
+export const rollFormSchema = z
+  .object({
+    capacity: z
+      .string()
+      .trim()
+      .regex(/^\d+$/, CAPACITY_TEXT)
+      .transform(Number)
+      .pipe(z.number().min(1, CAPACITY_TEXT).max(MAX_ROLL_CAPACITY, CAPACITY_TEXT)),
+    remainingPrints: z.string().trim().regex(/^\d*$/, REMAINING_TEXT),
+  })
+  .transform(({ capacity, remainingPrints }) => ({
+    capacity,
+    remainingPrints: remainingPrints === '' ? capacity : Number(remainingPrints),
+  }))
+  .refine(({ capacity, remainingPrints }) => remainingPrints <= capacity, {
+    path: ['remainingPrints'],
+    message: REMAINING_TEXT,
+  });
+
+export const locationFormSchema = z.object({
+  coordinates: z.string().transform((text, context) => {
+    try {
+      return parseCoordinates(text);
+    } catch (error) {
+      context.addIssue({ code: 'custom', message: getErrorMessage(error) });
+      return z.NEVER;
+    }
+  }),
 });
 
 /** For the fields whose schemas come from the domain and carry no operator's text. */

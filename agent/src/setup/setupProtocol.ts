@@ -1,4 +1,15 @@
+import type { ActivityEvent } from '../activity/boothActivity';
 import type { AgentStatus } from '../createAgent';
+import type { LocationStatus } from '../location/locationTracker';
+import type { PrinterOverview } from '../printer/printerMonitor';
+
+export interface LocalApiStatus {
+  baseUrl: string;
+  triggerUrl: string;
+  /** The usual port was taken, so addresses that were copied earlier reach nothing. */
+  isPortTemporary: boolean;
+  lastEvent: ActivityEvent | null;
+}
 
 /** The response of `GET /api/status` and of each accepted form. */
 export interface SetupStatus extends AgentStatus {
@@ -8,6 +19,9 @@ export interface SetupStatus extends AgentStatus {
   isAutostartEnabled: boolean;
   hasAutomaticLogon: boolean;
   isKeepingAwake: boolean;
+  printer: PrinterOverview;
+  location: LocationStatus;
+  localApi: LocalApiStatus;
 }
 
 /** The operator's text for each refused field, by name. The key `form` concerns the whole form. */

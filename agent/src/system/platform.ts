@@ -1,4 +1,7 @@
+import type { ReadLocation } from '../location/coordinates';
 import type { PowerAction } from '../power/powerControl';
+import type { PrintQueue } from '../printer/printQueue';
+import type { UsbBus } from '../printer/usb/usbBus';
 import type { ProcessTable } from '../software/processTable';
 
 export interface ProgramCall {
@@ -13,6 +16,15 @@ export interface Autostart {
   disable(): Promise<void>;
 }
 
+/** The ways to a printer that this PC has. None is used until it is scanned. */
+export interface Printing {
+  /** Where Hot Folder Print writes its status by default. */
+  statusFilePath?: string;
+  spooler?: PrintQueue;
+  cups?: PrintQueue;
+  usbBus: UsbBus;
+}
+
 /** Everything that differs between Windows and Linux. */
 export interface Platform {
   defaultStateDirectory: string;
@@ -22,6 +34,8 @@ export interface Platform {
   keepAwakeCall: ProgramCall;
   /** Opens the URL given as its argument. */
   browserProgram: string;
+  readLocation: ReadLocation;
+  getPrinting(): Printing;
   getPowerCall(action: PowerAction, delayMs: number): ProgramCall;
   readBootId(): Promise<string | null>;
   readOsName(): Promise<string>;

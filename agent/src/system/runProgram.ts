@@ -3,7 +3,7 @@ import { promisify } from 'node:util';
 
 import { SECOND_MS } from '@boothline/domain';
 
-const PROGRAM_TIMEOUT_MS = 20 * SECOND_MS;
+export const PROGRAM_TIMEOUT_MS = 20 * SECOND_MS;
 
 /** Runs a program without a shell and returns its standard output. Rejects on a nonzero exit. */
 export type RunProgram = (

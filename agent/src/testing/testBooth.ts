@@ -6,6 +6,7 @@ import { FakePowerControl } from '../../../dev/booths/fakePowerControl';
 import { FakePrinterSource } from '../../../dev/booths/fakePrinterSource';
 import { silentLogger } from '../../../dev/booths/silentLogger';
 import { createAgent } from '../createAgent';
+import type { AgentDependencies } from '../dependencies';
 import { FakeServer } from './fakeServer';
 import { FakeStorage } from './fakeStorage';
 
@@ -19,8 +20,8 @@ export async function advanceTime(durationMs = REACTION_TIME_MS) {
 }
 
 /** An unpaired agent with every dependency faked, on fake timers. */
-export async function createTestBooth() {
-  vi.useFakeTimers();
+export async function createTestBooth(overrides: Partial<AgentDependencies> = {}) {
+  if (!vi.isFakeTimers()) vi.useFakeTimers();
   const server = new FakeServer();
   const onPowerAction = vi.fn();
   const dependencies = {
@@ -33,6 +34,7 @@ export async function createTestBooth() {
     wallClock: systemClock,
     monotonicClock: { now: () => performance.now() },
     logger: silentLogger,
+    ...overrides,
   };
   const booth = {
     ...dependencies,
@@ -63,8 +65,8 @@ export async function createTestBooth() {
   return booth;
 }
 
-export async function createPairedBooth() {
-  const booth = await createTestBooth();
+export async function createPairedBooth(overrides: Partial<AgentDependencies> = {}) {
+  const booth = await createTestBooth(overrides);
   await booth.agent.pair(PAIRING_INPUT);
   await advanceTime();
   return booth;

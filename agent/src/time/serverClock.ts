@@ -3,6 +3,7 @@ import { getClockOffset, type Clock } from '@boothline/domain';
 /** Server time, advanced by a monotonic clock so that a change of the PC's clock has no effect. */
 export class ServerClock implements Clock {
   private offsetMs: number;
+  private hasServerTime = false;
 
   /** `wallClock` supplies the estimate until the first response arrives. */
   constructor(
@@ -16,11 +17,16 @@ export class ServerClock implements Clock {
     return Math.round(this.monotonicClock.now() + this.offsetMs);
   }
 
+  isSynchronized(): boolean {
+    return this.hasServerTime;
+  }
+
   /** Sets the clock from the round trip of a request that the server answers at once. */
   async synchronize(sendRequest: () => Promise<{ serverTime: string }>): Promise<void> {
     const sentAt = this.monotonicClock.now();
     const { serverTime } = await sendRequest();
     this.offsetMs = getClockOffset(sentAt, this.monotonicClock.now(), Date.parse(serverTime));
+    this.hasServerTime = true;
   }
 
   /** Applies a `serverTime` of unknown age, which is only a lower bound on the current time. */

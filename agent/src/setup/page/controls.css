@@ -6,10 +6,13 @@ form {
   display: grid;
   gap: 6px;
 }
-label {
+label,
+h3 {
+  font-size: inherit;
   font-weight: 600;
 }
 input,
+select,
 button {
   min-height: 48px;
   border: 1px solid transparent;
@@ -19,7 +22,8 @@ button {
   outline: 2px solid var(--primary);
   outline-offset: 1px;
 }
-input {
+input,
+select {
   width: 100%;
   padding: 0 16px;
   border-radius: 12px;
@@ -113,7 +117,7 @@ button.secondary {
   background: none;
   color: var(--text);
 }
-#saved {
+.saved {
   color: var(--success);
   font-weight: 600;
 }

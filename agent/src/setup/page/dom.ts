@@ -1,3 +1,5 @@
+export type Badge = [text: string, tone: 'neutral' | 'primary' | 'success' | 'warning'];
+
 export function getElement<Element extends HTMLElement = HTMLElement>(id: string): Element {
   const element = document.getElementById(id);
   if (!element) throw new Error(`index.html has no element with id ${id}`);
@@ -12,4 +14,9 @@ export function setText(id: string, text: string): void {
 
 export function setVisible(id: string, isVisible: boolean): void {
   getElement(id).hidden = !isVisible;
+}
+
+export function renderBadge(id: string, [text, tone]: Badge): void {
+  setText(id, text);
+  getElement(id).dataset.tone = tone;
 }

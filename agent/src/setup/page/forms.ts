@@ -12,10 +12,11 @@ function showErrors(form: HTMLFormElement, errors: FormErrors): void {
 }
 
 async function postForm(form: HTMLFormElement, url: string): Promise<SetupStatus | FormRefusal> {
-  const entries = [...form.querySelectorAll('input')].map((input) => [
-    input.name,
-    input.type === 'checkbox' ? input.checked : input.value,
-  ]);
+  const checkboxes = form.querySelectorAll<HTMLInputElement>('[type=checkbox]');
+  const entries = [
+    ...new FormData(form),
+    ...[...checkboxes].map(({ name, checked }) => [name, checked]),
+  ];
   try {
     const response = await fetch(url, {
       method: 'POST',
@@ -37,13 +38,18 @@ export function connectForm(
   const button = form.querySelector('button');
   if (!button) throw new Error(`Form ${form.id} has no button`);
   const idleText = button.textContent;
+  const showSaved = (text: string): void => form.querySelector('.saved')?.replaceChildren(text);
 
+  form.addEventListener('input', () => showSaved(''));
   form.addEventListener('submit', async (event) => {
     event.preventDefault();
+    showSaved('');
     Object.assign(button, { disabled: true, textContent: pendingText });
     const response = await postForm(form, url);
     Object.assign(button, { disabled: false, textContent: idleText });
     showErrors(form, 'errors' in response ? response.errors : {});
-    if (!('errors' in response)) onAccepted(response);
+    if ('errors' in response) return;
+    showSaved('Saved');
+    onAccepted(response);
   });
 }

@@ -120,8 +120,191 @@
           <p class="error" data-error="form" role="alert"></p>
           <div class="actions">
             <button type="submit">Save</button>
-            <span id="saved" role="status"></span>
+            <span class="saved" role="status"></span>
             <button type="button" id="pair-again" class="secondary">Use a new code</button>
+          </div>
+        </form>
+
+        <form id="printer-form" class="card" autocomplete="off" spellcheck="false" novalidate>
+          <div class="title-row">
+            <h2>Printer</h2>
+            <span id="printer-state" class="badge" role="status"></span>
+          </div>
+          <p id="printer-missing" class="hint">
+            Connect the printer and switch it on. If it is listed below, choose it there.
+          </p>
+          <div id="printer-fault" class="notice" hidden>
+            <strong id="printer-fault-title"></strong>
+            <p id="printer-fault-advice"></p>
+          </div>
+          <div id="printer-summary" class="level" hidden>
+            <strong id="printer-level"></strong>
+            <strong id="printer-percentage"></strong>
+            <progress id="printer-bar" max="100" value="0" aria-hidden="true"></progress>
+            <p id="printer-details" class="hint"></p>
+          </div>
+          <fieldset>
+            <legend>Read the printer from</legend>
+            <label id="automatic-source" class="option"
+              ><input type="radio" name="sourceId" value="automatic" />
+              Automatic
+              <small>The best source that finds a DNP or Citizen printer. Never USB.</small>
+              <small id="automatic-finding" class="finding"></small
+            ></label>
+
+            <label id="statusFile-source" class="option" hidden
+              ><input type="radio" name="sourceId" value="statusFile" />
+              DNP Hot Folder Print
+              <small>Exact levels, while Hot Folder Print is open.</small>
+              <small id="statusFile-finding" class="finding"></small
+            ></label>
+
+            <label id="cups-source" class="option" hidden
+              ><input type="radio" name="sourceId" value="cups" />
+              CUPS
+              <small>The levels that the driver read with the last print.</small>
+              <small id="cups-finding" class="finding"></small
+            ></label>
+
+            <label id="spooler-source" class="option" hidden
+              ><input type="radio" name="sourceId" value="spooler" />
+              Windows print queue
+              <small>Errors, and a level estimated by counting prints.</small>
+              <small id="spooler-finding" class="finding"></small
+            ></label>
+
+            <label id="usb-source" class="option" hidden
+              ><input type="radio" name="sourceId" value="usb" />
+              USB, straight from the printer
+              <small
+                >Exact levels from DNP and Citizen printers. It shares the cable with print jobs, so
+                make a few test prints before an event.</small
+              >
+              <small id="usb-finding" class="finding"></small
+            ></label>
+          </fieldset>
+          <div id="printer-name-field" class="field" hidden>
+            <label for="printer-name">Printer to watch</label>
+            <select id="printer-name" name="printerName"></select>
+          </div>
+          <p class="error" data-error="form" role="alert"></p>
+          <div class="actions">
+            <button type="submit">Use this source</button> <span class="saved" role="status"></span>
+          </div>
+        </form>
+
+        <form id="roll-form" class="card" autocomplete="off" spellcheck="false" novalidate hidden>
+          <h2>Paper roll</h2>
+          <p class="hint">
+            Windows can’t tell how much paper is left, so Boothline counts down as the booth prints.
+            Tell it each time you change the roll.
+          </p>
+          <div class="columns">
+            <div class="field">
+              <label for="capacity">Prints on a full roll</label>
+              <input
+                id="capacity"
+                name="capacity"
+                inputmode="numeric"
+                aria-describedby="capacity-error capacity-hint"
+              />
+              <p id="capacity-error" class="error" data-error="capacity"></p>
+              <p id="capacity-hint" class="hint">
+                For 4x6: 700 in an RX1 or CY-02, 400 in a DS620 or CX-02.
+              </p>
+            </div>
+
+            <div class="field">
+              <label for="remaining">Prints left</label>
+              <input
+                id="remaining"
+                name="remainingPrints"
+                inputmode="numeric"
+                placeholder="Full roll"
+                aria-describedby="remaining-error remaining-hint"
+              />
+              <p id="remaining-error" class="error" data-error="remainingPrints"></p>
+              <p id="remaining-hint" class="hint">Only for a roll that is partly used.</p>
+            </div>
+          </div>
+          <p class="error" data-error="form" role="alert"></p>
+          <div class="actions">
+            <button type="submit">New roll loaded</button> <span class="saved" role="status"></span>
+          </div>
+        </form>
+
+        <div class="card stack">
+          <div class="title-row">
+            <h2>Guest activity</h2>
+            <span id="last-event" class="badge" role="status"></span>
+          </div>
+          <div id="port-warning" class="notice" hidden>
+            <strong>These addresses are temporary</strong>
+            <p>
+              Boothline is not on its usual port, so addresses you copied before don’t work now.
+              Close the program that took the port, then restart this PC.
+            </p>
+          </div>
+          <div class="field">
+            <h3>dslrBooth and LumaBooth</h3>
+            <div class="address">
+              <code id="trigger-url"></code>
+              <button
+                type="button"
+                class="secondary"
+                data-copy="trigger-url"
+                aria-describedby="trigger-url-hint"
+              >
+                Copy
+              </button>
+            </div>
+            <p id="trigger-url-hint" class="hint">
+              Paste this as the trigger URL in the booth software’s settings.
+            </p>
+          </div>
+
+          <div class="field">
+            <h3>Self-built booths</h3>
+            <div class="address">
+              <code id="base-url"></code>
+              <button
+                type="button"
+                class="secondary"
+                data-copy="base-url"
+                aria-describedby="base-url-hint"
+              >
+                Copy
+              </button>
+            </div>
+            <p id="base-url-hint" class="hint">
+              Add /view, /session or /print?copies=2. Keep both addresses to yourself.
+            </p>
+          </div>
+        </div>
+
+        <form id="location-form" class="card" autocomplete="off" spellcheck="false" novalidate>
+          <div class="title-row">
+            <h2>Location</h2>
+            <span id="location-origin" class="badge" role="status"></span>
+          </div>
+          <p id="location-summary" class="hint"></p>
+          <div class="field">
+            <label for="coordinates">Coordinates</label>
+            <input
+              id="coordinates"
+              name="coordinates"
+              placeholder="For example, 51.5074, -0.1278"
+              aria-describedby="coordinates-error coordinates-hint"
+            />
+            <p id="coordinates-error" class="error" data-error="coordinates"></p>
+            <p id="coordinates-hint" class="hint">
+              Copy them from any map. Leave this empty to let the PC find its own location.
+            </p>
+          </div>
+
+          <p class="error" data-error="form" role="alert"></p>
+          <div class="actions">
+            <button type="submit">Save location</button> <span class="saved" role="status"></span>
           </div>
         </form>
       </section>

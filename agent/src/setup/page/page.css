@@ -1,5 +1,6 @@
 @import './tokens.css';
 @import './controls.css';
+@import './cards.css';
 
 * {
   box-sizing: border-box;
@@ -132,7 +133,10 @@ dt {
     grid-template: 1fr / minmax(320px, 34%) 1fr;
   }
   header {
+    position: sticky;
+    top: 0;
     flex-direction: column;
+    height: 100vh;
     align-items: start;
     padding: 40px;
   }

@@ -1,6 +1,8 @@
 import type { SetupStatus } from '../setupProtocol';
 import { getElement, setText, setVisible } from './dom';
 import { connectForm } from './forms';
+import { connectCopyButtons } from './localApiCard';
+import { formatCoordinates } from './renderLocation';
 import { AGENT_UNREACHABLE_TEXT, isPaired, renderNotice, renderStatus } from './renderStatus';
 
 const STATUS_INTERVAL_MS = 1000;
@@ -10,13 +12,33 @@ let isPairingAgain = false;
 
 const getInput = (id: string): HTMLInputElement => getElement(id);
 
+/** Fills each form of a paired booth. A key names both the form and its route. */
+const FORM_FILLERS: Record<string, (status: SetupStatus) => void> = {
+  settings({ softwarePath, isAutostartEnabled }) {
+    getInput('program').value = softwarePath ?? '';
+    getInput('autostart').checked = isAutostartEnabled;
+  },
+  printer({ printer }) {
+    for (const input of document.querySelectorAll<HTMLInputElement>('[name=sourceId]')) {
+      input.checked = input.value === printer.choice.sourceId;
+    }
+  },
+  roll({ printer }) {
+    getInput('capacity').value = String(printer.rollCapacity ?? '');
+    getInput('remaining').value = '';
+  },
+  location({ location }) {
+    getInput('coordinates').value =
+      location.origin === 'manual' ? formatCoordinates(location.position) : '';
+  },
+};
+
 function fillInputs(status: SetupStatus): void {
   getInput('server-url').value = status.pairing?.serverUrl ?? status.defaultServerUrl;
   getInput('code').value = '';
   getInput('name').value = status.pairing?.name ?? '';
   getInput('software').value = status.softwarePath ?? '';
-  getInput('program').value = status.softwarePath ?? '';
-  getInput('autostart').checked = status.isAutostartEnabled;
+  for (const fillForm of Object.values(FORM_FILLERS)) fillForm(status);
 }
 
 function showStatus(status: SetupStatus): void {
@@ -49,16 +71,18 @@ connectForm(getElement('pair-form'), { url: '/api/pair', pendingText: 'Pairing�
   showStatus(status);
   fillInputs(status);
 });
-connectForm(
-  getElement('settings-form'),
-  { url: '/api/settings', pendingText: 'Saving…' },
-  (status) => {
-    showStatus(status);
-    fillInputs(status);
-    setText('saved', 'Saved');
-  },
-);
-getElement('settings-form').addEventListener('input', () => setText('saved', ''));
+for (const [name, fillForm] of Object.entries(FORM_FILLERS)) {
+  connectForm(
+    getElement(`${name}-form`),
+    { url: `/api/${name}`, pendingText: 'Saving…' },
+    (status) => {
+      fillForm(status);
+      showStatus(status);
+    },
+  );
+}
+connectCopyButtons();
+getElement('printer-form').addEventListener('change', refreshStatus);
 getElement('pair-again').addEventListener('click', () => setPairingAgain(true));
 getElement('cancel-pairing').addEventListener('click', () => setPairingAgain(false));
 

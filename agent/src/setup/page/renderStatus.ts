@@ -1,9 +1,10 @@
 import type { BoothState } from '@boothline/domain';
 
 import type { SetupStatus } from '../setupProtocol';
-import { getElement, setText, setVisible } from './dom';
-
-type Badge = [text: string, tone: 'neutral' | 'primary' | 'success' | 'warning'];
+import { renderBadge, setText, setVisible, type Badge } from './dom';
+import { renderLocalApi } from './localApiCard';
+import { renderLocation } from './renderLocation';
+import { renderPrinter } from './renderPrinter';
 
 export const AGENT_UNREACHABLE_TEXT = 'Boothline is not running on this PC. Open it again.';
 
@@ -28,11 +29,6 @@ const CONNECTION_NOTICES: Partial<Record<SetupStatus['connection'], string>> = {
   stateCorrupt: "This PC's saved pairing was damaged. Re-pair the booth in the app for a new code.",
 };
 
-function renderBadge(id: string, [text, tone]: Badge): void {
-  setText(id, text);
-  getElement(id).dataset.tone = tone;
-}
-
 export function renderNotice(text: string): void {
   setText('notice', text);
   setVisible('notice', text !== '');
@@ -55,4 +51,7 @@ export function renderStatus(status: SetupStatus): void {
   setVisible('autostart-warning', !status.isAutostartEnabled);
   setVisible('logon-warning', !status.hasAutomaticLogon);
   setVisible('sleep-warning', !status.isKeepingAwake);
+  renderPrinter(status.printer);
+  renderLocalApi(status.localApi);
+  renderLocation(status.location);
 }

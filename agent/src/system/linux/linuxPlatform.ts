@@ -1,10 +1,18 @@
+import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { homedir } from 'node:os';
 import path from 'node:path';
 
+import { createCupsQueue } from '../../printer/cups/cupsQueue';
 import type { Platform } from '../platform';
+import { runProgram } from '../runProgram';
+import { readGeoClueLocation } from './geoClueLocation';
 import { createLinuxProcessTable } from './linuxProcessTable';
+import { createLinuxUsbBus } from './linuxUsbBus';
 import { createXdgAutostart } from './xdgAutostart';
+
+const CUPS_SOCKET_PATH = '/run/cups/cups.sock';
+const USB_CLASS_DIRECTORY = '/sys/class/usbmisc';
 
 const LOGIN_MANAGER = [
   'org.freedesktop.login1',
@@ -37,6 +45,11 @@ export function createLinuxPlatform(): Platform {
       args: ['--what=idle:sleep', '--who=Boothline', '--why=The booth is in service', 'cat'],
     },
     browserProgram: 'xdg-open',
+    readLocation: () => readGeoClueLocation(runProgram),
+    getPrinting: () => ({
+      cups: existsSync(CUPS_SOCKET_PATH) ? createCupsQueue(CUPS_SOCKET_PATH) : undefined,
+      usbBus: createLinuxUsbBus(USB_CLASS_DIRECTORY),
+    }),
     // `shutdown` counts only whole minutes, so this makes the call that it would make.
     getPowerCall(action, delayMs) {
       const type = action === 'restart' ? 'reboot' : 'poweroff';

@@ -60,6 +60,25 @@ test.each([
   expect(await autostart.isEnabled()).toBe(expected);
 });
 
+test.each([
+  ['51.507400 -0.127800\r\n', { lat: 51.5074, lng: -0.1278 }],
+  ['NaN NaN\r\n', null],
+  ['', null],
+])('reads the location %j', async (output, expected) => {
+  expect(await createPlatform(() => output).readLocation()).toEqual(expected);
+});
+
+test('derives the path of a USB printer from its instance ID', async () => {
+  const instanceId = String.raw`USB\VID_1343&PID_000A\CX2A0001`;
+  const { usbBus } = createPlatform(() => formatRegistryValue('REG_SZ', instanceId)).getPrinting();
+  expect(await usbBus.listDevices()).toEqual([
+    {
+      usbId: '1343:000a',
+      path: String.raw`\\?\USB#VID_1343&PID_000A#CX2A0001#{28d78fad-5a12-11d1-ae5b-0000f803a8c2}`,
+    },
+  ]);
+});
+
 test('quotes each part of the logon command', async () => {
   const { autostart, getCalls } = createPlatform(() => '');
   await autostart.enable([String.raw`C:\Program Files\node.exe`, 'D:\\']);

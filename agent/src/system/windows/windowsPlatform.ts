@@ -3,12 +3,17 @@ import path from 'node:path';
 
 import { SECOND_MS } from '@boothline/domain';
 
+import { createSpoolerQueue, SPOOLER_CALL } from '../../printer/spooler/spoolerQueue';
+import { LineProcess } from '../lineProcess';
 import type { Platform } from '../platform';
 import { getPowerShellArguments, type RunProgram } from '../runProgram';
 import { readRegistryValue } from './registry';
 import { createWindowsAutostart } from './windowsAutostart';
+import { readWindowsLocation } from './windowsLocation';
 import { createWindowsProcessTable } from './windowsProcessTable';
+import { createWindowsUsbBus } from './windowsUsbBus';
 
+const STATUS_FILE_PATH = String.raw`C:\DNP\HotFolderPrint\Logs\printer_status.txt`;
 const WINLOGON_KEY = String.raw`HKLM\SOFTWARE\Microsoft\Windows NT\CurrentVersion\Winlogon`;
 const BOOT_ID_KEY = String.raw`HKLM\SYSTEM\CurrentControlSet\Control\Session Manager\Memory Management\PrefetchParameters`;
 
@@ -28,6 +33,12 @@ export function createWindowsPlatform(runProgram: RunProgram): Platform {
     autostart: createWindowsAutostart(runProgram),
     keepAwakeCall: { file: 'powershell.exe', args: getPowerShellArguments(KEEP_AWAKE_SCRIPT) },
     browserProgram: 'explorer.exe',
+    readLocation: () => readWindowsLocation(runProgram),
+    getPrinting: () => ({
+      statusFilePath: STATUS_FILE_PATH,
+      spooler: createSpoolerQueue(new LineProcess(SPOOLER_CALL)),
+      usbBus: createWindowsUsbBus(runProgram),
+    }),
     getPowerCall: (action, delayMs) => ({
       file: 'shutdown.exe',
       // Without /f, an open program can block the action.

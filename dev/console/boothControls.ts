@@ -1,7 +1,13 @@
-import { printerReportSchema } from '@boothline/domain';
+import {
+  PRINTER_ERROR_TEXTS,
+  printerErrorCodeSchema,
+  type PrinterReport,
+  printerReportSchema,
+} from '@boothline/domain';
 import { z } from 'zod';
 
 import type { SimulatedBooth } from '../booths/simulatedBooth';
+import { getRemainingPrints, type PrinterModel } from '../seed/demoBooths';
 
 const LAUNCH_ERROR_TEXT = 'The booth software closed right after it was launched.';
 
@@ -13,16 +19,25 @@ export const boothControlsSchema = z
     isSoftwareRunning: z.boolean(),
     isLaunchFailing: z.boolean(),
     paperPct: printerReportSchema.shape.paperPct,
-    printerError: printerReportSchema.shape.error.unwrap(),
+    ribbonPct: printerReportSchema.shape.ribbonPct,
+    errorCode: printerErrorCodeSchema.nullable(),
   })
   .partial();
 export type BoothControls = z.infer<typeof boothControlsSchema>;
 
-function applyPrinterControls(booth: SimulatedBooth, controls: BoothControls): void {
-  const { printer } = booth.getSnapshot();
-  if (!printer) return;
-  const { paperPct = printer.paperPct, printerError = printer.error } = controls;
-  booth.setPrinter({ ...printer, paperPct, error: printerError });
+function applyLevels(printer: PrinterReport, controls: BoothControls): PrinterReport {
+  const { paperPct = printer.paperPct, ribbonPct = printer.ribbonPct } = controls;
+  const remainingPrints =
+    paperPct === null || ribbonPct === null
+      ? null
+      : getRemainingPrints(printer.model as PrinterModel, Math.min(paperPct, ribbonPct));
+  return { ...printer, paperPct, ribbonPct, remainingPrints };
+}
+
+function applyError(printer: PrinterReport, { errorCode }: BoothControls): PrinterReport {
+  if (errorCode === undefined) return printer;
+  if (errorCode === null) return { ...printer, error: null, errorCode: undefined };
+  return { ...printer, error: PRINTER_ERROR_TEXTS[errorCode].title, errorCode };
 }
 
 export async function applyControls(booth: SimulatedBooth, controls: BoothControls): Promise<void> {
@@ -32,5 +47,6 @@ export async function applyControls(booth: SimulatedBooth, controls: BoothContro
   if (isSoftwareRunning !== undefined) booth.setSoftwareRunning(isSoftwareRunning);
   if (isLaunchFailing !== undefined)
     booth.setLaunchError(isLaunchFailing ? LAUNCH_ERROR_TEXT : null);
-  applyPrinterControls(booth, controls);
+  const { printer } = booth.getSnapshot();
+  if (printer) booth.setPrinter(applyError(applyLevels(printer, controls), controls));
 }

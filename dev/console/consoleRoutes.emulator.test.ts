@@ -57,12 +57,26 @@ it('refuses an unknown code and adds no booth', async () => {
 });
 
 it('reports a changed printer to the server', async () => {
-  await patchBooth({ printerError: 'Cover open' });
+  await patchBooth({ errorCode: 'coverOpen' });
   await patchBooth({ paperPct: 9 });
 
   await expect
     .poll(() => readDocument('printerStatuses', boothId), POLL_OPTIONS)
-    .toMatchObject({ paperPct: 9, error: 'Cover open' });
+    .toMatchObject({
+      paperPct: 9,
+      remainingPrints: 36,
+      error: 'Cover open',
+      errorCode: 'coverOpen',
+    });
+});
+
+it('clears a printer error with its code', async () => {
+  await patchBooth({ errorCode: 'coverOpen' });
+
+  const { printer } = await (await patchBooth({ errorCode: null })).json();
+
+  expect(printer.error).toBeNull();
+  expect(printer).not.toHaveProperty('errorCode');
 });
 
 it('fails Start while the launch is set to fail', async () => {

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { ServerError } from '@boothline/agent';
-import { boothNameSchema } from '@boothline/domain';
+import { boothNameSchema, PRINTER_ERROR_TEXTS } from '@boothline/domain';
 import express, { type ErrorRequestHandler, Router } from 'express';
 import { z } from 'zod';
 
@@ -43,6 +43,10 @@ export function createConsoleRoutes(fleet: SimulatedFleet): Router {
     const booth = await fleet.updateBooth(boothId, boothControlsSchema.parse(body));
     if (booth) response.json(booth);
     else response.status(404).json({ error: { message: `No simulated booth has ID ${boothId}` } });
+  });
+
+  router.get('/printer-errors', (_request, response) => {
+    response.json(PRINTER_ERROR_TEXTS);
   });
 
   router.get('/icon.png', (_request, response) =>

@@ -1,4 +1,4 @@
-import type { CommandType, PrinterReport } from '@boothline/domain';
+import { type CommandType, PRINTER_ERROR_TEXTS, type PrinterReport } from '@boothline/domain';
 
 import type { BoothSetup } from '../console/simulatedFleet';
 
@@ -17,23 +17,30 @@ const PRINTER_MODELS = {
   'CY-02': { brand: 'Citizen', rollCapacity: 700 },
 } as const;
 
+export type PrinterModel = keyof typeof PRINTER_MODELS;
+
+export function getRemainingPrints(model: PrinterModel, levelPct: number): number {
+  return Math.round((PRINTER_MODELS[model].rollCapacity * levelPct) / 100);
+}
+
 /** Dye-sublimation media is a matched roll and ribbon, so both are at `levelPct`. */
 export function createPrinterReport(
-  model: keyof typeof PRINTER_MODELS,
+  model: PrinterModel,
   levelPct: number,
   totalPrints: number,
 ): PrinterReport {
-  const { brand, rollCapacity } = PRINTER_MODELS[model];
   return {
-    brand,
+    brand: PRINTER_MODELS[model].brand,
     model,
     paperPct: levelPct,
     ribbonPct: levelPct,
-    remainingPrints: Math.round((rollCapacity * levelPct) / 100),
+    remainingPrints: getRemainingPrints(model, levelPct),
     totalPrints,
     error: null,
   };
 }
+
+const SHARED_VENUE = { lat: 51.5245, lng: -0.0786 };
 
 export const DEMO_BOOTHS: DemoBooth[] = [
   {
@@ -56,11 +63,19 @@ export const DEMO_BOOTHS: DemoBooth[] = [
     location: { lat: 51.4826, lng: -0.0077 },
   },
   { name: 'Retro Box', command: 'stop', printer: createPrinterReport('QW410', 96, 6) },
-  { name: 'Studio', printer: createPrinterReport('CY-02', 27, 1211) },
+  {
+    name: 'Studio',
+    printer: { ...createPrinterReport('CY-02', 27, 1211), isEstimated: true },
+    location: SHARED_VENUE,
+  },
   {
     name: 'Glam Booth',
     isSoftwareRunning: true,
-    printer: { ...createPrinterReport('DS620', 52, 592), error: 'Paper jam' },
-    location: { lat: 51.5245, lng: -0.0786 },
+    printer: {
+      ...createPrinterReport('DS620', 52, 592),
+      error: PRINTER_ERROR_TEXTS.paperJam.title,
+      errorCode: 'paperJam',
+    },
+    location: SHARED_VENUE,
   },
 ];

@@ -54,13 +54,32 @@ it('leaves six booths in their demo states', async () => {
   });
 });
 
-it('reports low paper and a printer error', async () => {
+it('reports low paper, a printer error and an estimated level', async () => {
   expect(await listDocuments('printerStatuses')).toEqual(
     expect.arrayContaining([
       expect.objectContaining({ paperPct: 14, remainingPrints: 56 }),
-      expect.objectContaining({ error: 'Paper jam' }),
+      expect.objectContaining({ error: 'Paper jam', errorCode: 'paperJam' }),
+      expect.objectContaining({ paperPct: 27, isEstimated: true }),
     ]),
   );
+});
+
+it('has the alerts that those reports raise', async () => {
+  const titles = (await listDocuments('alerts')).map(({ title }) => title);
+
+  expect(titles.sort()).toEqual([
+    'Glam Booth: paper jam',
+    'Mirror 1: paper low',
+    'Mirror 1: ribbon low',
+  ]);
+});
+
+it('locates five booths at four spots', async () => {
+  const listLatitudes = async () =>
+    (await listDocuments('booths')).map(({ lat }) => lat).filter((lat) => lat !== null);
+
+  await expect.poll(listLatitudes).toHaveLength(5);
+  expect(new Set(await listLatitudes()).size).toBe(4);
 });
 
 it('resumes the same booths when run again', async () => {

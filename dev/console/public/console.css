@@ -76,7 +76,7 @@ aside {
   font-weight: 600;
   text-transform: uppercase;
 }
-.field input,
+.field :is(input, select),
 button {
   height: 44px;
   padding: 0 12px;
@@ -85,7 +85,7 @@ button {
   font-family: inherit;
   font-size: 15px;
 }
-.field input {
+.field :is(input, select) {
   width: 100%;
   background: var(--muted);
   color: var(--text);
@@ -128,7 +128,7 @@ button:disabled {
 }
 .printer {
   display: grid;
-  grid-template-columns: 88px 1fr;
+  grid-template-columns: 72px 72px 1fr;
   gap: 12px;
 }
 

@@ -32,7 +32,8 @@ async function submitForm(form, action) {
 
 function readInput(input) {
   if (input.type === 'checkbox') return input.checked;
-  return input.type === 'number' ? input.valueAsNumber : input.value.trim() || null;
+  if (input.value === '') return null;
+  return input.type === 'number' ? input.valueAsNumber : input.value;
 }
 
 function createBoothCard(boothId) {
@@ -55,7 +56,7 @@ function renderBooth(booth) {
   card.querySelector('.badge').textContent = state;
   card.querySelector('.badge').className = `badge ${STATE_TONES[state] ?? ''}`;
 
-  const values = { ...booth, paperPct: printer?.paperPct, printerError: printer?.error };
+  const values = { ...booth, ...printer };
   for (const input of card.elements) {
     if (input.type === 'checkbox') input.checked = values[input.name];
     else if (input !== document.activeElement) input.value = values[input.name] ?? '';
@@ -112,5 +113,9 @@ pairingForm.addEventListener('submit', async (event) => {
   button.disabled = false;
 });
 
+const errorSelect = document.querySelector('#booth-template').content.querySelector('select');
+for (const [errorCode, { title }] of Object.entries(await requestJson('printer-errors'))) {
+  errorSelect.add(new Option(title, errorCode));
+}
 refreshPage();
 setInterval(refreshPage, REFRESH_INTERVAL_MS);

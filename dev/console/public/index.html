@@ -64,11 +64,17 @@
         <div class="printer">
           <label class="field"
             >Paper %
-            <input type="number" name="paperPct" min="0" max="100" required />
+            <input type="number" name="paperPct" min="0" max="100" placeholder="—" />
+          </label>
+          <label class="field"
+            >Ribbon %
+            <input type="number" name="ribbonPct" min="0" max="100" placeholder="—" />
           </label>
           <label class="field"
             >Printer error
-            <input name="printerError" maxlength="200" placeholder="None" autocomplete="off" />
+            <select name="errorCode">
+              <option value="">None</option>
+            </select>
           </label>
         </div>
         <p class="notice danger" role="alert" hidden></p>

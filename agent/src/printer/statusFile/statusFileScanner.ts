@@ -17,7 +17,7 @@ const STAT_INTERVAL_MS = 100;
 const PROBLEM_TEXTS = {
   missing: 'There is no status file. Hot Folder Print writes one while it is open.',
   locked: 'The status file could not be opened.',
-  incomplete: 'The status file is empty or incomplete, or lists no printer.',
+  incomplete: 'The status file is empty or incomplete, is not valid JSON, or lists no printer.',
   stale: 'The status file is more than a minute old. Open Hot Folder Print.',
 };
 

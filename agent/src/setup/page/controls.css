@@ -30,6 +30,10 @@ select {
   background: var(--muted);
   color: var(--text);
 }
+select {
+  /* Moves the native arrow in from the edge. */
+  border-right-width: 12px;
+}
 input::placeholder {
   color: var(--muted-text);
 }

@@ -196,8 +196,8 @@
         <form id="roll-form" class="card" autocomplete="off" spellcheck="false" novalidate hidden>
           <h2>Paper roll</h2>
           <p class="hint">
-            Windows can’t tell how much paper is left, so Boothline counts down as the booth prints.
-            Tell it each time you change the roll.
+            Windows can’t tell how much paper is left, so Boothline counts the prints that the booth
+            software reports under Guest activity. Tell it each time you change the roll.
           </p>
           <div class="columns">
             <div class="field">

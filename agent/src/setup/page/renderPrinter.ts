@@ -19,8 +19,8 @@ function describeLevel({ remainingPrints, paperPct, isEstimated }: PrinterReport
 }
 
 function describePrinter({ name, report, notice }: FoundPrinter): string {
-  const condition = [report.error, describeLevel(report) || notice].filter(Boolean).join(' · ');
-  return `${name}: ${condition || 'Ready'}`;
+  const condition = [report.error, describeLevel(report)].filter(Boolean).join(' · ');
+  return `${name}: ${condition || notice || 'Ready'}`;
 }
 
 function describeScan(scan: PrinterScan | null): string {

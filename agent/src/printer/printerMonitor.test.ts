@@ -170,3 +170,10 @@ test('reports a source that keeps failing as unreadable', async () => {
   await advanceTime(MINUTE_MS);
   expect(await monitor.readPrinter()).toMatchObject({ paperPct: null, isUnreadable: true });
 });
+
+test('reports the count of a booth whose printer no source finds', async () => {
+  const { monitor, submitPrint } = await startMonitor({});
+  submitPrint(3);
+  expect(await monitor.readPrinter()).toMatchObject({ totalPrints: 3, paperPct: null });
+  expect(await monitor.readPrinter()).not.toHaveProperty('isUnreadable');
+});

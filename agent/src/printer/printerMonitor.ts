@@ -17,7 +17,7 @@ import {
   type PrinterScanners,
   type SourceId,
 } from './printerChoice';
-import { createReport, markUnreadable } from './printerReports';
+import { createReport } from './printerReports';
 import type { PrinterScan } from './printerScanner';
 import type { PrinterSource } from './printerSource';
 import { ScanningPrinterSource } from './scanningPrinterSource';
@@ -119,9 +119,9 @@ export class PrinterMonitor extends ChangeEmitter implements PrinterSource {
 
     const totalPrints = counter.getTotal();
     if (!report) {
-      return totalPrints > 0
-        ? { ...markUnreadable(createReport({ model: '' })), totalPrints }
-        : null;
+      // With no printer to read, the prints of the booth software still feed the counter.
+      const canCount = totalPrints > 0 && !this.getActiveSource()?.getScan()?.problem;
+      return canCount ? { ...createReport({ model: '' }), totalPrints } : null;
     }
     if (sourceId !== 'spooler' || report.isUnreadable) return { ...report, totalPrints };
     return { ...report, ...counter.estimateLevels(), totalPrints, isEstimated: true };

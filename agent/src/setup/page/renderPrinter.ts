@@ -31,6 +31,7 @@ function describeScan(scan: PrinterScan | null): string {
 function getBadge(report: PrinterReport | null): Badge {
   if (!report) return ['Not found', 'neutral'];
   if (report.isUnreadable) return ['No reading', 'neutral'];
+  if (report.model === '') return ['Counting prints only', 'neutral'];
   if (report.error) return ['Needs attention', 'warning'];
   return report.isEstimated ? ['Estimated', 'primary'] : ['Live', 'success'];
 }

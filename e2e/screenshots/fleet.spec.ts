@@ -46,7 +46,7 @@ test('fleet without data', async ({ app, page, email }) => {
   await app.stallRequests(/Firestore/);
   await page.addInitScript(() => {
     for (const key of Object.keys(localStorage))
-      if (key.includes('[')) localStorage.removeItem(key);
+      if (key.includes('["')) localStorage.removeItem(key);
   });
   await app.open();
   await captureScreen(page, 'fleet-loading');

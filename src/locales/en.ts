@@ -200,7 +200,7 @@ export const strings = {
     } satisfies Record<AlertType, { title: string; detail?: string }>,
     threshold: 'Low level',
     thresholdDetail: (thresholdPct: number): string =>
-      `Paper or ribbon counts as low at ${thresholdPct}% or less.`,
+      `Alert me when ${thresholdPct}% or less is left.`,
     mutedBooths: 'Muted booths',
     mutedTitle: 'Muted Booths',
     mutedExplanation:

@@ -4,7 +4,6 @@ import { Pressable, Switch, View } from 'react-native';
 import { useAction } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useConnection';
 import { playTapHaptic } from '../../services/haptics';
-import { usePalette } from '../../theme/usePalette';
 import { ListRow, type ListRowProps } from '../ui/List';
 import { ErrorNotice } from '../ui/Notice';
 
@@ -21,7 +20,6 @@ export function SettingSwitch({
   onSave,
   ...rowProps
 }: SettingSwitchProps): ReactElement {
-  const palette = usePalette();
   const save = useAction(onSave);
   const isDisabled = useIsOffline() || isReadOnly;
 
@@ -33,12 +31,7 @@ export function SettingSwitch({
   // The whole row is the control, so the switch itself only shows the value.
   const indicator = (
     <View aria-hidden pointerEvents="none">
-      <Switch
-        value={isOn}
-        disabled={isDisabled}
-        trackColor={{ true: palette.action, false: palette.levelStale }}
-        thumbColor={palette.onAction}
-      />
+      <Switch value={isOn} disabled={isDisabled} />
     </View>
   );
 

@@ -29,7 +29,7 @@ function AlertsHeader(): ReactElement {
   return (
     <View className="gap-1">
       <PushPrompt />
-      <View className="min-h-11 flex-row flex-wrap items-center justify-between">
+      <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between">
         <Text color="secondary">
           {unreadCount > 0
             ? strings.alerts.unread(formatUnreadCount(unreadCount))

@@ -10,7 +10,7 @@ import { strings } from '../../locales/en';
 
 function Explanation(): ReactElement {
   return (
-    <Text color="secondary" className="pb-3">
+    <Text color="secondary" className="pb-4">
       {strings.alertSettings.mutedExplanation}
     </Text>
   );

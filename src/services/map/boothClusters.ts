@@ -21,8 +21,8 @@ export interface BoothCluster {
 
 /** At this zoom level the screen is about one street wide. */
 const MAX_ZOOM = 16;
-/** In points: about the width of a pin's label. */
-const CLUSTER_RADIUS = 90;
+/** In points: pins that are closer than this share a cluster. */
+const CLUSTER_RADIUS = 80;
 const TILE_SIZE = 256;
 
 export type ClusterIndex = Supercluster<LocatedBooth>;
@@ -58,7 +58,7 @@ export function getVisibleClusters(
       longitude + longitudeDelta,
       latitude + latitudeDelta,
     ],
-    zoom,
+    Math.round(zoom),
   );
 
   return features.map(({ geometry, properties }) => {

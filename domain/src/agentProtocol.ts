@@ -1,15 +1,16 @@
 import { z } from 'zod';
 
-import { boothNameSchema, boothStateSchema } from './booth';
+import { boothNameSchema, boothStateSchema, screenSizeSchema } from './booth';
+import { remoteImageSchema } from './boothConfig';
+import { hexColorSchema } from './color';
 import { COMMAND_ERROR_TEXT_MAX_LENGTH } from './command';
 import { documentIdSchema } from './documentId';
 import { pairingCodeSchema } from './pairing';
 import { printerReportSchema } from './printer';
+import { isoTimeSchema } from './time';
 
 export const POLL_MAX_TIMEOUT_SEC = 45;
 export const AGENT_REQUEST_MAX_BYTES = 16 * 1024;
-
-const isoTimeSchema = z.iso.datetime({ offset: true });
 
 /** Orders one booth's state reports. The server ignores the state of a repeated or older one. */
 const sequenceSchema = z.int().min(0);
@@ -36,6 +37,10 @@ export const heartbeatRequestSchema = z.object({
   lng: z.number().min(-180).max(180).nullable().default(null),
   /** When `lat` and `lng` were determined. Defaults to the time of the request. */
   locatedAt: isoTimeSchema.optional(),
+  /** The size of the booth's screen, in pixels. */
+  screen: screenSizeSchema.optional(),
+  /** The end of a timed unlock that is in effect. */
+  unlockedUntil: isoTimeSchema.optional(),
   ts: isoTimeSchema,
   sequence: sequenceSchema.optional(),
 });
@@ -48,6 +53,8 @@ export const pollRequestSchema = z.object({
   timeoutSec: z.number().min(0).max(POLL_MAX_TIMEOUT_SEC),
   /** Commands that the agent already holds, which the server does not deliver again. */
   inProgressCommandIds: z.array(documentIdSchema).max(100).optional(),
+  /** Messages that the agent holds but has not yet reported, which are not delivered again. */
+  heldMessageIds: z.array(documentIdSchema).max(100).optional(),
 });
 export type PollRequest = z.infer<typeof pollRequestSchema>;
 
@@ -61,8 +68,26 @@ export const deliveredCommandSchema = z.object({
 });
 export type DeliveredCommand = z.infer<typeof deliveredCommandSchema>;
 
+export const deliveredMessageSchema = z.object({
+  id: documentIdSchema,
+  text: z.string(),
+  bgColor: hexColorSchema,
+  image: remoteImageSchema.nullable(),
+  /** The agent must not begin to show the message after this time, in server time. */
+  expiresAt: isoTimeSchema,
+});
+export type DeliveredMessage = z.infer<typeof deliveredMessageSchema>;
+
+/** The body of `POST /v1/messages/{id}/receipt`. A receipt never lowers a message's status. */
+export const messageReceiptRequestSchema = z.discriminatedUnion('status', [
+  z.object({ status: z.literal('delivered') }),
+  z.object({ status: z.literal('viewed'), viewedAt: isoTimeSchema }),
+]);
+export type MessageReceiptRequest = z.infer<typeof messageReceiptRequestSchema>;
+
 export const pollResponseSchema = z.object({
   commands: z.array(deliveredCommandSchema),
+  messages: z.array(deliveredMessageSchema).default([]),
   serverTime: isoTimeSchema,
 });
 export type PollResponse = z.infer<typeof pollResponseSchema>;
@@ -86,6 +111,7 @@ export const AGENT_ERROR_STATUSES = {
   boothLimitReached: 403,
   pairingCodeNotFound: 404,
   commandNotFound: 404,
+  messageNotFound: 404,
   routeNotFound: 404,
   payloadTooLarge: 413,
   rateLimited: 429,

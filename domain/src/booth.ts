@@ -13,6 +13,10 @@ export type BoothState = z.infer<typeof boothStateSchema>;
 
 export const boothNameSchema = createLineSchema(BOOTH_NAME_MAX_LENGTH);
 
+const pixelCountSchema = z.int().min(1).max(20_000);
+export const screenSizeSchema = z.object({ width: pixelCountSchema, height: pixelCountSchema });
+export type ScreenSize = z.infer<typeof screenSizeSchema>;
+
 /** `organizations/{orgId}/booths/{boothId}` */
 export interface Booth<Time = number> {
   orgId: string;
@@ -34,9 +38,15 @@ export interface Booth<Time = number> {
   counterVisible: boolean;
   counterLabel: string;
   counterBaseline: number;
+  /** Whether the customer's shutdown PIN is on. */
   pinEnabled: boolean;
+  staffPinEnabled: boolean;
   lockEnforced: boolean;
   lockImageKey: string | null;
+  /** The end of a timed unlock. */
+  unlockedUntil: Time | null;
+  /** Null until the booth's display has reported it. */
+  screen: ScreenSize | null;
   pairedAt: Time;
   /** Identifies the `createPairingCode` call whose code paired this booth last. */
   pairingId: string;

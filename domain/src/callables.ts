@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { emailSchema, signInCodeSchema } from './account';
 import { pushTokenSchema } from './alert';
 import { documentIdSchema } from './documentId';
+import { saveEventRequestSchema } from './event';
+import { IMAGE_MAX_BYTES, imageKeySchema, imagePurposeSchema, type SignedUpload } from './image';
+import { pinKindSchema, pinSchema } from './pin';
 
 export const CALLABLE_REQUEST_SCHEMAS = {
   requestSignInCode: z.object({ email: emailSchema }),
@@ -13,10 +16,29 @@ export const CALLABLE_REQUEST_SCHEMAS = {
   deleteBooth: z.object({ boothId: documentIdSchema }),
   registerPushToken: z.object({ token: pushTokenSchema, platform: z.enum(['ios', 'android']) }),
   unregisterPushToken: z.object({ token: pushTokenSchema }),
+  saveEvent: saveEventRequestSchema,
+  deleteEvent: z.object({ eventId: documentIdSchema }),
+  /** A null `pin` turns that PIN off. */
+  setBoothPin: z.object({
+    boothId: documentIdSchema,
+    kind: pinKindSchema,
+    pin: pinSchema.nullable(),
+  }),
+  createImageUpload: z.object({
+    purpose: imagePurposeSchema,
+    byteCount: z.int().min(1).max(IMAGE_MAX_BYTES),
+  }),
+  getImageUrl: z.object({ key: imageKeySchema }),
 };
 
 export type CallableName = keyof typeof CALLABLE_REQUEST_SCHEMAS;
 
+/** What a client sends. */
+export type CallableInput<Name extends CallableName> = z.input<
+  (typeof CALLABLE_REQUEST_SCHEMAS)[Name]
+>;
+
+/** What a handler receives, once the input is checked and normalized. */
 export type CallableRequest<Name extends CallableName> = z.infer<
   (typeof CALLABLE_REQUEST_SCHEMAS)[Name]
 >;
@@ -32,6 +54,11 @@ interface CallableResponses {
   deleteBooth: EmptyResponse;
   registerPushToken: EmptyResponse;
   unregisterPushToken: EmptyResponse;
+  saveEvent: { eventId: string };
+  deleteEvent: EmptyResponse;
+  setBoothPin: EmptyResponse;
+  createImageUpload: SignedUpload & { key: string };
+  getImageUrl: { url: string };
 }
 
 export type CallableResponse<Name extends CallableName> = CallableResponses[Name];
@@ -48,9 +75,15 @@ export const callableErrorDetailsSchema = z.object({
     'mailUnavailable',
     'boothNotFound',
     'boothLimitReached',
+    'eventNotFound',
+    'eventOverlap',
+    /** The booth's other PIN has the same digits. */
+    'pinInUse',
   ]),
   /** With `rateLimited`: the seconds until the limit lifts. */
   retryAfterSec: z.number().optional(),
+  /** With `eventOverlap`: the event that already has the booth. */
+  conflict: z.object({ eventName: z.string(), boothName: z.string() }).optional(),
 });
 export type CallableErrorDetails = z.infer<typeof callableErrorDetailsSchema>;
 export type CallableErrorCode = CallableErrorDetails['code'];

@@ -8,7 +8,10 @@ export const RESTART_GRACE_MS = 5 * MINUTE_MS;
 export const COMMAND_ERROR_TEXT_MAX_LENGTH = 300;
 
 export const CONTROL_COMMAND_TYPES = ['start', 'stop', 'restart', 'shutdown'] as const;
-export type CommandType = (typeof CONTROL_COMMAND_TYPES)[number];
+export type ControlCommandType = (typeof CONTROL_COMMAND_TYPES)[number];
+
+/** A `lockRefresh` makes the agent fetch its config. It waits for an offline booth. */
+export type CommandType = ControlCommandType | 'lockRefresh';
 
 export type CommandStatus = 'pending' | 'acked' | 'done' | 'failed' | 'expired';
 
@@ -20,7 +23,8 @@ export interface Command<Time = number> {
   status: CommandStatus;
   createdBy: string;
   createdAt: Time;
-  expiresAt: Time;
+  /** Null for a `lockRefresh`, which never expires. */
+  expiresAt: Time | null;
   /** The time at which an `acked` command fails if the agent has reported no result. */
   resultDeadline?: Time;
   finishedAt?: Time;
@@ -29,14 +33,14 @@ export interface Command<Time = number> {
 }
 
 /** The state that a booth is in once a command of each type is done. */
-export const BOOTH_STATE_AFTER_COMMAND: Record<CommandType, BoothState> = {
+export const BOOTH_STATE_AFTER_COMMAND: Record<ControlCommandType, BoothState> = {
   start: 'running',
   stop: 'stopped',
   restart: 'running',
   shutdown: 'offline',
 };
 
-export function getResultTimeoutMs(type: CommandType): number {
+export function getResultTimeoutMs(type: ControlCommandType): number {
   return type === 'restart' ? 10 * MINUTE_MS : 2 * MINUTE_MS;
 }
 
@@ -49,7 +53,7 @@ export function getCommandStatus(
   command: Pick<Command, 'status' | 'expiresAt' | 'resultDeadline'>,
   now: number,
 ): CommandStatus {
-  if (command.status === 'pending' && now >= command.expiresAt) return 'expired';
+  if (command.status === 'pending' && now >= (command.expiresAt ?? Infinity)) return 'expired';
   if (command.status === 'acked' && now >= (command.resultDeadline ?? Infinity)) return 'failed';
   return command.status;
 }

@@ -1,5 +1,5 @@
 export type OrganizationCollection =
-  'members' | 'booths' | 'printerStatuses' | 'commands' | 'alerts';
+  'members' | 'booths' | 'printerStatuses' | 'commands' | 'alerts' | 'events' | 'messages';
 
 export function getUserPath(userId: string): string {
   return `users/${userId}`;

@@ -1,7 +1,11 @@
+import { z } from 'zod';
+
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
+
+export const isoTimeSchema = z.iso.datetime({ offset: true });
 
 /** The source of the current time. Injected so that tests can move it. */
 export interface Clock {

@@ -1,0 +1,35 @@
+import { z } from 'zod';
+
+import { documentIdSchema } from './documentId';
+import { imageKeySchema } from './image';
+import { pinHashSchema } from './pin';
+import { isoTimeSchema } from './time';
+
+/** `key` identifies the bytes for caching, and `url` is signed and short-lived. */
+export const remoteImageSchema = z.object({ key: imageKeySchema, url: z.url() });
+export type RemoteImage = z.infer<typeof remoteImageSchema>;
+
+/** The response to `POST /v1/config`: everything that the booth needs without a network. */
+export const boothConfigSchema = z.object({
+  name: z.string(),
+  counterVisible: z.boolean(),
+  counterLabel: z.string(),
+  counterBaseline: z.int(),
+  lockEnforced: z.boolean(),
+  lockImage: remoteImageSchema.nullable(),
+  /** Null while that PIN is off. */
+  shutdownPinHash: pinHashSchema.nullable(),
+  staffPinHash: pinHashSchema.nullable(),
+  /** The booth's events that have not ended, earliest first. */
+  events: z.array(
+    z.object({
+      id: documentIdSchema,
+      name: z.string(),
+      startsAt: isoTimeSchema,
+      endsAt: isoTimeSchema,
+      timeZone: z.string(),
+    }),
+  ),
+  serverTime: isoTimeSchema,
+});
+export type BoothConfig = z.infer<typeof boothConfigSchema>;

@@ -1,0 +1,15 @@
+import path from 'node:path';
+
+import { build } from 'esbuild';
+
+/** Writes the files that `startDisplay` serves from its `pageDirectory`. Runs at build time. */
+export async function buildDisplayPage(outputDirectory: string): Promise<void> {
+  await build({
+    absWorkingDir: path.join(__dirname, 'page'),
+    entryPoints: ['index.html', 'page.css', 'page.ts'],
+    outdir: path.resolve(outputDirectory),
+    bundle: true,
+    loader: { '.html': 'copy', '.svg': 'file', '.woff2': 'file' },
+    logLevel: 'warning',
+  });
+}

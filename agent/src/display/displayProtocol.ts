@@ -1,0 +1,36 @@
+import type { PinKind } from '@boothline/domain';
+
+import type { PinOutcome } from './displayModel';
+
+export interface LockView {
+  imageUrl: string | null;
+  /** `opensAt` is `HH:mm` in the event's time zone. */
+  nextEvent: { name: string; opensAt: string } | null;
+}
+
+export interface MessageView {
+  id: string;
+  text: string;
+  backgroundColor: string;
+  textColor: string;
+  imageUrl: string | null;
+}
+
+export type DisplayScreen = 'none' | 'guestBar' | 'lock' | 'message' | 'pinPad' | 'shuttingDown';
+
+/** The data of each server-sent event of `GET /api/views`. */
+export interface DisplayView {
+  screen: DisplayScreen;
+  lock: LockView | null;
+  message: MessageView | null;
+  counter: { value: number; label: string } | null;
+  /** What the button that opens the pad offers. The pad accepts both PINs either way. */
+  offeredPin: PinKind | null;
+  lockoutRemainingMs: number;
+  unlockRemainingMs: number;
+}
+
+/** The response of `POST /api/pin`. The page never learns the setup page's URL. */
+export interface PinResponse {
+  outcome: PinOutcome['type'];
+}

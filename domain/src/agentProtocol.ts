@@ -7,6 +7,7 @@ import { pairingCodeSchema } from './pairing';
 import { printerReportSchema } from './printer';
 
 export const POLL_MAX_TIMEOUT_SEC = 45;
+export const POLL_MAX_ID_COUNT = 100;
 export const AGENT_REQUEST_MAX_BYTES = 16 * 1024;
 
 const isoTimeSchema = z.iso.datetime({ offset: true });
@@ -41,13 +42,17 @@ export const heartbeatRequestSchema = z.object({
 });
 export type HeartbeatRequest = z.infer<typeof heartbeatRequestSchema>;
 
-export const heartbeatResponseSchema = z.object({ serverTime: isoTimeSchema });
+export const heartbeatResponseSchema = z.object({
+  serverTime: isoTimeSchema,
+  /** Present when the heartbeat was ignored as stale: the sequence that the next must exceed. */
+  lastSequence: sequenceSchema.optional(),
+});
 export type HeartbeatResponse = z.infer<typeof heartbeatResponseSchema>;
 
 export const pollRequestSchema = z.object({
   timeoutSec: z.number().min(0).max(POLL_MAX_TIMEOUT_SEC),
   /** Commands that the agent already holds, which the server does not deliver again. */
-  inProgressCommandIds: z.array(documentIdSchema).max(100).optional(),
+  inProgressCommandIds: z.array(documentIdSchema).max(POLL_MAX_ID_COUNT).optional(),
 });
 export type PollRequest = z.infer<typeof pollRequestSchema>;
 

@@ -16,10 +16,19 @@ export async function startBuiltAgent(serverUrl: string) {
   await buildAgent(path.join(directory, 'agent'), serverUrl);
   const agent = spawn(
     process.execPath,
-    ['agent/boothline-agent.js', '--state-directory', 'state', '--port', '0', '--no-browser'],
+    [
+      'agent/boothline-agent.js',
+      '--state-directory',
+      'state',
+      '--port',
+      '0',
+      '--no-browser',
+      '--no-discovery',
+    ],
     {
       cwd: directory,
-      env: { PATH: process.env.PATH, HOME: directory },
+      // An empty PATH keeps the agent away from the machine's own programs.
+      env: { PATH: '', HOME: directory },
       stdio: ['ignore', 'pipe', 'inherit'],
     },
   );

@@ -1,4 +1,8 @@
-import { COMMAND_ERROR_TEXT_MAX_LENGTH, type DeliveredCommand } from '@boothline/domain';
+import {
+  POLL_MAX_ID_COUNT,
+  COMMAND_ERROR_TEXT_MAX_LENGTH,
+  type DeliveredCommand,
+} from '@boothline/domain';
 import pLimit from 'p-limit';
 
 import { OperatorError } from '../errors';
@@ -7,9 +11,6 @@ import type { SessionContext } from '../session/sessionContext';
 import type { StatusReporter } from '../session/statusReporter';
 import type { CommandHandler } from './commandHandler';
 import type { CommandRecord, CommandResult } from './commandJournal';
-
-/** The protocol's limit on `inProgressCommandIds`. */
-const IN_PROGRESS_MAX_COUNT = 100;
 
 export const COMMAND_ERROR_TEXTS = {
   unknownType: 'This booth does not know that command. Update Boothline on the booth PC.',
@@ -33,7 +34,7 @@ export class CommandRunner {
   ) {}
 
   getInProgressCommandIds(): string[] {
-    return [...this.inProgressIds].slice(-IN_PROGRESS_MAX_COUNT);
+    return [...this.inProgressIds].slice(-POLL_MAX_ID_COUNT);
   }
 
   /** Finishes and reports the commands that an earlier agent process left. */

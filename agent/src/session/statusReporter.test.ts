@@ -67,3 +67,10 @@ test('backs off during an outage, and reports the current state soon after it', 
   expect(server.heartbeats.length).toBeLessThan((10 * MINUTE_MS) / MAX_RETRY_DELAY_MS + 10);
   expect(server.heartbeats.at(-1).state).toBe('running');
 });
+
+test('repeats a heartbeat above the sequence that the server already has', async () => {
+  const { server } = await createPairedBooth();
+  server.lastSequence = 9_000_000_000;
+  await advanceTime(HEARTBEAT_INTERVAL_MS + 100);
+  expect(server.heartbeats.at(-1)?.sequence).toBe(9_000_000_001);
+});

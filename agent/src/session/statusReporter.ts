@@ -89,7 +89,9 @@ export class StatusReporter {
       ...(location.stampPosition() ?? { lat: null, lng: null }),
       ts: new Date(serverClock.now()).toISOString(),
     };
-    await serverClock.synchronize(() => client.sendHeartbeat(request));
+    const { lastSequence = 0 } = await serverClock.synchronize(() => client.sendHeartbeat(request));
+    // The server is ahead when a full disk has made this session reuse the previous one's number.
+    this.sequence = Math.max(this.sequence, lastSequence);
     // A later report may have overtaken this one, in which case the server ignored its printer.
     if (request.sequence !== this.sequence) this.intervalController.abort();
   }

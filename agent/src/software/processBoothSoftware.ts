@@ -89,7 +89,9 @@ export class ProcessBoothSoftware extends ChangeEmitter implements BoothSoftware
       await this.endProcesses([...forcedIds], processTable.forceExit);
       await this.scanProcesses();
       if (this.isRunning()) {
-        throw new OperatorError('The booth software would not close. Try Restart.');
+        throw new OperatorError(
+          'The booth software would not close. It may be running as administrator. Try Restart.',
+        );
       }
     });
   }

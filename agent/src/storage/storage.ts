@@ -1,12 +1,21 @@
 import { mkdir, readFile, rename } from 'node:fs/promises';
 import path from 'node:path';
 
+import pLimit, { type LimitFunction } from 'p-limit';
+import pRetry, { type Options as RetryOptions } from 'p-retry';
 import writeFileAtomic from 'write-file-atomic';
 
 import { getErrorCode } from '../errors';
 
 export const OWNER_ONLY_DIRECTORY_MODE = 0o700;
 export const OWNER_ONLY_FILE_MODE = 0o600;
+
+/** On Windows, a virus scanner or the indexer briefly locks a file that was just written. */
+const LOCKED_FILE_RETRY_OPTIONS: RetryOptions = {
+  retries: 6,
+  minTimeout: 20,
+  shouldRetry: ({ error }) => ['EPERM', 'EBUSY', 'EACCES'].includes(getErrorCode(error) ?? ''),
+};
 
 export interface WriteOptions {
   /** Every write survives a crash of the agent. A durable one also survives a power cut. */
@@ -25,6 +34,15 @@ export interface Storage {
 export async function createFileStorage(directory: string): Promise<Storage> {
   await mkdir(directory, { recursive: true, mode: OWNER_ONLY_DIRECTORY_MODE });
   const getPath = (fileName: string): string => path.join(directory, fileName);
+
+  // A retried write must not overtake a later one.
+  const writeQueues = new Map<string, LimitFunction>();
+  function getWriteQueue(fileName: string): LimitFunction {
+    const queue = writeQueues.get(fileName) ?? pLimit(1);
+    writeQueues.set(fileName, queue);
+    return queue;
+  }
+
   return {
     read: (fileName) =>
       readFile(getPath(fileName), 'utf8').catch((error: unknown) => {
@@ -32,7 +50,16 @@ export async function createFileStorage(directory: string): Promise<Storage> {
         throw error;
       }),
     write: (fileName, content, { isDurable }) =>
-      writeFileAtomic(getPath(fileName), content, { mode: OWNER_ONLY_FILE_MODE, fsync: isDurable }),
+      getWriteQueue(fileName)(() =>
+        pRetry(
+          () =>
+            writeFileAtomic(getPath(fileName), content, {
+              mode: OWNER_ONLY_FILE_MODE,
+              fsync: isDurable,
+            }),
+          LOCKED_FILE_RETRY_OPTIONS,
+        ),
+      ),
     rename: (fileName, newFileName) => rename(getPath(fileName), getPath(newFileName)),
   };
 }

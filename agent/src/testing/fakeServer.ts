@@ -22,6 +22,7 @@ export class FakeServer {
   readonly results: (CommandResultRequest & { id: string })[] = [];
   /** The error with which each request currently fails. */
   failures: Partial<Record<keyof ServerClient, ServerErrorCode>> = {};
+  lastSequence: number | undefined;
   pollResponseDelayMs = 0;
   private commands: DeliveredCommand[] = [];
   private pollController = new AbortController();
@@ -45,7 +46,7 @@ export class FakeServer {
     sendHeartbeat: async (request) => {
       this.heartbeats.push(request);
       this.throwIfFailing('sendHeartbeat');
-      return { serverTime: this.getTime() };
+      return { serverTime: this.getTime(), lastSequence: this.lastSequence };
     },
     poll: async (request) => {
       this.polls.push(request);

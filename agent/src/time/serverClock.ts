@@ -22,11 +22,18 @@ export class ServerClock implements Clock {
   }
 
   /** Sets the clock from the round trip of a request that the server answers at once. */
-  async synchronize(sendRequest: () => Promise<{ serverTime: string }>): Promise<void> {
+  async synchronize<Response extends { serverTime: string }>(
+    sendRequest: () => Promise<Response>,
+  ): Promise<Response> {
     const sentAt = this.monotonicClock.now();
-    const { serverTime } = await sendRequest();
-    this.offsetMs = getClockOffset(sentAt, this.monotonicClock.now(), Date.parse(serverTime));
+    const response = await sendRequest();
+    this.offsetMs = getClockOffset(
+      sentAt,
+      this.monotonicClock.now(),
+      Date.parse(response.serverTime),
+    );
     this.hasServerTime = true;
+    return response;
   }
 
   /** Applies a `serverTime` of unknown age, which is only a lower bound on the current time. */

@@ -7,9 +7,12 @@ import { getErrorCode } from '../../errors';
 import type { ProcessTable } from '../../software/processTable';
 import { getPowerShellArguments, type RunProgram } from '../runProgram';
 
-/** Prints the ID of each process whose executable is at either path, ignoring case. */
+/**
+ * Prints the ID of each process whose executable is at either path, ignoring case. Windows hides
+ * the path of an elevated process, so that one matches by name. The agent cannot end it.
+ */
 const FIND_BY_PATH_SCRIPT =
-  'Get-CimInstance Win32_Process | Where-Object { $_.ExecutablePath -in $env:BOOTHLINE_PATH, $env:BOOTHLINE_REAL_PATH } | ForEach-Object { $_.ProcessId }';
+  'Get-CimInstance Win32_Process | Where-Object { $_.ExecutablePath -in $env:BOOTHLINE_PATH, $env:BOOTHLINE_REAL_PATH -or (-not $_.ExecutablePath -and $_.Name -eq $env:BOOTHLINE_NAME) } | ForEach-Object { $_.ProcessId }';
 
 export function createWindowsProcessTable(runProgram: RunProgram): ProcessTable {
   let lastScan = { key: '', processIds: [] as number[] };
@@ -23,6 +26,7 @@ export function createWindowsProcessTable(runProgram: RunProgram): ProcessTable 
 
   async function findByPath(executablePath: string): Promise<number[]> {
     const output = await runProgram('powershell.exe', getPowerShellArguments(FIND_BY_PATH_SCRIPT), {
+      BOOTHLINE_NAME: path.win32.basename(executablePath),
       BOOTHLINE_PATH: executablePath,
       BOOTHLINE_REAL_PATH: await realpath(executablePath).catch(() => executablePath),
     });

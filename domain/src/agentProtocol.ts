@@ -10,6 +10,7 @@ import { printerReportSchema } from './printer';
 import { isoTimeSchema } from './time';
 
 export const POLL_MAX_TIMEOUT_SEC = 45;
+export const POLL_MAX_ID_COUNT = 100;
 export const AGENT_REQUEST_MAX_BYTES = 16 * 1024;
 
 /** Orders one booth's state reports. The server ignores the state of a repeated or older one. */
@@ -46,15 +47,19 @@ export const heartbeatRequestSchema = z.object({
 });
 export type HeartbeatRequest = z.infer<typeof heartbeatRequestSchema>;
 
-export const heartbeatResponseSchema = z.object({ serverTime: isoTimeSchema });
+export const heartbeatResponseSchema = z.object({
+  serverTime: isoTimeSchema,
+  /** Present when the heartbeat was ignored as stale: the sequence that the next must exceed. */
+  lastSequence: sequenceSchema.optional(),
+});
 export type HeartbeatResponse = z.infer<typeof heartbeatResponseSchema>;
 
 export const pollRequestSchema = z.object({
   timeoutSec: z.number().min(0).max(POLL_MAX_TIMEOUT_SEC),
   /** Commands that the agent already holds, which the server does not deliver again. */
-  inProgressCommandIds: z.array(documentIdSchema).max(100).optional(),
+  inProgressCommandIds: z.array(documentIdSchema).max(POLL_MAX_ID_COUNT).optional(),
   /** Messages that the agent holds but has not yet reported, which are not delivered again. */
-  heldMessageIds: z.array(documentIdSchema).max(100).optional(),
+  heldMessageIds: z.array(documentIdSchema).max(POLL_MAX_ID_COUNT).optional(),
 });
 export type PollRequest = z.infer<typeof pollRequestSchema>;
 

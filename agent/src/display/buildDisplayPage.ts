@@ -9,7 +9,7 @@ export async function buildDisplayPage(outputDirectory: string): Promise<void> {
     entryPoints: ['index.html', 'page.css', 'page.ts'],
     outdir: path.resolve(outputDirectory),
     bundle: true,
-    loader: { '.html': 'copy', '.svg': 'file', '.woff2': 'file' },
+    loader: { '.html': 'copy', '.woff2': 'file' },
     logLevel: 'warning',
   });
 }

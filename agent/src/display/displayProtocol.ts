@@ -1,6 +1,8 @@
-import type { PinKind } from '@boothline/domain';
+import { SECOND_MS, type PinKind } from '@boothline/domain';
 
 import type { PinOutcome } from './displayModel';
+
+export const PAD_IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 
 export interface LockView {
   imageUrl: string | null;

@@ -11,7 +11,7 @@ export type DisplayWindowStatus =
 export interface DisplayWindow {
   /**
    * Keeps `url` loaded in `mode` until `close()`. Returns at once and never throws.
-   * `barAspectRatio` is the width of the guest bar divided by its height.
+   * `url` must not change. `barAspectRatio` is the width of the guest bar divided by its height.
    */
   show(url: string, mode: DisplayMode, barAspectRatio: number): void;
   getStatus(): DisplayWindowStatus;

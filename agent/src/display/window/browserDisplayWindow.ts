@@ -12,9 +12,9 @@ import { x11Desktop } from './x11Desktop';
 
 const OPEN_TIMEOUT_MS = MINUTE_MS;
 const REASSERT_INTERVAL_MS = SECOND_MS;
-export const MIN_REOPEN_DELAY_MS = SECOND_MS / 4;
+const MIN_REOPEN_DELAY_MS = SECOND_MS / 4;
 /** A window that stayed open for this long also resets the backoff. */
-export const MAX_REOPEN_DELAY_MS = 10 * SECOND_MS;
+const MAX_REOPEN_DELAY_MS = 10 * SECOND_MS;
 
 export interface BrowserDisplayWindowOptions {
   /** The browser's `--user-data-dir`. Nothing else may use it. */

@@ -24,6 +24,9 @@
   font-variant-numeric: lining-nums;
   text-wrap: balance;
 }
+#lock-title.long {
+  font-size: 1.9rem;
+}
 #lock-detail {
   margin-top: 0.4rem;
   font-size: 1.3rem;

@@ -8,7 +8,8 @@ import { renderImage } from './renderImage';
 const FULL_SCREEN_MIN_RATIO = 0.5;
 
 let currentId: string | null = null;
-let shownId: string | null = null;
+let paintedId: string | null = null;
+let reportedId: string | null = null;
 
 /** The content arrives before the window has grown from the guest bar or left the hidden mode. */
 function canBeSeen(): boolean {
@@ -21,7 +22,7 @@ async function waitForPaint(): Promise<void> {
   await new Promise(requestAnimationFrame);
 }
 
-/** Pass null while another screen is shown. Call again when the window's size or visibility changes. */
+/** `message` is null on other screens. Call again when the window's size or visibility changes. */
 export async function renderMessage(message: MessageView | null): Promise<void> {
   currentId = message?.id ?? null;
   if (!message) return;
@@ -36,13 +37,15 @@ export async function renderMessage(message: MessageView | null): Promise<void> 
 
   if (!canBeSeen()) return;
   await waitForPaint();
-  if (id !== currentId || id === shownId || !canBeSeen()) return;
-  shownId = id;
-  if (!(await postToAgent('message-shown', { id }))) shownId = null;
+  if (id !== currentId || id === reportedId || !canBeSeen()) return;
+  paintedId = id;
+  reportedId = id;
+  // The next render repeats a report that failed.
+  if (!(await postToAgent('message-shown', { id }))) reportedId = null;
 }
 
 function dismissMessage(): void {
-  if (currentId !== null && currentId === shownId) {
+  if (currentId !== null && currentId === paintedId) {
     void postToAgent('dismiss-message', { id: currentId });
   }
 }

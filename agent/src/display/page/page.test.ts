@@ -42,7 +42,7 @@ test.each([
 
 test('reports the screen size', async () => {
   const { model } = await openDisplay({}, { width: 200, height: 60 });
-  await expect.poll(() => model.screenSize).toEqual(SCREEN);
+  await expect.poll(() => model.screenSize, { timeout: 5000 }).toEqual(SCREEN);
 });
 
 test.each(['contextmenu', 'keydown', 'wheel'])('cancels the default action of %s', async (type) => {

@@ -108,10 +108,16 @@
   #pin-entry {
     flex-direction: column;
     justify-content: center;
+    gap: 0.7rem;
+    text-align: center;
   }
   .prompt {
-    justify-items: center;
-    width: 22rem;
-    text-align: center;
+    display: contents;
+  }
+  #keypad {
+    margin-top: 1.4rem;
+  }
+  #cancel-pin {
+    order: 1;
   }
 }

@@ -52,7 +52,9 @@ export async function startBoothSoftware() {
 /** Returns the title of the window that a tap at this point would reach. */
 export async function readTitleAt(left: number, top: number) {
   const location = await runXdotool('mousemove', left, top, 'getmouselocation');
-  return runXdotool('getwindowname', location.replace(/.*window:/, ''));
+  // The window may be the window manager's frame, whose child has the title.
+  const tree = await runProgram('xwininfo', ['-tree', '-id', location.replace(/.*window:/, '')]);
+  return /"(.+?)"/.exec(tree)?.[1];
 }
 
 export const readFocusedTitle = () => runXdotool('getwindowfocus', 'getwindowname');

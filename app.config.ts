@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const applicationId = process.env.BOOTHLINE_APPLICATION_ID ?? 'app.boothline';
+const photosPermission = 'Boothline uses the photos you choose as lock screens and in messages.';
 
 /** `assetDirectory` is relative to the Expo project root, which differs for the dev entry. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
@@ -24,13 +25,21 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         backgroundColor: '#0f172a',
       },
       blockedPermissions: [
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
         'android.permission.SYSTEM_ALERT_WINDOW',
+        'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
       ],
     },
     extra: { eas: { projectId: process.env.BOOTHLINE_EXPO_PROJECT_ID } },
     plugins: [
+      '@react-native-community/datetimepicker',
+      [
+        'expo-image-picker',
+        { photosPermission, cameraPermission: false, microphonePermission: false },
+      ],
+      [
+        'expo-media-library',
+        { photosPermission, savePhotosPermission: false, granularPermissions: [] },
+      ],
       ['expo-notifications', { icon: `${assetDirectory}/notification-icon.png`, color: '#2563eb' }],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.BOOTHLINE_GOOGLE_MAPS_API_KEY }],
       [

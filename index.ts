@@ -1,11 +1,14 @@
 import { registerRootComponent } from 'expo';
 
+import { NativeDateTimeInput } from './src/components/events/NativeDateTimeInput';
 import { NativeMapSurface } from './src/components/map/NativeMapSurface';
 import { createApp } from './src/createApp';
 import { createServices } from './src/services/createServices';
 import { createFirebaseClient } from './src/services/firebase/firebaseClient';
 import { parseFirebaseSettings } from './src/services/firebase/firebaseSettings';
 import { createPhonePersistence } from './src/services/firebase/phonePersistence';
+import { phonePhotoAccess } from './src/services/images/phonePhotoAccess';
+import { createPhotoLibrary } from './src/services/images/photoLibrary';
 import { createExpoPushDevice } from './src/services/push/expoPushDevice';
 
 const settings = parseFirebaseSettings({
@@ -16,6 +19,8 @@ const settings = parseFirebaseSettings({
 const firebase = createFirebaseClient(settings, createPhonePersistence());
 const services = createServices(firebase, {
   pushDevice: createExpoPushDevice(),
+  photoLibrary: createPhotoLibrary(phonePhotoAccess),
+  DateTimeInput: NativeDateTimeInput,
   MapSurface: NativeMapSurface,
 });
 

@@ -6,12 +6,16 @@ import { connectFirestoreEmulator } from 'firebase/firestore';
 import { colorScheme } from 'nativewind';
 import { Platform } from 'react-native';
 
+import { NativeDateTimeInput } from '../../src/components/events/NativeDateTimeInput';
 import { createApp } from '../../src/createApp';
 import { createServices } from '../../src/services/createServices';
 import { createFirebaseClient } from '../../src/services/firebase/firebaseClient';
 import { createPhonePersistence } from '../../src/services/firebase/phonePersistence';
+import { createPhotoLibrary } from '../../src/services/images/photoLibrary';
 import { PROJECT_ID } from '../backend/loopbackEnvironment';
 import { DevMapSurface } from './DevMapSurface';
+import { devPhotoAccess } from './devPhotoAccess';
+import { FakeDateTimeInput } from './FakeDateTimeInput';
 import { FakePushDevice } from './fakePushDevice';
 
 declare global {
@@ -41,6 +45,11 @@ if (Platform.OS === 'web') colorScheme.set('system');
 const pushDevice = new FakePushDevice();
 globalThis.fakePushDevice = pushDevice;
 
-registerRootComponent(
-  createApp(createServices(firebase, { pushDevice, MapSurface: DevMapSurface })),
-);
+const services = createServices(firebase, {
+  pushDevice,
+  photoLibrary: createPhotoLibrary(devPhotoAccess),
+  DateTimeInput: Platform.OS === 'web' ? FakeDateTimeInput : NativeDateTimeInput,
+  MapSurface: DevMapSurface,
+});
+
+registerRootComponent(createApp(services));

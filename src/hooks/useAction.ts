@@ -4,9 +4,9 @@ import { useRef } from 'react';
 import { playErrorHaptic } from '../services/haptics';
 import { withTimeout } from '../services/withTimeout';
 
-export interface Action<Input> {
+export interface Action<Input, Result = unknown> {
   /** Does nothing while a run is in progress. `onSuccess` is skipped after an unmount. */
-  run(input: Input, onSuccess?: () => void): void;
+  run(input: Input, onSuccess?: (result: Result) => void): void;
   isRunning: boolean;
   error: Error | null;
   /** Clears `error`. */
@@ -14,10 +14,10 @@ export interface Action<Input> {
 }
 
 /** Wraps a write with progress, a timeout and protection from a double tap. */
-export function useAction<Input = void>(
-  perform: (input: Input) => Promise<unknown>,
+export function useAction<Input = void, Result = unknown>(
+  perform: (input: Input) => Promise<Result>,
   timeoutMs?: number,
-): Action<Input> {
+): Action<Input, Result> {
   // State updates too late to stop a second tap in the same frame.
   const isRunningRef = useRef(false);
   const mutation = useMutation({
@@ -32,7 +32,7 @@ export function useAction<Input = void>(
     run(input, onSuccess) {
       if (isRunningRef.current) return;
       isRunningRef.current = true;
-      mutation.mutate(input, { onSuccess: () => onSuccess?.() });
+      mutation.mutate(input, { onSuccess: (result) => onSuccess?.(result) });
     },
     isRunning: mutation.isPending,
     error: mutation.error,

@@ -1,5 +1,6 @@
-import type { Booth, PrinterStatus } from '@boothline/domain';
+import type { Booth, Command, PinKind, PrinterStatus } from '@boothline/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
@@ -13,6 +14,17 @@ export function useBooth(boothId: string): UseQueryResult<WithId<Booth> | null> 
   return useLiveQuery(useSessionScope().queries.booths, (booths) => booths[boothId] ?? null);
 }
 
+export function useBoothName(boothId: string): string | undefined {
+  return useLiveQuery(useSessionScope().queries.booths, (booths) => booths[boothId]?.name).data;
+}
+
+/** Returns null when no setting has ever changed, and undefined until that is known. */
+export function useLatestRefresh(boothId: string): Command | null | undefined {
+  const { queries } = useSessionScope();
+  const query = useMemo(() => queries.getLatestRefresh(boothId), [queries, boothId]);
+  return useLiveQuery(query, (commands) => commands[0] ?? null).data;
+}
+
 export function usePrinterStatus(boothId: string): PrinterStatus | null {
   const { printerStatuses } = useSessionScope().queries;
   return useLiveQuery(printerStatuses, (statuses) => statuses[boothId] ?? null).data ?? null;
@@ -20,8 +32,13 @@ export function usePrinterStatus(boothId: string): PrinterStatus | null {
 
 export function useSaveBooth(boothId: string): (settings: Partial<BoothSettings>) => Promise<void> {
   const { booths } = useServices();
-  const { orgId } = useSessionScope().session;
-  return (settings) => booths.updateBooth(orgId, boothId, settings);
+  const { session } = useSessionScope();
+  return (settings) => booths.updateBooth(session, boothId, settings);
+}
+
+export function useSavePin(boothId: string, kind: PinKind): (pin: string | null) => Promise<void> {
+  const { booths } = useServices();
+  return (pin) => booths.setPin(boothId, kind, pin);
 }
 
 export function useDeleteBooth(boothId: string): Action<void> {

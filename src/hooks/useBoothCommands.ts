@@ -1,14 +1,15 @@
-import { type Command, COMMAND_TTL_MS, type CommandType } from '@boothline/domain';
+import { COMMAND_TTL_MS, type ControlCommandType, type StartPayload } from '@boothline/domain';
 import { useMemo, useState } from 'react';
 
 import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
 import { hasErrorCode } from '../services/appError';
+import type { ControlCommand } from '../services/commands/commandService';
 import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';
 
 export type CommandProgress = Pick<
-  Command,
+  ControlCommand,
   'type' | 'status' | 'expiresAt' | 'resultDeadline' | 'finishedAt' | 'errorText'
 >;
 
@@ -17,7 +18,7 @@ export interface BoothCommands {
   latestCommand: CommandProgress | null;
   /** Why the last command could not be sent. */
   error: Error | null;
-  sendCommand(type: CommandType): void;
+  sendCommand(type: ControlCommandType, payload?: StartPayload): void;
 }
 
 export function useBoothCommands(boothId: string): BoothCommands {
@@ -27,7 +28,7 @@ export function useBoothCommands(boothId: string): BoothCommands {
   const storedCommand = useLiveQuery(query).data?.[0] ?? null;
   const [unsentCommand, setUnsentCommand] = useState<CommandProgress | null>(null);
 
-  const send = useAction(async (type: CommandType) => {
+  const send = useAction(async ({ type, payload }: Pick<ControlCommand, 'type' | 'payload'>) => {
     const tappedAt = deviceClock.now();
     const getExpiresAt = (): number => serverClock.toServerTime(tappedAt) + COMMAND_TTL_MS;
     setUnsentCommand({ type, status: 'pending', expiresAt: getExpiresAt() });
@@ -39,6 +40,7 @@ export function useBoothCommands(boothId: string): BoothCommands {
     await commands.sendCommand(session.orgId, {
       boothId,
       type,
+      payload,
       createdBy: session.userId,
       expiresAt,
     });
@@ -55,6 +57,6 @@ export function useBoothCommands(boothId: string): BoothCommands {
   return {
     latestCommand: isUnsentLatest ? unsentCommand : storedCommand,
     error,
-    sendCommand: (type) => send.run(type),
+    sendCommand: (type, payload = {}) => send.run({ type, payload }),
   };
 }

@@ -1,7 +1,17 @@
-import type { AlertType, BoothStatus, CommandType, Role } from '@boothline/domain';
+import {
+  type AlertType,
+  type BoothStatus,
+  type ControlCommandType,
+  type MessageStatus,
+  type PinKind,
+  type Role,
+  STAFF_UNLOCK_MINUTES,
+} from '@boothline/domain';
 
 import type { AppErrorCode } from '../services/appError';
 import type { FleetFilter } from '../services/booths/fleetFilter';
+import type { TimeProblem } from '../services/events/eventForm';
+import type { MessageColor } from '../theme/palette';
 
 /** Every text that the app shows, grouped by screen. */
 export const strings = {
@@ -14,6 +24,12 @@ export const strings = {
     save: 'Save',
     saved: 'Saved',
     none: 'None',
+    done: 'Done',
+    on: 'On',
+    off: 'Off',
+    search: 'Search',
+    noMatchTitle: 'Nothing matches',
+    noMatchMessage: 'Try another name.',
     ownerOnly: 'Only the account owner can change this.',
     tryAgain: 'Try again',
     unknownValue: '—',
@@ -26,6 +42,9 @@ export const strings = {
   time: {
     today: 'Today',
     yesterday: 'Yesterday',
+    days: (count: number): string => (count === 1 ? '1 day' : `${count} days`),
+    hours: (count: number): string => `${count} h`,
+    minutes: (count: number): string => `${count} min`,
     justNow: 'just now',
     secondsAgo: (count: number): string => `${count} s ago`,
     minutesAgo: (count: number): string => `${count} min ago`,
@@ -50,7 +69,14 @@ export const strings = {
       minutes < 90
         ? `Too many tries. Try again in ${minutes} min.`
         : `Too many tries. Try again in ${Math.round(minutes / 60)} hours.`,
+    boothBooked: (boothName: string, eventName: string): string =>
+      `${boothName} is already booked for “${eventName}” at that time.`,
     byCode: {
+      photoAccessDenied: 'Boothline can’t see your photos',
+      notAnImage: 'That file isn’t an image we can read. Choose a photo.',
+      eventNotFound: 'This event has been deleted.',
+      eventOverlap: 'One of these booths is already booked at that time.',
+      pinInUse: 'The two PINs must be different.',
       timeout: 'This is taking too long. Check your connection.',
       unreachable: 'Can’t reach Boothline. Check your connection.',
       refused: 'That was refused. The booth or your access may have just changed.',
@@ -163,7 +189,7 @@ export const strings = {
     total: (count: string): string => `The printer has made ${count} prints in all`,
     noTotal: 'Counting starts when the booth reports its printer',
     show: 'Show counter',
-    showDetail: 'On this booth’s Fleet card',
+    showDetail: 'On its Fleet card and on the booth’s screen',
     label: 'Label',
     labelInvalid: (maxLength: number): string => `Enter a label of up to ${maxLength} characters.`,
     reset: 'Reset counter',
@@ -243,7 +269,7 @@ export const strings = {
       stop: 'Stop',
       restart: 'Restart',
       shutdown: 'Shutdown',
-    } satisfies Record<CommandType, string>,
+    } satisfies Record<ControlCommandType, string>,
     pending: (name: string): string => `${name} pending…`,
     acked: (name: string): string => `${name} pending · the booth is on it`,
     done: (name: string, time: string): string => `${name} done at ${time}`,
@@ -303,6 +329,168 @@ export const strings = {
     deleteDetail: 'Removes it from your fleet',
     deleteTitle: (boothName: string): string => `Delete ${boothName}?`,
     deleteMessage: 'Its PC is disconnected and its history is removed. This can’t be undone.',
+  },
+
+  delivery: {
+    received: 'The booth has the latest settings',
+    sending: 'Sending to the booth…',
+    queued: 'Queued. The booth gets this when it’s back online.',
+    failed: 'The booth couldn’t save its settings',
+  },
+
+  images: {
+    add: 'Add image',
+    choose: 'Choose image',
+    change: 'Change image',
+    remove: 'Remove image',
+    failed: 'Upload failed',
+    failedMessage: 'Check your connection and try again.',
+    deniedMessage: 'To choose an image, allow photo access in your phone’s settings.',
+    openSettings: 'Open Settings',
+  },
+
+  lock: {
+    title: 'Lock & Schedule',
+    link: 'Lock & schedule',
+    enforce: 'Lock outside events',
+    enforceDetail: 'It opens and locks by itself, even offline',
+    enforceWarning: 'No event is on now, so it locks at once',
+    preview: 'Preview of the lock screen',
+    defaultImage: 'Standard lock screen',
+    customImage: 'Your image',
+    screenSize: (width: number, height: number): string =>
+      `Shown on the booth’s ${width} × ${height} screen`,
+    unknownScreen: 'The booth hasn’t reported its screen yet, so this is 16:9',
+    schedule: 'Open during',
+    noEvents: { title: 'No events planned', detail: 'Add this booth to an event in the Calendar' },
+    unlock: 'Unlock for a while',
+    unlockTitle: (boothName: string): string => `Unlock ${boothName}?`,
+    unlockMessage: 'The booth starts for setup or test prints, then locks again by itself.',
+    unlockedUntil: (time: string): string => `Unlocked until ${time}`,
+  },
+
+  pin: {
+    title: 'PIN',
+    byKind: {
+      shutdown: {
+        title: 'Shutdown PIN',
+        detail: 'Lets your customer turn the booth off, and nothing else',
+        label: 'New shutdown PIN',
+        change: 'Change shutdown PIN',
+      },
+      staff: {
+        title: 'Staff PIN',
+        detail: `Unlocks the booth for ${STAFF_UNLOCK_MINUTES} min and opens its setup page`,
+        label: 'New staff PIN',
+        change: 'Change staff PIN',
+      },
+    } satisfies Record<PinKind, Record<string, string>>,
+    invalid: 'Enter 4 to 6 digits, and no letters.',
+    footnote:
+      'PINs work with no network. After 5 wrong tries the booth blocks entry for 5 minutes. A saved PIN can’t be shown again, so note it down.',
+  },
+
+  messages: {
+    title: 'Messages',
+    titleFor: (boothName: string): string => `Message to ${boothName}`,
+    preview: 'Preview of the message',
+    previewPlaceholder: 'Your message',
+    textLabel: 'Message',
+    textPlaceholder: 'Cake cutting in 5 minutes!',
+    empty: 'Type a message.',
+    tooLong: (excess: number, maxLength: number): string =>
+      `A message has up to ${maxLength} characters. Remove ${excess}.`,
+    colorLabel: 'Background colour',
+    colors: {
+      navy: 'Navy',
+      blue: 'Blue',
+      violet: 'Violet',
+      pink: 'Pink',
+      red: 'Red',
+      gold: 'Gold',
+      green: 'Green',
+    } satisfies Record<MessageColor, string>,
+    boothOffline: 'It shows the message if it’s back within an hour.',
+    send: 'Send',
+    sentTitle: 'Sent',
+    noMessages: { title: 'No messages yet', detail: 'You’ll see here when the booth shows one' },
+    statuses: {
+      sent: (time: string): string => `Sent ${time}`,
+      delivered: (time: string): string => `Delivered ${time}`,
+      viewed: (time: string): string => `Viewed ${time}`,
+      notDelivered: (): string => 'Not delivered',
+    } satisfies Record<MessageStatus, (time: string) => string>,
+  },
+
+  calendar: {
+    title: 'Calendar',
+    views: { month: 'Month', list: 'List' },
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    dayLabel: (day: string, eventCount: number): string =>
+      eventCount === 0 ? day : `${day}, ${eventCount} ${eventCount === 1 ? 'event' : 'events'}`,
+    emptyDay: 'No events on this day',
+    emptyTitle: 'No upcoming events',
+    emptyMessage: 'Planned events appear here, and their booths follow the schedule.',
+    planEvent: 'Plan an event',
+  },
+
+  events: {
+    live: 'Live',
+    ended: 'Ended',
+    current: 'Current event',
+    next: 'Next event',
+    remaining: (duration: string): string => `${duration} left`,
+    until: (name: string, time: string): string => `${name} · until ${time}`,
+    nextAt: (name: string, time: string): string => `Next: ${name}, ${time}`,
+    zoneNote: (zoneName: string): string => `${zoneName} time`,
+    booths: 'Booths',
+    boothCount: (count: number): string => `${count} booths`,
+    noBooth: 'No booth',
+    noBoothDetail: 'Its booth was deleted from the fleet',
+    details: 'Details',
+    customer: 'Customer',
+    call: 'Call the customer',
+    openMaps: 'Open in Maps',
+    notes: 'Notes',
+    duplicate: 'Duplicate event',
+    delete: 'Delete event',
+    deleteTitle: (name: string): string => `Delete ${name}?`,
+    deleteMessage: 'It leaves the calendar and its booths’ schedules. This can’t be undone.',
+    deleteLiveMessage: 'It is on right now. Booths that lock outside events will lock at once.',
+    deletedTitle: 'This event is gone',
+    deletedMessage: 'It was deleted from the calendar.',
+  },
+
+  eventForm: {
+    addTitle: 'Add Event',
+    editTitle: 'Edit Event',
+    duplicateTitle: 'Duplicate Event',
+    name: 'Event name',
+    customerName: 'Customer name',
+    customerPhone: 'Customer phone (optional)',
+    address: 'Address (optional)',
+    notes: 'Notes (optional)',
+    album: 'Photo album',
+    when: 'When',
+    start: { title: 'Starts', date: 'Start date', time: 'Start time' },
+    end: { title: 'Ends', date: 'End date', time: 'End time' },
+    timeZone: 'Time zone',
+    chooseBooths: 'Choose booths',
+    free: 'Free',
+    booked: 'Booked',
+    noBooths: 'Add a booth in the Fleet tab first.',
+    required: (maxLength: number): string => `Enter a name of up to ${maxLength} characters.`,
+    tooLong: (maxLength: number): string => `Use up to ${maxLength} characters.`,
+    phoneInvalid: 'Enter a phone number, like +44 20 7946 0123.',
+    boothsInvalid: (maxCount: number): string =>
+      `Choose at least one booth, and at most ${maxCount}.`,
+    hasErrors: 'Check the marked fields above.',
+    timeProblems: {
+      endNotAfterStart: 'The end must be after the start. Past midnight, choose the next day.',
+      tooLong: 'An event can last up to a year.',
+      skippedTime: 'The clocks skip this time that night. Choose another.',
+    } satisfies Record<TimeProblem, string>,
   },
 
   account: {

@@ -1,7 +1,9 @@
 import {
   type Booth,
+  type BoothMessage,
   DAY_MS,
   getCounterValue,
+  getMessageStatus,
   HOUR_MS,
   MINUTE_MS,
   SECOND_MS,
@@ -60,9 +62,17 @@ export function formatCountdown(remainingMs: number): string {
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
+/** Returns "Viewed 14:02" and so on. */
+export function formatMessageStatus(message: BoothMessage, now: number): string {
+  const status = getMessageStatus(message, now);
+  const time = message.viewedAt ?? message.deliveredAt ?? message.sentAt;
+  return strings.messages.statuses[status](formatTime(time, now));
+}
+
 export function formatError(error: Error): string {
   if (!(error instanceof AppError)) return strings.errors.unexpected;
-  if (error.retryAfterSec)
-    return strings.errors.rateLimitedFor(Math.ceil(error.retryAfterSec / 60));
+  const { retryAfterSec, conflict } = error.details;
+  if (retryAfterSec) return strings.errors.rateLimitedFor(Math.ceil(retryAfterSec / 60));
+  if (conflict) return strings.errors.boothBooked(conflict.boothName, conflict.eventName);
   return strings.errors.byCode[error.code];
 }

@@ -18,6 +18,15 @@ import { AddBoothScreen } from '../screens/booths/AddBoothScreen';
 import { BoothDetailScreen } from '../screens/booths/BoothDetailScreen';
 import { CounterScreen } from '../screens/booths/CounterScreen';
 import { EditBoothScreen } from '../screens/booths/EditBoothScreen';
+import { LockScreen } from '../screens/booths/LockScreen';
+import { MessagesScreen } from '../screens/booths/MessagesScreen';
+import { PinScreen } from '../screens/booths/PinScreen';
+import { EventDetailScreen } from '../screens/events/EventDetailScreen';
+import {
+  AddEventScreen,
+  DuplicateEventScreen,
+  EditEventScreen,
+} from '../screens/events/EventFormScreens';
 import { BoothGroupScreen } from '../screens/map/BoothGroupScreen';
 import { FONT_FAMILIES } from '../theme/fonts';
 import type { RootStackParamList } from './routes';
@@ -98,6 +107,14 @@ export function RootNavigator(): ReactElement {
           component={MutedBoothsScreen}
           options={{ title: strings.alertSettings.mutedTitle }}
         />
+        <Stack.Screen name="Lock" component={LockScreen} options={{ title: strings.lock.title }} />
+        <Stack.Screen name="Pin" component={PinScreen} options={{ title: strings.pin.title }} />
+        <Stack.Screen
+          name="Messages"
+          component={MessagesScreen}
+          options={{ title: strings.messages.title }}
+        />
+        <Stack.Screen name="EventDetail" component={EventDetailScreen} options={{ title: '' }} />
         {isOwner && (
           <Stack.Group>
             <Stack.Screen
@@ -114,6 +131,21 @@ export function RootNavigator(): ReactElement {
               name="EditBooth"
               component={EditBoothScreen}
               options={{ title: strings.editBooth.title }}
+            />
+            <Stack.Screen
+              name="AddEvent"
+              component={AddEventScreen}
+              options={{ title: strings.eventForm.addTitle }}
+            />
+            <Stack.Screen
+              name="EditEvent"
+              component={EditEventScreen}
+              options={{ title: strings.eventForm.editTitle }}
+            />
+            <Stack.Screen
+              name="DuplicateEvent"
+              component={DuplicateEventScreen}
+              options={{ title: strings.eventForm.duplicateTitle }}
             />
           </Stack.Group>
         )}

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '../components/ui/Icon';
 import { strings } from '../locales/en';
+import { CalendarScreen } from '../screens/events/CalendarScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { FONT_FAMILIES } from '../theme/fonts';
@@ -50,6 +51,11 @@ export function TabNavigator(): ReactElement {
         name="Fleet"
         component={FleetScreen}
         options={getTabOptions(strings.fleet.title, 'camera', 'camera-outline')}
+      />
+      <Tab.Screen
+        name="Calendar"
+        component={CalendarScreen}
+        options={getTabOptions(strings.calendar.title, 'calendar', 'calendar-outline')}
       />
       <Tab.Screen
         name="Map"

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Fleet: undefined;
+  Calendar: undefined;
   Map: undefined;
 };
 
@@ -13,6 +14,14 @@ export type RootStackParamList = {
   /** With `boothId`, pairs that booth again. */
   AddBooth: { boothId?: string };
   Counter: { boothId: string };
+  Lock: { boothId: string };
+  Pin: { boothId: string };
+  Messages: { boothId: string };
+  EventDetail: { eventId: string };
+  /** `day` is `yyyy-MM-dd`. */
+  AddEvent: { day: string };
+  EditEvent: { eventId: string };
+  DuplicateEvent: { eventId: string };
   BoothGroup: { boothIds: string[] };
   Alerts: undefined;
   AlertSettings: undefined;

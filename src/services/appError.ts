@@ -1,13 +1,14 @@
-import type { CallableErrorCode } from '@boothline/domain';
+import type { CallableErrorCode, CallableErrorDetails } from '@boothline/domain';
 
-export type AppErrorCode = CallableErrorCode | 'timeout' | 'unreachable' | 'refused';
+export type AppErrorCode =
+  CallableErrorCode | 'timeout' | 'unreachable' | 'refused' | 'photoAccessDenied' | 'notAnImage';
 
-/** A failure that the app has words for. `getErrorMessage` turns it into the user's text. */
+/** A failure that the app has words for. `formatError` turns it into the user's text. */
 export class AppError extends Error {
   constructor(
     readonly code: AppErrorCode,
     message: string,
-    readonly retryAfterSec?: number,
+    readonly details: Omit<CallableErrorDetails, 'code'> = {},
   ) {
     super(message);
     this.name = 'AppError';

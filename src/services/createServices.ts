@@ -7,8 +7,13 @@ import { type BoothService, createBoothService } from './booths/boothService';
 import { type CommandService, createCommandService } from './commands/commandService';
 import { type ConnectionService, createConnectionService } from './connection/connectionService';
 import { createDeviceMonitor, type DeviceMonitor } from './connection/deviceMonitor';
+import type { DateTimeInput } from './events/dateTimeInput';
+import { createEventService, type EventService } from './events/eventService';
 import type { FirebaseClient } from './firebase/firebaseClient';
+import { createImageService, type ImageService } from './images/imageService';
+import type { PhotoLibrary } from './images/photoLibrary';
 import type { MapSurface } from './map/mapSurface';
+import { createMessageService, type MessageService } from './messages/messageService';
 import {
   createOrganizationService,
   type OrganizationService,
@@ -24,6 +29,8 @@ export type KeyValueStorage = Pick<
 /** The parts that need native code, which the entry point hands in. */
 export interface PhoneAdapters {
   pushDevice: PushDevice;
+  photoLibrary: PhotoLibrary;
+  DateTimeInput: DateTimeInput;
   MapSurface: MapSurface;
 }
 
@@ -34,6 +41,9 @@ export interface Services extends PhoneAdapters {
   booths: BoothService;
   commands: CommandService;
   connection: ConnectionService;
+  events: EventService;
+  images: ImageService;
+  messages: MessageService;
   organization: OrganizationService;
   pushRegistration: PushRegistration;
   device: DeviceMonitor;
@@ -49,6 +59,9 @@ export function createServices(firebase: FirebaseClient, adapters: PhoneAdapters
     booths: createBoothService(firebase),
     commands: createCommandService(firebase),
     connection: createConnectionService(firebase),
+    events: createEventService(firebase),
+    images: createImageService(firebase),
+    messages: createMessageService(firebase),
     organization: createOrganizationService(firebase),
     pushRegistration: createPushRegistration(firebase, adapters.pushDevice),
     device: createDeviceMonitor(),

@@ -72,3 +72,15 @@ export const photoColors = [
   { top: '#fde68a', bottom: '#d9985f', figure: '#b45309' },
   { top: '#bae6fd', bottom: '#7c9cf0', figure: '#1d4ed8' },
 ] as const;
+
+/** The backgrounds that a message can have on the booth's screen. */
+export const messageColors = {
+  navy: '#0f172a',
+  blue: '#1d4ed8',
+  violet: '#6d28d9',
+  pink: '#be185d',
+  red: '#b91c1c',
+  gold: '#f5c563',
+  green: '#047857',
+};
+export type MessageColor = keyof typeof messageColors;

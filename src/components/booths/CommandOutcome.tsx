@@ -1,31 +1,12 @@
 import { getCommandStatus } from '@boothline/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { CommandProgress } from '../../hooks/useBoothCommands';
 import { useIsLive } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { formatTime } from '../../locales/format';
-import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
-import { Text } from '../ui/Text';
-
-function StatusLine({ text, isDone }: { text: string; isDone: boolean }): ReactElement {
-  useAnnouncement(text);
-  return (
-    <View className="flex-row items-center gap-2">
-      <Icon
-        name={isDone ? 'checkmark-circle' : 'time'}
-        color={isDone ? 'success' : 'primary'}
-        size={18}
-      />
-      <Text variant="caption" color="secondary" className="flex-1">
-        {text}
-      </Text>
-    </View>
-  );
-}
+import { StatusLine } from '../ui/StatusLine';
 
 interface CommandOutcomeProps {
   command: CommandProgress;

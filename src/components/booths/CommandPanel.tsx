@@ -1,9 +1,10 @@
 import {
   type Booth,
   type BoothStatus,
-  type CommandType,
+  type ControlCommandType,
   isCommandFinished,
   isOnlineStatus,
+  type StartPayload,
 } from '@boothline/domain';
 import { type ReactElement, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -15,12 +16,14 @@ import { strings } from '../../locales/en';
 import { formatError } from '../../locales/format';
 import { playErrorHaptic, playTapHaptic } from '../../services/haptics';
 import type { WithId } from '../../services/subscription';
+import { UnlockNotice } from '../lock/TimedUnlock';
+import { UnlockSheet } from '../lock/UnlockSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
 import { CommandOutcome } from './CommandOutcome';
 import { COMMAND_STYLES, CommandTile, type CommandTileState } from './CommandTile';
 
-const TILE_PAIRS: CommandType[][] = [
+const TILE_PAIRS: ControlCommandType[][] = [
   ['start', 'stop'],
   ['restart', 'shutdown'],
 ];
@@ -28,7 +31,7 @@ const TILE_PAIRS: CommandType[][] = [
 const SINGLE_ROW_MIN_WIDTH = 375;
 const POWER_COMMANDS = ['restart', 'shutdown'] as const;
 
-function hasEffect(type: CommandType, status: BoothStatus): boolean {
+function hasEffect(type: ControlCommandType, status: BoothStatus): boolean {
   if (type === 'start') return status !== 'running';
   if (type === 'stop') return status === 'running' || status === 'locked';
   return true;
@@ -45,7 +48,7 @@ export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement
   const now = useServerNow();
   const isAppOffline = useIsOffline();
   const { latestCommand, error, sendCommand } = useBoothCommands(booth.id);
-  const [typeToConfirm, setTypeToConfirm] = useState<CommandType | null>(null);
+  const [typeToConfirm, setTypeToConfirm] = useState<ControlCommandType | null>(null);
   const [wasRefused, setWasRefused] = useState(false);
 
   if (isAppOffline && typeToConfirm !== null) setTypeToConfirm(null);
@@ -57,24 +60,24 @@ export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement
     !isCommandFinished(latestCommand.status) &&
     (now < latestCommand.expiresAt || status === 'restarting');
 
-  function getTileState(type: CommandType): CommandTileState {
+  function getTileState(type: ControlCommandType): CommandTileState {
     if (isInProgress && latestCommand?.type === type) return 'inProgress';
     if (isAppOffline) return 'disabled';
     if (!isBoothOnline) return 'unreachable';
     return !isInProgress && hasEffect(type, status) ? 'enabled' : 'disabled';
   }
 
-  function submitCommand(type: CommandType): void {
+  function submitCommand(type: ControlCommandType, payload?: StartPayload): void {
     setTypeToConfirm(null);
     setWasRefused(!isBoothOnline);
     if (!isBoothOnline) return playErrorHaptic();
     playTapHaptic();
-    sendCommand(type);
+    sendCommand(type, payload);
   }
 
-  function handleTilePress(type: CommandType): void {
-    if (isBoothOnline && POWER_COMMANDS.some((powerType) => powerType === type))
-      setTypeToConfirm(type);
+  function handleTilePress(type: ControlCommandType): void {
+    const needsChoice = type === 'start' ? status === 'locked' : type !== 'stop';
+    if (isBoothOnline && needsChoice) setTypeToConfirm(type);
     else submitCommand(type);
   }
 
@@ -116,6 +119,13 @@ export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement
         ))}
       </View>
       {renderOutcome()}
+      <UnlockNotice booth={booth} now={now} />
+      <UnlockSheet
+        isOpen={typeToConfirm === 'start'}
+        boothName={booth.name}
+        onUnlock={(unlockMinutes) => submitCommand('start', { unlockMinutes })}
+        onClose={() => setTypeToConfirm(null)}
+      />
       {POWER_COMMANDS.map((type) => (
         <ConfirmSheet
           key={type}

@@ -1,4 +1,4 @@
-import type { CommandType } from '@boothline/domain';
+import type { ControlCommandType } from '@boothline/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
@@ -14,13 +14,13 @@ export const COMMAND_STYLES = {
   stop: { icon: 'stop', gradient: gradients.amber },
   restart: { icon: 'refresh', gradient: gradients.blue },
   shutdown: { icon: 'power', gradient: gradients.red },
-} satisfies Record<CommandType, { icon: IconName; gradient: readonly string[] }>;
+} satisfies Record<ControlCommandType, { icon: IconName; gradient: readonly string[] }>;
 
 /** An `unreachable` tile looks disabled, but answers a tap with the reason. */
 export type CommandTileState = 'enabled' | 'inProgress' | 'unreachable' | 'disabled';
 
 interface CommandTileProps {
-  type: CommandType;
+  type: ControlCommandType;
   state: CommandTileState;
   onPress(): void;
 }

@@ -1,6 +1,7 @@
 import {
   type Booth,
   type BoothStatus,
+  containsTime,
   isOnlineStatus,
   type PrinterStatus,
   SECOND_MS,
@@ -10,17 +11,27 @@ import { Pressable, View } from 'react-native';
 
 import { useBooth, usePrinterStatus } from '../../hooks/useBooth';
 import { useIsOffline } from '../../hooks/useConnection';
+import { useBoothEvent } from '../../hooks/useEvents';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import { formatAge, formatCounter } from '../../locales/format';
+import { formatEventTime } from '../../locales/formatEvent';
+import type { WithId } from '../../services/subscription';
 import { OnlineDot, StatusBadge } from '../booths/BoothStatus';
 import { PrinterLevels } from '../booths/PrinterLevels';
 import { CARD_CLASS_NAME } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-function LastSeenText({ lastSeenAt }: Pick<Booth, 'lastSeenAt'>): string {
-  return strings.booth.lastSeen(formatAge(lastSeenAt, useServerNow(10 * SECOND_MS)));
+/** An online booth's current or next event, or when an offline one was last seen. */
+function BoothSubtitle({ booth, isOnline }: { booth: WithId<Booth>; isOnline: boolean }): string {
+  const now = useServerNow(10 * SECOND_MS);
+  const event = useBoothEvent(booth.id, now);
+  if (!isOnline) return strings.booth.lastSeen(formatAge(booth.lastSeenAt, now));
+  if (!event) return `${strings.booth.online} · ${booth.os}`;
+  return containsTime(event, now)
+    ? strings.events.until(event.name, formatEventTime(event, event.endsAt, now))
+    : strings.events.nextAt(event.name, formatEventTime(event, event.startsAt, now));
 }
 
 function PrintCounter({ booth, printer }: { booth: Booth; printer: PrinterStatus }): ReactElement {
@@ -69,11 +80,7 @@ export const BoothCard = memo(function BoothCard({
             </Text>
           </View>
           <Text variant="caption" color="secondary" numberOfLines={2}>
-            {isOnline ? (
-              `${strings.booth.online} · ${booth.os}`
-            ) : (
-              <LastSeenText lastSeenAt={booth.lastSeenAt} />
-            )}
+            <BoothSubtitle booth={booth} isOnline={isOnline} />
           </Text>
         </View>
         <StatusBadge status={status} />

@@ -9,7 +9,7 @@ import {
   type FleetFilter,
   matchesFilter,
   needsAttention,
-  searchFleet,
+  searchByName,
 } from '../../services/booths/fleetFilter';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -31,7 +31,10 @@ export const FleetList = memo(function FleetList({
   const [filter, setFilter] = useState<FleetFilter>('all');
   const [searchText, setSearchText] = useState<string | null>(null);
 
-  const foundEntries = useMemo(() => searchFleet(entries, searchText ?? ''), [entries, searchText]);
+  const foundEntries = useMemo(
+    () => searchByName(entries, searchText ?? ''),
+    [entries, searchText],
+  );
   const visibleEntries = foundEntries.filter((entry) => matchesFilter(entry, filter));
 
   const openBooth = useCallback(

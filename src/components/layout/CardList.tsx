@@ -7,7 +7,11 @@ import { Text } from '../ui/Text';
 
 interface CardListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'ListHeaderComponent' | 'ListFooterComponent' | 'onEndReached' | 'refreshControl'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+  | 'onEndReached'
+  | 'refreshControl'
 > {
   items: Item[];
   renderRow(item: Item): ReactElement;
@@ -62,6 +66,8 @@ export function CardList<Item extends { id: string }>({
       }}
       // Anchoring would hide a row that is added at the top.
       maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
       {...listProps}
     />
   );

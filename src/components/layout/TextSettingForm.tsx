@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
+import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 
 import { useAction } from '../../hooks/useAction';
@@ -14,6 +15,8 @@ import { DiscardGuard } from './DiscardGuard';
 interface TextSettingFormProps {
   label: string;
   initialText: string;
+  /** The keyboard's type and the like. */
+  inputProps?: TextInputProps;
   schema: z.ZodType<string, string>;
   /** Shown at the field when `schema` refuses the input. */
   invalidMessage: string;
@@ -27,6 +30,7 @@ interface TextSettingFormProps {
 export function TextSettingForm({
   label,
   initialText,
+  inputProps,
   schema,
   invalidMessage,
   onSave,
@@ -70,6 +74,7 @@ export function TextSettingForm({
         readOnly={save.isRunning}
         autoCapitalize="words"
         enterKeyHint="done"
+        {...inputProps}
         onSubmitEditing={() => canSave && submitForm()}
       />
       <ErrorNotice error={save.error} />

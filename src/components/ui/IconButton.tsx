@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 const VARIANTS = {
   round: { className: 'h-11 w-11 rounded-full bg-muted', color: 'onMuted', iconSize: 19 },
   square: { className: 'h-11 w-11 rounded-xl bg-muted', color: 'onMuted', iconSize: 21 },
+  tinted: { className: 'h-11 w-11 rounded-xl bg-primaryTint', color: 'primary', iconSize: 24 },
   plain: { className: 'h-11 w-11', color: 'primary', iconSize: 24 },
   raised: {
     className: 'h-11 w-11 rounded-xl border border-border bg-surface',

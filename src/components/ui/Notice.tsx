@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { strings } from '../../locales/en';
 import { formatError } from '../../locales/format';
 import { type Tone, TONES } from '../../theme/tones';
 import { Icon, type IconName } from './Icon';
@@ -38,4 +39,9 @@ export function Notice({ tone, icon, title, message }: NoticeProps): ReactElemen
 /** Shows a failed action's error, and nothing without one. */
 export function ErrorNotice({ error }: { error: Error | null }): ReactElement | null {
   return error && <Notice tone="danger" icon="alert-circle" title={formatError(error)} />;
+}
+
+/** Tells staff why a screen's settings are read-only. */
+export function OwnerOnlyNotice(): ReactElement {
+  return <Notice tone="neutral" icon="lock-closed" title={strings.common.ownerOnly} />;
 }

@@ -53,7 +53,8 @@ export function TextField({
           aria-label={label}
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette.onMuted}
-          className="min-w-0 flex-1 self-stretch py-2"
+          textAlignVertical={inputProps.multiline ? 'top' : 'center'}
+          className={`min-w-0 flex-1 self-stretch ${inputProps.multiline ? 'min-h-20 py-3' : 'py-2'}`}
           style={{
             fontFamily: FONT_FAMILIES.regular,
             fontSize: 16,

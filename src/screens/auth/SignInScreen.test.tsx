@@ -36,7 +36,9 @@ test('refuses a malformed address at the field', async () => {
 
 test('says how long a rate limit lasts', async () => {
   const { services } = await renderApp({ isSignedIn: false });
-  services.auth.requestSignInCode.mockRejectedValue(new AppError('rateLimited', '', 500));
+  services.auth.requestSignInCode.mockRejectedValue(
+    new AppError('rateLimited', '', { retryAfterSec: 500 }),
+  );
   await fillField('Email', 'owner@example.com');
   await pressButton('Email me a code');
 

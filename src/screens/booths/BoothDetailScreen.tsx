@@ -1,49 +1,39 @@
 import { type Booth, getBoothStatus, isOnlineStatus, MINUTE_MS } from '@boothline/domain';
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useLayoutEffect } from 'react';
 
-import { MuteBoothSwitch } from '../../components/alerts/MuteBoothSwitch';
 import { PushPrompt } from '../../components/alerts/PushPrompt';
+import { BoothLinks } from '../../components/booths/BoothLinks';
 import { BoothLoader } from '../../components/booths/BoothLoader';
 import { BoothPresence } from '../../components/booths/BoothPresence';
 import { CommandPanel } from '../../components/booths/CommandPanel';
 import { PrinterCard } from '../../components/booths/PrinterCard';
+import { BoothEventCards } from '../../components/events/BoothEventCards';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { ListGroup, ListRow } from '../../components/ui/List';
-import { useBooth, usePrinterStatus } from '../../hooks/useBooth';
+import { useBooth } from '../../hooks/useBooth';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useServerNow, useStatusTime } from '../../hooks/useNow';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
-import { formatAge, formatCounter, formatDate } from '../../locales/format';
+import { formatAge, formatDate } from '../../locales/format';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { WithId } from '../../services/subscription';
 
 function BoothDetail({ booth }: { booth: WithId<Booth> }): ReactElement {
-  const navigation = useNavigation();
   const status = getBoothStatus(booth, useStatusTime());
   const isAppOffline = useIsOffline();
   const now = useServerNow(MINUTE_MS);
-  const totalPrints = usePrinterStatus(booth.id)?.totalPrints ?? null;
 
   return (
     <ScreenContent refreshControl={useRefreshControl()}>
       <BoothPresence booth={booth} status={status} />
       <CommandPanel booth={booth} status={status} />
       <PrinterCard boothId={booth.id} isStale={!isOnlineStatus(status) || isAppOffline} />
+      <BoothEventCards boothId={booth.id} now={now} />
       <PushPrompt isHiddenWhenDenied />
-      <ListGroup>
-        <ListRow
-          icon="speedometer"
-          tone="success"
-          title={strings.counter.title}
-          value={booth.counterVisible ? formatCounter(booth, totalPrints) : strings.counter.hidden}
-          onPress={() => navigation.navigate('Counter', { boothId: booth.id })}
-        />
-        <MuteBoothSwitch boothId={booth.id} icon="notifications-off" {...strings.booth.mute} />
-      </ListGroup>
+      <BoothLinks booth={booth} now={now} />
       <ListGroup title={strings.booth.about}>
         <ListRow title={strings.booth.system} value={booth.os} />
         <ListRow

@@ -2,13 +2,14 @@ import { type Booth, COUNTER_LABEL_MAX_LENGTH, counterLabelSchema } from '@booth
 import { type ReactElement, useState } from 'react';
 
 import { BoothLoader } from '../../components/booths/BoothLoader';
+import { SettingsDelivery } from '../../components/booths/SettingsDelivery';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SettingSwitch } from '../../components/layout/SettingSwitch';
 import { TextSettingForm } from '../../components/layout/TextSettingForm';
 import { Card } from '../../components/ui/Card';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { ListGroup, ListRow } from '../../components/ui/List';
-import { Notice } from '../../components/ui/Notice';
+import { OwnerOnlyNotice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useAction } from '../../hooks/useAction';
 import { usePrinterStatus, useSaveBooth } from '../../hooks/useBooth';
@@ -68,6 +69,7 @@ function CounterSettings({ booth }: { booth: WithId<Booth> }): ReactElement {
 
   return (
     <ScreenContent>
+      <SettingsDelivery booth={booth} />
       <Card accessible className="items-center gap-1 py-6">
         <Text variant="hero" isTabular>
           {formatCounter(booth, totalPrints)}
@@ -104,7 +106,7 @@ function CounterSettings({ booth }: { booth: WithId<Booth> }): ReactElement {
           onSave={(counterLabel) => saveBooth({ counterLabel })}
         />
       ) : (
-        <Notice tone="neutral" icon="lock-closed" title={strings.common.ownerOnly} />
+        <OwnerOnlyNotice />
       )}
     </ScreenContent>
   );

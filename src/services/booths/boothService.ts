@@ -1,6 +1,8 @@
-import { type Booth, getCollectionPath, type PrinterStatus } from '@boothline/domain';
-import { collection, doc, updateDoc } from 'firebase/firestore';
+import { type Booth, getCollectionPath, type PinKind, type PrinterStatus } from '@boothline/domain';
+import { collection, doc, writeBatch } from 'firebase/firestore';
 
+import type { Session } from '../auth/authService';
+import { toCommandDocument } from '../commands/commandService';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 import { rethrowAsAppError } from '../firebase/firebaseErrors';
 import { subscribeToMap } from '../firebase/listeners';
@@ -16,7 +18,7 @@ export interface PairingCode {
 /** The fields of a booth that its owner writes. */
 export type BoothSettings = Pick<
   Booth,
-  'name' | 'counterVisible' | 'counterLabel' | 'counterBaseline'
+  'name' | 'counterVisible' | 'counterLabel' | 'counterBaseline' | 'lockEnforced' | 'lockImageKey'
 >;
 
 export interface BoothService {
@@ -27,7 +29,10 @@ export interface BoothService {
   ): Unsubscribe;
   /** With `boothId`, the code pairs that booth again. */
   createPairingCode(boothId?: string): Promise<PairingCode>;
-  updateBooth(orgId: string, boothId: string, settings: Partial<BoothSettings>): Promise<void>;
+  /** Also queues the `lockRefresh` on which the booth fetches the change. */
+  updateBooth(session: Session, boothId: string, settings: Partial<BoothSettings>): Promise<void>;
+  /** A null `pin` turns that PIN off. */
+  setPin(boothId: string, kind: PinKind, pin: string | null): Promise<void>;
   deleteBooth(boothId: string): Promise<void>;
 }
 
@@ -44,10 +49,25 @@ export function createBoothService({ firestore, callFunction }: FirebaseClient):
       return { ...response, expiresAt: Date.parse(response.expiresAt) };
     },
 
-    updateBooth: (orgId, boothId, settings) =>
-      updateDoc(doc(firestore, getCollectionPath(orgId, 'booths'), boothId), settings).catch(
-        rethrowAsAppError,
-      ),
+    updateBooth: ({ orgId, userId }, boothId, settings) =>
+      writeBatch(firestore)
+        .update(doc(firestore, getCollectionPath(orgId, 'booths'), boothId), settings)
+        .set(
+          doc(collection(firestore, getCollectionPath(orgId, 'commands'))),
+          toCommandDocument({
+            boothId,
+            type: 'lockRefresh',
+            payload: {},
+            createdBy: userId,
+            expiresAt: null,
+          }),
+        )
+        .commit()
+        .catch(rethrowAsAppError),
+
+    async setPin(boothId, kind, pin) {
+      await callFunction('setBoothPin', { boothId, kind, pin });
+    },
 
     async deleteBooth(boothId) {
       await callFunction('deleteBooth', { boothId });

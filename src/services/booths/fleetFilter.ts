@@ -46,7 +46,10 @@ export function matchesFilter(entry: FleetEntry, filter: FleetFilter): boolean {
   return filter === 'all' || filter === (entry.status === 'restarting' ? 'offline' : entry.status);
 }
 
-export function searchFleet(entries: FleetEntry[], searchText: string): FleetEntry[] {
+export function searchByName<Entry extends { name: string }>(
+  entries: Entry[],
+  searchText: string,
+): Entry[] {
   const searchTerm = normalizeSearchText(searchText);
   if (!searchTerm) return entries;
   return entries.filter((entry) => normalizeSearchText(entry.name).includes(searchTerm));

@@ -33,6 +33,7 @@ export function createLiveQueryRegistry(queryClient: QueryClient): LiveQueryRegi
     entry.unsubscribe = entry.query.subscribe({
       onData: (data) => queryClient.setQueryData(queryKey, data),
       onError(error) {
+        entry.unsubscribe?.();
         entry.unsubscribe = null;
         cachedQuery.setState({ status: 'error', error });
       },

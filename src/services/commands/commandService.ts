@@ -1,10 +1,18 @@
-import { type Command, CONTROL_COMMAND_TYPES, getCollectionPath } from '@boothline/domain';
+import {
+  type Command,
+  type CommandType,
+  CONTROL_COMMAND_TYPES,
+  type ControlCommandType,
+  getCollectionPath,
+} from '@boothline/domain';
 import {
   addDoc,
   collection,
+  type DocumentData,
   limit,
   orderBy,
   query,
+  type Query,
   serverTimestamp,
   Timestamp,
   where,
@@ -15,11 +23,26 @@ import { rethrowAsAppError } from '../firebase/firebaseErrors';
 import { subscribeToList } from '../firebase/listeners';
 import type { Observer, Unsubscribe, WithId } from '../subscription';
 
-export type NewCommand = Pick<Command, 'boothId' | 'type' | 'createdBy' | 'expiresAt'>;
+/** Start, Stop, Restart or Shutdown. */
+export interface ControlCommand extends Command {
+  type: ControlCommandType;
+  expiresAt: number;
+}
+
+export type NewCommand = Pick<
+  ControlCommand,
+  'boothId' | 'type' | 'payload' | 'createdBy' | 'expiresAt'
+>;
 
 export interface CommandService {
   /** Reports the booth's latest command as a list of at most one, including an unsent one. */
   subscribeToLatestCommand(
+    orgId: string,
+    boothId: string,
+    observer: Observer<WithId<ControlCommand>[]>,
+  ): Unsubscribe;
+  /** Reports the latest `lockRefresh`, whose status says whether the booth has its settings. */
+  subscribeToLatestRefresh(
     orgId: string,
     boothId: string,
     observer: Observer<WithId<Command>[]>,
@@ -31,28 +54,39 @@ export interface CommandService {
   sendCommand(orgId: string, command: NewCommand): Promise<void>;
 }
 
+/** Returns exactly the fields that the rules accept in a new command. */
+export function toCommandDocument(command: Pick<Command, keyof NewCommand>): DocumentData {
+  return {
+    ...command,
+    status: 'pending',
+    createdAt: serverTimestamp(),
+    expiresAt: command.expiresAt === null ? null : Timestamp.fromMillis(command.expiresAt),
+  };
+}
+
 export function createCommandService({ firestore }: FirebaseClient): CommandService {
+  function getLatestQuery(orgId: string, boothId: string, types: readonly CommandType[]): Query {
+    return query(
+      collection(firestore, getCollectionPath(orgId, 'commands')),
+      where('boothId', '==', boothId),
+      where('type', 'in', types),
+      orderBy('createdAt', 'desc'),
+      limit(1),
+    );
+  }
+
   return {
     subscribeToLatestCommand: (orgId, boothId, observer) =>
-      subscribeToList(
-        query(
-          collection(firestore, getCollectionPath(orgId, 'commands')),
-          where('boothId', '==', boothId),
-          where('type', 'in', CONTROL_COMMAND_TYPES),
-          orderBy('createdAt', 'desc'),
-          limit(1),
-        ),
-        observer,
-      ),
+      subscribeToList(getLatestQuery(orgId, boothId, CONTROL_COMMAND_TYPES), observer),
+
+    subscribeToLatestRefresh: (orgId, boothId, observer) =>
+      subscribeToList(getLatestQuery(orgId, boothId, ['lockRefresh']), observer),
 
     async sendCommand(orgId, command) {
-      await addDoc(collection(firestore, getCollectionPath(orgId, 'commands')), {
-        ...command,
-        payload: {},
-        status: 'pending',
-        createdAt: serverTimestamp(),
-        expiresAt: Timestamp.fromMillis(command.expiresAt),
-      }).catch(rethrowAsAppError);
+      await addDoc(
+        collection(firestore, getCollectionPath(orgId, 'commands')),
+        toCommandDocument(command),
+      ).catch(rethrowAsAppError);
     },
   };
 }

@@ -1,4 +1,4 @@
-import type { CallableName, CallableRequest, CallableResponse } from '@boothline/domain';
+import type { CallableName, CallableInput, CallableResponse } from '@boothline/domain';
 import { initializeApp } from 'firebase/app';
 import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
 import { type Firestore, getFirestore } from 'firebase/firestore';
@@ -12,7 +12,7 @@ export interface FirebaseClient {
   firestore: Firestore;
   callFunction<Name extends CallableName>(
     name: Name,
-    request: CallableRequest<Name>,
+    request: CallableInput<Name>,
   ): Promise<CallableResponse<Name>>;
 }
 
@@ -26,9 +26,9 @@ export function createFirebaseClient(
 
   async function callFunction<Name extends CallableName>(
     name: Name,
-    request: CallableRequest<Name>,
+    request: CallableInput<Name>,
   ): Promise<CallableResponse<Name>> {
-    const callable = httpsCallableFromURL<CallableRequest<Name>, CallableResponse<Name>>(
+    const callable = httpsCallableFromURL<CallableInput<Name>, CallableResponse<Name>>(
       functions,
       `${functionsUrl}/${name}`,
     );

@@ -18,7 +18,7 @@ export function toAppError(error: Error): Error {
   if (!(error instanceof FirebaseError)) return error;
   const details = callableErrorDetailsSchema.safeParse('details' in error && error.details).data;
   const code = details?.code ?? APP_ERROR_CODES[error.code];
-  return code ? new AppError(code, error.message, details?.retryAfterSec) : error;
+  return code ? new AppError(code, error.message, details) : error;
 }
 
 export function rethrowAsAppError(error: Error): never {

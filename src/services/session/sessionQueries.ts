@@ -2,6 +2,7 @@ import type {
   Alert,
   AlertPrefs,
   Booth,
+  BoothMessage,
   Command,
   Organization,
   PrinterStatus,
@@ -9,21 +10,25 @@ import type {
 
 import type { Session } from '../auth/authService';
 import type { LiveQuery } from '../cache/liveQueries';
+import type { ControlCommand } from '../commands/commandService';
 import type { ConnectionMonitor } from '../connection/connectionMonitor';
 import type { Services } from '../createServices';
+import { createEventQueries, type EventQueries } from '../events/eventQueries';
 import type { DocumentMap, WithId } from '../subscription';
 
 export const ALERT_PAGE_SIZE = 50;
 
 /** Every live query of a signed-in user. */
-export interface SessionQueries {
+export interface SessionQueries extends EventQueries {
   organization: LiveQuery<Organization | null>;
   booths: LiveQuery<DocumentMap<Booth>>;
   printerStatuses: LiveQuery<DocumentMap<PrinterStatus>>;
   alertPrefs: LiveQuery<Partial<AlertPrefs> | null>;
   unreadAlerts: LiveQuery<WithId<Alert>[]>;
   getAlerts(count: number): LiveQuery<WithId<Alert>[]>;
-  getLatestCommand(boothId: string): LiveQuery<WithId<Command>[]>;
+  getLatestCommand(boothId: string): LiveQuery<WithId<ControlCommand>[]>;
+  getLatestRefresh(boothId: string): LiveQuery<WithId<Command>[]>;
+  getMessages(boothId: string): LiveQuery<WithId<BoothMessage>[]>;
 }
 
 export function createSessionQueries(
@@ -33,6 +38,7 @@ export function createSessionQueries(
 ): SessionQueries {
   const { orgId } = session;
   return {
+    ...createEventQueries(services, orgId),
     organization: {
       queryKey: [orgId, 'organization'],
       subscribe: (observer) => services.organization.subscribeToOrganization(orgId, observer),
@@ -64,6 +70,14 @@ export function createSessionQueries(
     getAlerts: (count) => ({
       queryKey: [orgId, 'alerts', count],
       subscribe: (observer) => services.alerts.subscribeToAlerts(session, count, observer),
+    }),
+    getMessages: (boothId) => ({
+      queryKey: [orgId, 'messages', boothId],
+      subscribe: (observer) => services.messages.subscribeToMessages(orgId, boothId, observer),
+    }),
+    getLatestRefresh: (boothId) => ({
+      queryKey: [orgId, 'latestRefresh', boothId],
+      subscribe: (observer) => services.commands.subscribeToLatestRefresh(orgId, boothId, observer),
     }),
     getLatestCommand: (boothId) => ({
       queryKey: [orgId, 'latestCommand', boothId],

@@ -45,6 +45,7 @@ export function createSessionScope(
     queries.organization,
     queries.booths,
     queries.printerStatuses,
+    queries.currentEvents,
     queries.alertPrefs,
     queries.unreadAlerts,
     queries.getAlerts(ALERT_PAGE_SIZE),

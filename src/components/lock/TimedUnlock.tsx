@@ -1,0 +1,65 @@
+import { type Booth, getBoothStatus } from '@boothline/domain';
+import { type ReactElement, useState } from 'react';
+
+import { useBoothCommands } from '../../hooks/useBoothCommands';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useServerNow, useStatusTime } from '../../hooks/useNow';
+import { strings } from '../../locales/en';
+import { formatTime } from '../../locales/format';
+import type { WithId } from '../../services/subscription';
+import { CommandOutcome } from '../booths/CommandOutcome';
+import { Button } from '../ui/Button';
+import { ErrorNotice, Notice } from '../ui/Notice';
+import { UnlockSheet } from './UnlockSheet';
+
+/** Shows the end of a timed unlock, and nothing without one. */
+export function UnlockNotice({ booth, now }: { booth: Booth; now: number }): ReactElement | null {
+  if (!booth.lockEnforced || booth.unlockedUntil === null || now >= booth.unlockedUntil)
+    return null;
+  return (
+    <Notice
+      tone="locked"
+      icon="lock-open"
+      title={strings.lock.unlockedUntil(formatTime(booth.unlockedUntil, now))}
+    />
+  );
+}
+
+/** Offers a timed unlock while the booth is locked, and shows how it went. */
+export function TimedUnlock({ booth }: { booth: WithId<Booth> }): ReactElement {
+  const now = useServerNow();
+  const isOffline = useIsOffline();
+  const isLocked = getBoothStatus(booth, useStatusTime()) === 'locked';
+  const { latestCommand, error, sendCommand } = useBoothCommands(booth.id);
+  const [step, setStep] = useState<'idle' | 'choosing' | 'sent'>('idle');
+  if (step === 'choosing' && (isOffline || !isLocked)) setStep('idle');
+
+  function unlockBooth(unlockMinutes: number): void {
+    setStep('sent');
+    sendCommand('start', { unlockMinutes });
+  }
+
+  return (
+    <>
+      <UnlockNotice booth={booth} now={now} />
+      {isLocked && (
+        <Button
+          icon="lock-open"
+          label={strings.lock.unlock}
+          isDisabled={isOffline}
+          onPress={() => setStep('choosing')}
+        />
+      )}
+      <ErrorNotice error={error} />
+      {step === 'sent' && !error && latestCommand && latestCommand.status !== 'done' && (
+        <CommandOutcome command={latestCommand} now={now} />
+      )}
+      <UnlockSheet
+        isOpen={step === 'choosing'}
+        boothName={booth.name}
+        onUnlock={unlockBooth}
+        onClose={() => setStep('idle')}
+      />
+    </>
+  );
+}

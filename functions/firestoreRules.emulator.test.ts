@@ -2,76 +2,30 @@ import {
   BOOTH_NAME_MAX_LENGTH,
   COMMAND_TTL_MS,
   CONTROL_COMMAND_TYPES,
+  COUNTER_LABEL_MAX_LENGTH,
   OFFLINE_TIMEOUT_MS,
   ORGANIZATION_NAME_MAX_LENGTH,
 } from '@boothline/domain';
-import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { deleteField, serverTimestamp, setLogLevel, Timestamp } from 'firebase/firestore';
-import { afterAll, beforeAll, describe, expect, inject, test } from 'vitest';
+import { deleteField, serverTimestamp } from 'firebase/firestore';
+import { beforeAll, describe, expect, test } from 'vitest';
 
-import { PROJECT_ID } from '../dev/backend/loopbackEnvironment';
+import {
+  getAllowedRoles,
+  getRelativeTime,
+  isAllowedForOwner,
+  MEMBERS,
+  ORG,
+  seedDocuments,
+  startRulesEnvironment,
+} from '../dev/testing/rulesEnvironment';
 
-const ORG = 'organizations/rules-test';
-const ROLES = ['owner', 'staff', 'invited', 'outsider', 'signedOut'];
-const MEMBERS = ['owner', 'staff'];
-const getRelativeTime = (offsetMs) => Timestamp.fromMillis(Date.now() + offsetMs);
-
-let environment;
-const clients = {};
-
-function seedDocuments(documents) {
-  return environment.withSecurityRulesDisabled((context) => {
-    const firestore = context.firestore();
-    const batch = firestore.batch();
-    for (const [path, data] of Object.entries(documents)) batch.set(firestore.doc(path), data);
-    return batch.commit();
-  });
-}
-
-/** Runs `operation` as each role in turn, and returns the roles that were not denied. */
-async function getAllowedRoles(operation, roles = ROLES) {
-  const allowedRoles = [];
-  for (const role of roles) {
-    try {
-      await operation(clients[role], role);
-      allowedRoles.push(role);
-    } catch (error) {
-      if (error.code !== 'permission-denied') throw error;
-    }
-  }
-  return allowedRoles;
-}
-
-const isAllowedForOwner = async (operation) =>
-  (await getAllowedRoles(operation, ['owner'])).length === 1;
-
-beforeAll(async () => {
-  setLogLevel('silent');
-  const [host, port] = inject('emulators').firestoreHost.split(':');
-  environment = await initializeTestEnvironment({
-    projectId: PROJECT_ID,
-    firestore: { host, port: Number(port) },
-  });
-  for (const role of ROLES) {
-    const context =
-      role === 'signedOut'
-        ? environment.unauthenticatedContext()
-        : environment.authenticatedContext(role);
-    clients[role] = context.firestore();
-  }
-  await seedDocuments({
-    [ORG]: { name: 'Company', ownerId: 'owner' },
-    [`${ORG}/members/owner`]: { role: 'owner', status: 'active' },
-    [`${ORG}/members/staff`]: { role: 'staff', status: 'active' },
-    [`${ORG}/members/invited`]: { role: 'staff', status: 'invited' },
-    [`${ORG}-other/members/outsider`]: { role: 'owner', status: 'active' },
-    [`${ORG}/booths/booth`]: { name: 'Lobby', online: true, lastSeenAt: getRelativeTime(0) },
-  });
-});
-afterAll(() => environment.cleanup());
+beforeAll(startRulesEnvironment);
 
 describe.each([
   { path: 'users/staff', readers: ['staff'], listers: [] },
+  { path: 'users/staff/pushTokens/token', readers: ['staff'], listers: ['staff'] },
+  { path: 'users/staff/settings/alertPrefs', readers: ['staff'], listers: [] },
+  { path: 'users/staff/settings/undefinedDocument', readers: [], listers: [] },
   { path: ORG, readers: MEMBERS, listers: [] },
   { path: `${ORG}/members/invited`, readers: MEMBERS, listers: MEMBERS },
   { path: `${ORG}/booths/booth`, readers: MEMBERS, listers: MEMBERS },
@@ -80,14 +34,11 @@ describe.each([
   { path: `${ORG}/boothSecrets/booth`, readers: [], listers: [] },
   { path: 'signInCodes/code', readers: [], listers: [] },
   { path: 'pairingCodes/code', readers: [], listers: [] },
+  { path: 'pushTickets/ticket', readers: [], listers: [] },
   { path: 'rateLimits/window', readers: [], listers: [] },
   { path: `${ORG}/undefinedCollection/document`, readers: [], listers: [] },
 ])('$path', ({ path, readers, listers }) => {
-  beforeAll(() =>
-    environment.withSecurityRulesDisabled((context) =>
-      context.firestore().doc(path).set({}, { merge: true }),
-    ),
-  );
+  beforeAll(() => seedDocuments({ [path]: {} }));
 
   test('get', async () => {
     expect(await getAllowedRoles((client) => client.doc(path).get())).toEqual(readers);
@@ -141,6 +92,32 @@ describe.each([
 
   test('cannot change another field', async () => {
     expect(await canUpdate({ name: 'Other', ownerId: 'staff' })).toBe(false);
+  });
+});
+
+describe("a booth's counter", () => {
+  const updateBooth = (fields) => (client) => client.doc(`${ORG}/booths/booth`).update(fields);
+
+  test.each([
+    { counterVisible: false },
+    { counterLabel: 'x'.repeat(COUNTER_LABEL_MAX_LENGTH) },
+    { counterBaseline: 500 },
+    { counterBaseline: -5, counterLabel: 'Photos taken', counterVisible: true },
+  ])('accepts %j from the owner only', async (fields) => {
+    expect(await getAllowedRoles(updateBooth(fields))).toEqual(['owner']);
+  });
+
+  test.each([
+    { counterVisible: 'no' },
+    { counterVisible: deleteField() },
+    { counterLabel: '' },
+    { counterLabel: 'a\nb' },
+    { counterLabel: 'x'.repeat(COUNTER_LABEL_MAX_LENGTH + 1) },
+    { counterBaseline: 1.5 },
+    { counterBaseline: null },
+    { counterBaseline: 1, isConnectionLost: true },
+  ])('refuses %j', async (fields) => {
+    expect(await isAllowedForOwner(updateBooth(fields))).toBe(false);
   });
 });
 

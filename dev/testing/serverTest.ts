@@ -1,4 +1,13 @@
-import { getCollectionPath, getUserPath, type Member } from '@boothline/domain';
+import { randomUUID } from 'node:crypto';
+
+import {
+  type AlertPrefs,
+  getAlertPrefsPath,
+  getCollectionPath,
+  getUserPath,
+  type Member,
+} from '@boothline/domain';
+import { collection, doc, getDocs, orderBy, query, setDoc, where } from 'firebase/firestore';
 import { test as baseTest } from 'vitest';
 
 import type { OperatorClient } from '../backend/operatorClient';
@@ -46,4 +55,21 @@ export async function signInStaff(
 /** For `rejects.toMatchObject` on a callable. */
 export function matchCallableError(code: string) {
   return { details: { code } };
+}
+
+/** Returns the user's alerts, oldest first, as the rules let the app read them. */
+export async function listAlerts({ firestore, orgId, userId }: OperatorClient) {
+  const alerts = collection(firestore, getCollectionPath(orgId, 'alerts'));
+  const { docs } = await getDocs(
+    query(alerts, where('userId', '==', userId), orderBy('createdAt')),
+  );
+  return docs.map((snapshot) => ({ id: snapshot.id, ...snapshot.data() }));
+}
+
+export function setAlertPrefs({ firestore, userId }: OperatorClient, prefs: Partial<AlertPrefs>) {
+  return setDoc(doc(firestore, getAlertPrefsPath(userId)), prefs, { merge: true });
+}
+
+export function createTestPushToken() {
+  return `ExponentPushToken[${randomUUID()}]`;
 }

@@ -60,6 +60,8 @@ export async function pairTestAgent(
     postAgentRequest(host, path, body, { Authorization: `Bearer ${agentToken}` });
   const getRef = (collection: 'booths' | 'printerStatuses' | 'commands', id: string) =>
     host.firestore.collection(getCollectionPath(operator.orgId, collection)).doc(id);
+  const sendHeartbeat = (fields = {}) =>
+    post('heartbeat', { boothId, state: 'idle', ts: new Date().toISOString(), ...fields });
   const poll = (fields = {}) => post('poll', { timeoutSec: 0, ...fields });
 
   return {
@@ -72,8 +74,13 @@ export async function pairTestAgent(
     getBooth: async () => (await getRef('booths', boothId).get()).data(),
     getCommand: async (id: string) => (await getRef('commands', id).get()).data(),
     getCommandRef: (id: string) => getRef('commands', id),
-    sendHeartbeat: (fields = {}) =>
-      post('heartbeat', { boothId, state: 'idle', ts: new Date().toISOString(), ...fields }),
+    sendHeartbeat,
+    /** Sends one heartbeat per report, in order. Each report overrides `TEST_PRINTER`. */
+    async reportPrinter(...reports: object[]) {
+      for (const report of reports) {
+        expect((await sendHeartbeat({ printer: { ...TEST_PRINTER, ...report } })).status).toBe(200);
+      }
+    },
     sendResult: (commandId: string, fields = {}) =>
       post(`commands/${commandId}/result`, { status: 'done', ...fields }),
     /** Sends a command as the operator and polls it, which leaves it `acked`. */

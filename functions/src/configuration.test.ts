@@ -23,3 +23,15 @@ test('does not reveal a malformed secret', () => {
     /^Invalid server configuration: SMTP_URL must be set to an smtp:\/\/ or smtps:\/\/ URL$/,
   );
 });
+
+test.each(['http://push.example.com', 'https://push.example.com/api', 'push.example.com'])(
+  'refuses EXPO_PUSH_URL %s',
+  (url) =>
+    expect(() => readConfiguration({ ...VALID, EXPO_PUSH_URL: url })).toThrow('EXPO_PUSH_URL'),
+);
+
+test('accepts EXPO_PUSH_URL without TLS on loopback', () => {
+  const environment = { ...VALID, EXPO_PUSH_URL: 'http://127.0.0.1:4000' };
+
+  expect(readConfiguration(environment)).toEqual(environment);
+});

@@ -2,7 +2,7 @@ import { getOrganizationPath } from '@boothline/domain';
 import { expect } from 'vitest';
 
 import { test } from '../../../dev/testing/serverTest';
-import { matchRefusal, pairTestAgent, TEST_PRINTER } from '../../../dev/testing/testAgent';
+import { matchRefusal, pairTestAgent } from '../../../dev/testing/testAgent';
 
 test('removes every document of the booth, and no other', async ({ agent, host, owner }) => {
   async function listDocumentPaths() {
@@ -12,11 +12,11 @@ test('removes every document of the booth, and no other', async ({ agent, host, 
     const documents = await Promise.all(collections.map((entry) => entry.listDocuments()));
     return documents.flat().map(({ path }) => path);
   }
-  await agent.sendHeartbeat({ printer: TEST_PRINTER });
+  await agent.reportPrinter({ paperPct: 5 });
   await agent.receiveCommand('start');
   const expectedPaths = await listDocumentPaths();
   const otherAgent = await pairTestAgent(host, owner);
-  await otherAgent.sendHeartbeat({ printer: TEST_PRINTER });
+  await otherAgent.reportPrinter({ paperPct: 5 });
   await otherAgent.receiveCommand('start');
 
   await owner.call('deleteBooth', { boothId: otherAgent.boothId });

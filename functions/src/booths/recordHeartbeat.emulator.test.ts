@@ -1,6 +1,6 @@
 import { AGENT_REQUEST_MAX_BYTES, HEARTBEAT_INTERVAL_MS } from '@boothline/domain';
-import { Timestamp } from 'firebase-admin/firestore';
-import { expect } from 'vitest';
+import { Query, Timestamp, WriteBatch } from 'firebase-admin/firestore';
+import { expect, onTestFinished, vi } from 'vitest';
 
 import { test } from '../../../dev/testing/serverTest';
 import { matchRefusal, pairTestAgent, TEST_PRINTER } from '../../../dev/testing/testAgent';
@@ -45,6 +45,50 @@ test('null keeps the last position and printer', async ({ agent }) => {
   expect(await agent.getBooth()).toMatchObject({ lat: 52.5, lng: 13.4 });
   expect((await agent.printerStatusRef.get()).data()).toMatchObject(TEST_PRINTER);
 });
+
+test.for([
+  ['an earlier locatedAt', -60_000, -60_000],
+  ['a locatedAt in the future', 60_000, 0],
+  ['no locatedAt', undefined, 0],
+] as const)(
+  'dates a position with %s',
+  async ([, offsetMs, expectedOffsetMs], { agent, clock }) => {
+    const locatedAt = offsetMs && new Date(clock.now() + offsetMs).toISOString();
+
+    await agent.sendHeartbeat({ lat: 52.5, lng: 13.4, locatedAt });
+
+    expect((await agent.getBooth()).locatedAt.toMillis()).toBe(clock.now() + expectedOffsetMs);
+  },
+);
+
+test('a heartbeat without a position does not date one', async ({ agent }) => {
+  await agent.sendHeartbeat({ locatedAt: new Date().toISOString() });
+
+  expect(await agent.getBooth()).toMatchObject({ locatedAt: null });
+});
+
+test.for([
+  ['an unchanged low printer', { paperPct: 10 }, { paperPct: 10 }, 0],
+  ['a level above every threshold', { paperPct: 80 }, { paperPct: 79 }, 1],
+  ['a new count at a low level', { paperPct: 10 }, { paperPct: 10, totalPrints: 501 }, 1],
+] as const)(
+  '%s costs three reads',
+  async ([, previous, report, statusWriteCount], { agent, host }) => {
+    await agent.reportPrinter(previous);
+    onTestFinished(() => vi.restoreAllMocks());
+    const getAll = vi.spyOn(host.firestore, 'getAll');
+    const runQuery = vi.spyOn(Query.prototype, 'get');
+    const writes = ['update', 'set', 'create'].map((method) =>
+      vi.spyOn(WriteBatch.prototype, method),
+    );
+
+    await agent.reportPrinter(report);
+
+    expect(getAll.mock.calls.flat()).toHaveLength(3);
+    expect(runQuery).not.toHaveBeenCalled();
+    expect(writes.map(({ mock }) => mock.calls.length)).toEqual([1, statusWriteCount, 0]);
+  },
+);
 
 test('the state offline takes effect at once', async ({ agent }) => {
   await agent.sendHeartbeat({ state: 'offline' });

@@ -61,6 +61,7 @@ async function writeHeartbeat(
   const printer = getChangedPrinterStatus(previousPrinter, heartbeat, now);
   if (printer) {
     batch.set(refs.printerStatus, printer);
+    update.printerRevision = (booth.printerRevision ?? 0) + 1;
     update.counterBaseline = getContinuedBaseline(booth.counterBaseline, previousPrinter, printer);
   }
   batch.update(refs.booth, update, requireUnchanged(boothSnapshot));

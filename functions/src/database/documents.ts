@@ -4,6 +4,11 @@ import type { Timestamp } from 'firebase-admin/firestore';
 export interface StoredBooth extends Booth<Timestamp> {
   /** The highest `sequence` that the paired agent has reported. */
   stateSequence: number | null;
+  /**
+   * Counts changes of the PrinterStatus. Firestore keeps the `updateTime` of a write that changes
+   * no field, so two heartbeats with the same `lastSeenAt` would otherwise not conflict.
+   */
+  printerRevision?: number;
 }
 
 export interface StoredCommand extends Command<Timestamp> {

@@ -15,8 +15,8 @@ export async function requestSignInCode(
   caller: Caller,
 ): Promise<CallableResponse<'requestSignInCode'>> {
   await getRateLimit(dependencies, 'signInCodesPerCaller', caller.address).consume();
-  await getRateLimit(dependencies, 'signInFailuresPerAddress', email).check();
-  await getRateLimit(dependencies, 'signInCodesPerAddress', email).consume();
+  await getRateLimit(dependencies, 'signInFailuresPerEmail', email).check();
+  await getRateLimit(dependencies, 'signInCodesPerEmail', email).consume();
 
   const code = await issueSignInCode(dependencies, email);
   try {

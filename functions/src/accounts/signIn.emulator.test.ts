@@ -83,7 +83,7 @@ describe('requestSignInCode', () => {
 
   test('limits an address across callers until retryAfterSec', async ({ clock, host }) => {
     const email = createTestEmail();
-    const { maxCount } = RATE_LIMITS.signInCodesPerAddress;
+    const { maxCount } = RATE_LIMITS.signInCodesPerEmail;
     for (let index = 0; index < maxCount; index++) await requestCode(host, email);
 
     const error = await requestCode(host, email).catch((reason) => reason);
@@ -196,7 +196,7 @@ describe('verifySignInCode', () => {
 
   test('failures across resends lock the address for the day', async ({ clock, host }) => {
     const email = createTestEmail();
-    const codeCount = RATE_LIMITS.signInFailuresPerAddress.maxCount / SIGN_IN_CODE_MAX_ATTEMPTS;
+    const codeCount = RATE_LIMITS.signInFailuresPerEmail.maxCount / SIGN_IN_CODE_MAX_ATTEMPTS;
     for (let index = 0; index < codeCount; index++) {
       const { wrongCode } = await startSignIn(host, email);
       await failRepeatedly(SIGN_IN_CODE_MAX_ATTEMPTS, () => verifyCode(host, email, wrongCode));

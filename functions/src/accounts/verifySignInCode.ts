@@ -13,14 +13,14 @@ export async function verifySignInCode(
   caller: Caller,
 ): Promise<CallableResponse<'verifySignInCode'>> {
   const callerFailures = getRateLimit(dependencies, 'signInFailuresPerCaller', caller.address);
-  const addressFailures = getRateLimit(dependencies, 'signInFailuresPerAddress', email);
-  await Promise.all([callerFailures.check(), addressFailures.check()]);
+  const emailFailures = getRateLimit(dependencies, 'signInFailuresPerEmail', email);
+  await Promise.all([callerFailures.check(), emailFailures.check()]);
 
   const outcome = await redeemSignInCode(dependencies, email, code);
   if (outcome !== 'accepted') {
     await callerFailures.increment();
     // Only a guess that could have succeeded counts toward locking the address.
-    if (outcome === 'incorrect') await addressFailures.increment();
+    if (outcome === 'incorrect') await emailFailures.increment();
     throw new CallableError('signInCodeInvalid', 'code is incorrect, used or expired');
   }
 

@@ -33,11 +33,11 @@ export async function createPairingCode(
   await getRateLimit(dependencies, 'pairingCodesPerOrganization', orgId).consume();
 
   const booths = getCollection(firestore, orgId, 'booths');
-  const isRepairing = boothId !== undefined;
-  if (isRepairing && !(await booths.doc(boothId).get()).exists) {
+  const isExistingBooth = boothId !== undefined;
+  if (isExistingBooth && !(await booths.doc(boothId).get()).exists) {
     throw new CallableError('boothNotFound', `Booth ${boothId} does not exist`);
   }
-  if (!isRepairing && (await isBoothLimitReached(firestore, orgId))) {
+  if (!isExistingBooth && (await isBoothLimitReached(firestore, orgId))) {
     throw new CallableError('boothLimitReached', BOOTH_LIMIT_MESSAGE);
   }
 
@@ -50,7 +50,7 @@ export async function createPairingCode(
     await codeRef.create({
       orgId,
       boothId: boothId ?? booths.doc().id,
-      isRepairing,
+      isExistingBooth,
       pairingId,
       tokenSalt: randomUUID(),
       isUsed: false,

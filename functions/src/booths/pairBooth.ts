@@ -64,7 +64,7 @@ async function redeemPairingCode(
     .batch()
     .update(codeSnapshot.ref, { isUsed: true }, requireUnchanged(codeSnapshot))
     .set(refs.secrets, { tokenHash: computeHash(agentToken) }, { merge: true });
-  if (pairingCode.isRepairing) {
+  if (pairingCode.isExistingBooth) {
     const booth = await refs.booth.get();
     if (!booth.exists) {
       throw new AgentError('pairingCodeNotFound', 'code belongs to a deleted booth');

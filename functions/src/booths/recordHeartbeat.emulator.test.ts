@@ -129,3 +129,8 @@ test("refuses another booth's ID", async ({ agent, host, owner }) => {
   expect(await agent.getBooth()).toMatchObject({ state: 'idle' });
   expect(await otherAgent.getBooth()).toMatchObject({ state: 'idle' });
 });
+
+test('answers a stale heartbeat with the sequence to exceed', async ({ agent }) => {
+  await agent.sendHeartbeat({ sequence: 7 });
+  expect((await agent.sendHeartbeat({ sequence: 3 })).body.lastSequence).toBe(7);
+});

@@ -29,12 +29,16 @@ function getPositionUpdate(
   return { lat, lng, locatedAt: Timestamp.fromMillis(Math.max(0, time)) };
 }
 
-/** Commits the Booth, its PrinterStatus and its alerts atomically, and returns the new alerts. */
+interface HeartbeatOutcome extends Pick<HeartbeatResponse, 'lastSequence'> {
+  raisedAlerts: RaisedAlert[];
+}
+
+/** Commits the Booth, its PrinterStatus and its alerts atomically. */
 async function writeHeartbeat(
   dependencies: Dependencies,
   heartbeat: HeartbeatRequest,
   credentials: AgentCredentials,
-): Promise<RaisedAlert[]> {
+): Promise<HeartbeatOutcome> {
   const { firestore, clock } = dependencies;
   const refs = getBoothRefs(firestore, credentials);
   const [boothSnapshot, printerSnapshot] = await readAsAgent(firestore, credentials, [
@@ -52,7 +56,7 @@ async function writeHeartbeat(
   const now = Timestamp.fromMillis(clock.now());
   if (isReportStale(booth, heartbeat)) {
     await refs.booth.update({ lastSeenAt: now }, requireUnchanged(boothSnapshot));
-    return [];
+    return { raisedAlerts: [], lastSequence: booth.stateSequence ?? undefined };
   }
 
   const batch = firestore.batch();
@@ -67,12 +71,12 @@ async function writeHeartbeat(
   batch.update(refs.booth, update, requireUnchanged(boothSnapshot));
 
   await clearOfflineAlerts(batch, refs, booth, now);
-  const alerts =
+  const raisedAlerts =
     printer && canChangeAlerts(previousPrinter, printer)
       ? await updatePrinterAlerts(dependencies, batch, booth, printer)
       : [];
   await batch.commit();
-  return alerts;
+  return { raisedAlerts };
 }
 
 /** A routine heartbeat costs three reads in one round trip, and one write. */
@@ -81,7 +85,9 @@ export async function recordHeartbeat(
   heartbeat: HeartbeatRequest,
   credentials: AgentCredentials,
 ): Promise<HeartbeatResponse> {
-  const alerts = await retryOnConflict(() => writeHeartbeat(dependencies, heartbeat, credentials));
-  await pushAlerts(dependencies, alerts);
-  return { serverTime: new Date(dependencies.clock.now()).toISOString() };
+  const { raisedAlerts, lastSequence } = await retryOnConflict(() =>
+    writeHeartbeat(dependencies, heartbeat, credentials),
+  );
+  await pushAlerts(dependencies, raisedAlerts);
+  return { serverTime: new Date(dependencies.clock.now()).toISOString(), lastSequence };
 }

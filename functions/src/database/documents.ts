@@ -50,9 +50,9 @@ export interface SignInCode extends TemporaryDocument {
 
 export interface PairingCode extends TemporaryDocument {
   orgId: string;
-  /** The booth that the code creates or, with `isRepairing`, pairs again. */
+  /** The booth that the code creates or, with `isExistingBooth`, pairs again. */
   boothId: string;
-  isRepairing: boolean;
+  isExistingBooth: boolean;
   pairingId: string;
   /** The server's random contribution to the agent token. */
   tokenSalt: string;

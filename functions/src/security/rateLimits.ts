@@ -13,9 +13,9 @@ import { RateLimitError } from '../requests/errors';
 import { computeHash } from './secrets';
 
 export const RATE_LIMITS = {
-  signInCodesPerAddress: { maxCount: 10, windowMs: 15 * MINUTE_MS },
+  signInCodesPerEmail: { maxCount: 10, windowMs: 15 * MINUTE_MS },
   signInCodesPerCaller: { maxCount: 100, windowMs: HOUR_MS },
-  signInFailuresPerAddress: { maxCount: 20, windowMs: DAY_MS },
+  signInFailuresPerEmail: { maxCount: 20, windowMs: DAY_MS },
   signInFailuresPerCaller: { maxCount: 100, windowMs: HOUR_MS },
   pairingCodesPerOrganization: { maxCount: MAX_BOOTHS_PER_ORGANIZATION, windowMs: HOUR_MS },
   pairingFailuresPerCaller: { maxCount: 30, windowMs: 10 * MINUTE_MS },

@@ -4,6 +4,11 @@ import type { Timestamp } from 'firebase-admin/firestore';
 export interface StoredBooth extends Booth<Timestamp> {
   /** The highest `sequence` that the paired agent has reported. */
   stateSequence: number | null;
+  /**
+   * Counts changes of the PrinterStatus. Firestore keeps the `updateTime` of a write that changes
+   * no field, so two heartbeats with the same `lastSeenAt` would otherwise not conflict.
+   */
+  printerRevision?: number;
 }
 
 export interface StoredCommand extends Command<Timestamp> {
@@ -45,9 +50,9 @@ export interface SignInCode extends TemporaryDocument {
 
 export interface PairingCode extends TemporaryDocument {
   orgId: string;
-  /** The booth that the code creates or, with `isRepairing`, pairs again. */
+  /** The booth that the code creates or, with `isExistingBooth`, pairs again. */
   boothId: string;
-  isRepairing: boolean;
+  isExistingBooth: boolean;
   pairingId: string;
   /** The server's random contribution to the agent token. */
   tokenSalt: string;

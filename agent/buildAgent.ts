@@ -3,8 +3,10 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
+import { buildDisplayPage } from './src/display/buildDisplayPage';
 import { serverUrlSchema } from './src/server/serverUrl';
 import {
+  DISPLAY_PAGE_DIRECTORY_NAME,
   PRINTER_COMMAND_FILE_NAME,
   SETUP_PAGE_DIRECTORY_NAME,
   SUPERVISOR_FILE_NAME,
@@ -48,6 +50,7 @@ export async function buildAgent(outputDirectory: string, serverUrl: string): Pr
       outdir: getOutputPath(SETUP_PAGE_DIRECTORY_NAME),
       loader: { '.html': 'copy', '.svg': 'copy', '.woff2': 'file' },
     }),
+    buildDisplayPage(getOutputPath(DISPLAY_PAGE_DIRECTORY_NAME)),
   ]);
   await writeFile(getOutputPath('Start Boothline.cmd'), WINDOWS_LAUNCHER);
   // Keeps the bundles CommonJS below any directory whose package.json declares ES modules.

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import { ChangeEmitter } from './changeEmitter';
 import type { AgentDependencies } from './dependencies';
+import type { LockController } from './lock/lockController';
 import type { Store, StoreDefinition } from './storage/store';
 
 const boothRecordSchema = z.object({
@@ -18,7 +19,11 @@ export const BOOTH_STORE: StoreDefinition<BoothRecord> = {
   initialValue: { stoppedBootId: null },
 };
 
-/** Derives the booth's state from its software and its commands, and emits its changes. */
+type BoothDependencies = Pick<AgentDependencies, 'software' | 'powerControl' | 'logger'> & {
+  lock: LockController;
+};
+
+/** Derives the booth's state from its software, its lock and its commands, and emits its changes. */
 export class BoothController extends ChangeEmitter {
   private isPoweringOff = false;
   /** Stops following the software. */
@@ -26,16 +31,18 @@ export class BoothController extends ChangeEmitter {
 
   constructor(
     private readonly store: Store<BoothRecord>,
-    private readonly dependencies: Pick<AgentDependencies, 'software' | 'powerControl' | 'logger'>,
+    private readonly dependencies: BoothDependencies,
   ) {
     super();
     this.close = dependencies.software.onChange(() => this.followSoftware());
+    dependencies.lock.onChange(() => this.emitChange());
     this.followSoftware();
   }
 
   getState(): BoothState {
-    const { software, powerControl } = this.dependencies;
+    const { software, powerControl, lock } = this.dependencies;
     if (this.isPoweringOff) return 'offline';
+    if (lock.isLocked()) return 'locked';
     if (software.isRunning()) return 'running';
     return this.store.get().stoppedBootId === powerControl.getBootId() ? 'stopped' : 'idle';
   }

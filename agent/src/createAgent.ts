@@ -1,16 +1,32 @@
-import type { BoothState } from '@boothline/domain';
-import pLimit from 'p-limit';
+import { setMaxListeners } from 'node:events';
 
-import { BOOTH_STORE, BoothController } from './boothController';
-import { COMMAND_STORE, CommandJournal } from './commands/commandJournal';
+import { SECOND_MS, type BoothState } from '@boothline/domain';
+import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
+
+import { createDisplayModel } from './createDisplayModel';
 import type { AgentDependencies } from './dependencies';
-import { LOCATION_STORE, LocationTracker } from './location/locationTracker';
+import type { DisplayModel } from './display/displayModel';
+import type { LocationTracker } from './location/locationTracker';
+import { openBoothServices } from './openBoothServices';
 import { PAIRING_STORE, type Pairing } from './pairingStore';
+import { PowerSequence } from './power/powerSequence';
 import { requestPairing, type PairingInput } from './requestPairing';
 import { Connection, type ConnectionStatus } from './session/connection';
 import { runSession } from './session/runSession';
+import type { SessionContext } from './session/sessionContext';
+import { StatusReporter } from './session/statusReporter';
+import { createSetupAccess, type SetupAccess } from './setup/setupAccess';
 import { openStore } from './storage/store';
-import { ServerClock } from './time/serverClock';
+
+/** How long a customer's shutdown waits for a network that may not be there. */
+export const SHUTDOWN_ANNOUNCEMENT_TIMEOUT_MS = 2 * SECOND_MS;
+
+interface Session {
+  connection: Connection;
+  reporter: StatusReporter;
+  controller: AbortController;
+}
 
 export type UnpairedReason = 'neverPaired' | 'revoked' | 'stateCorrupt';
 
@@ -23,6 +39,9 @@ export interface AgentStatus {
 
 export interface Agent {
   readonly location: Pick<LocationTracker, 'getStatus' | 'setManualCoordinates'>;
+  readonly setupAccess: SetupAccess;
+  /** `setupUrl` is the page that the staff PIN opens. */
+  createDisplayModel(setupUrl: string): DisplayModel;
   /** Replaces any earlier pairing and returns the booth's ID. Rejects with a `ServerError`. */
   pair(input: PairingInput): Promise<string>;
   getStatus(): AgentStatus;
@@ -32,24 +51,27 @@ export interface Agent {
 
 /** Creates the agent, which connects at once if `storage` holds a pairing. */
 export async function createAgent(dependencies: AgentDependencies): Promise<Agent> {
-  const { createServerClient, monotonicClock, wallClock, logger } = dependencies;
-  const pairingStore = await openStore(PAIRING_STORE, dependencies);
-  const commandStore = await openStore(COMMAND_STORE, dependencies);
-  const boothStore = await openStore(BOOTH_STORE, dependencies);
-  const locationStore = await openStore(LOCATION_STORE, dependencies);
-  const booth = new BoothController(boothStore, dependencies);
-  const journal = new CommandJournal(commandStore);
-  const serverClock = new ServerClock(monotonicClock, wallClock);
-  const enqueuePairing = pLimit(1);
+  const { createServerClient, logger } = dependencies;
   const agentController = new AbortController();
-  const location = new LocationTracker(locationStore, {
-    ...dependencies,
-    serverClock,
-    signal: agentController.signal,
-  });
-  let session: { connection: Connection; controller: AbortController } | null = null;
+  // Each service and timer subscribes, which exceeds the default limit of 10.
+  setMaxListeners(0, agentController.signal);
+  const pairingStore = await openStore(PAIRING_STORE, dependencies);
+  const services = await openBoothServices(dependencies, agentController.signal);
+  const { booth, journal, location } = services;
+  const power = new PowerSequence(
+    { ...dependencies, booth, signal: agentController.signal },
+    announceShutdown,
+  );
+  const enqueuePairing = pLimit(1);
+  let session: Session | null = null;
 
   const logSaveFailure = (error: unknown): void => logger.error('Saving the pairing failed', error);
+
+  async function announceShutdown(): Promise<void> {
+    if (!session) return;
+    const heartbeat = session.reporter.sendHeartbeat();
+    await pTimeout(heartbeat, { milliseconds: SHUTDOWN_ANNOUNCEMENT_TIMEOUT_MS });
+  }
 
   function endSession(): void {
     session?.controller.abort();
@@ -59,6 +81,7 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
   function revokePairing(): void {
     endSession();
     pairingStore.update({ isRevoked: true }).catch(logSaveFailure);
+    void services.clearOrganizationData();
   }
 
   /** Saves `pairing` with the next session number, then connects. A full disk does not stop it. */
@@ -72,27 +95,28 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
     const { serverUrl, agentToken, boothId } = pairing;
     const controller = new AbortController();
     const { signal } = controller;
+    setMaxListeners(0, signal);
     const client = createServerClient({ serverUrl, agentToken, signal });
     const connection = new Connection({ client, signal, logger, onRevoked: revokePairing });
-    session = { connection, controller };
-    // A rejection is a defect. It is left unhandled, so that the supervisor restarts the agent.
-    void runSession({
+    const context: SessionContext = {
       ...dependencies,
+      ...services,
       boothId,
       sessionNumber,
-      booth,
-      location,
-      journal,
       connection,
-      serverClock,
+      downloadImage: (url) => client.downloadImage(url),
       signal,
-    });
+    };
+    session = { connection, controller, reporter: new StatusReporter(context) };
+    // A rejection is a defect. It is left unhandled, so that the supervisor restarts the agent.
+    void runSession(context, session.reporter);
   }
 
   async function pairBooth(input: PairingInput): Promise<string> {
     const pairing = await requestPairing(input, pairingStore, dependencies, agentController.signal);
     endSession();
     booth.setStopped(false);
+    await services.clearOrganizationData();
     await journal.clearRecords().catch(logSaveFailure);
     await startSession(pairing);
     return pairing.boothId;
@@ -106,9 +130,12 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
 
   const saved = pairingStore.get();
   if (saved.pairing && !saved.isRevoked) await startSession(saved.pairing);
+  else await services.clearOrganizationData();
 
   return {
     location,
+    setupAccess: createSetupAccess(services),
+    createDisplayModel: (setupUrl) => createDisplayModel({ ...services, power, setupUrl, logger }),
     pair: (input) => enqueuePairing(() => pairBooth(input)),
     getStatus() {
       const { pairing } = pairingStore.get();
@@ -126,8 +153,7 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
       agentController.abort();
       endSession();
       booth.close();
-      const stores = [pairingStore, commandStore, boothStore, locationStore];
-      await Promise.all(stores.map((store) => store.flush()));
+      await Promise.all([pairingStore.flush(), services.flushStores()]);
     },
   };
 }

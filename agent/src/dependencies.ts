@@ -1,5 +1,6 @@
 import type { Clock } from '@boothline/domain';
 
+import type { BoothActivity } from './activity/boothActivity';
 import type { ReadLocation } from './location/coordinates';
 import type { Logger } from './logger';
 import type { PowerControl } from './power/powerControl';
@@ -17,6 +18,8 @@ export interface AgentDependencies {
   printerSource?: PrinterSource;
   /** Without it, only coordinates that the operator typed in are reported. */
   readLocation?: ReadLocation;
+  /** Without it, the lock and messages never wait for a photo session. */
+  activity?: BoothActivity;
   createServerClient: ServerClientFactory;
   storage: Storage;
   /** The PC's clock, which may be wrong and may step. */

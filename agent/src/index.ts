@@ -2,6 +2,8 @@ export { BoothActivity, type ActivityEvent } from './activity/boothActivity';
 export { ChangeEmitter, type ChangeSource } from './changeEmitter';
 export { createAgent, type Agent, type AgentStatus } from './createAgent';
 export type { AgentDependencies } from './dependencies';
+export type { DisplayContent, DisplayModel } from './display/displayModel';
+export { startDisplay, type Display } from './display/startDisplay';
 export { OperatorError } from './errors';
 export type { Coordinates } from './location/coordinates';
 export type { Logger } from './logger';

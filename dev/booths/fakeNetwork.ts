@@ -39,6 +39,10 @@ export class FakeNetwork {
         poll: (request) => send((client) => client.poll(request)),
         sendCommandResult: (commandId, request) =>
           send((client) => client.sendCommandResult(commandId, request)),
+        fetchConfig: () => send((client) => client.fetchConfig()),
+        sendMessageReceipt: (messageId, request) =>
+          send((client) => client.sendMessageReceipt(messageId, request)),
+        downloadImage: (url) => send((client) => client.downloadImage(url)),
       };
     };
   }

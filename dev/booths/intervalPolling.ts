@@ -15,7 +15,7 @@ export function withIntervalPolling(
           await sleep(Math.max(0, nextPollAt - performance.now()), connection.signal);
           nextPollAt = performance.now() + intervalMs;
           const response = await client.poll({ ...request, timeoutSec: 0 });
-          if (response.commands.length > 0) return response;
+          if (response.commands.length > 0 || response.messages.length > 0) return response;
         }
       },
     };

@@ -1,17 +1,22 @@
 import {
+  BoothActivity,
   createAgent,
   createFileStorage,
   createHttpServerClient,
   createStatusFileSource,
+  startDisplay,
   uptimeClock,
+  type ActivityEvent,
   type Agent,
   type AgentDependencies,
   type Coordinates,
+  type Display,
   type PowerAction,
 } from '@boothline/agent';
-import { systemClock, type BoothState, type PrinterReport } from '@boothline/domain';
+import { systemClock, type BoothState, type Clock, type PrinterReport } from '@boothline/domain';
 
 import { FakeBoothSoftware } from './fakeBoothSoftware';
+import { FakeDisplayWindow } from './fakeDisplayWindow';
 import { FakeNetwork } from './fakeNetwork';
 import { FakePowerControl } from './fakePowerControl';
 import { FakePrinterSource } from './fakePrinterSource';
@@ -21,6 +26,8 @@ import { silentLogger } from './silentLogger';
 const DEFAULT_REBOOT_DURATION_MS = 5000;
 /** Like a real PC, the booth stays on after accepting a Shutdown, while the agent reports it. */
 const SHUTDOWN_DELAY_MS = 2000;
+/** A simulated booth serves no setup page. */
+const SETUP_URL = 'about:blank';
 
 export interface SimulatedBoothOptions {
   /** The URL of the `handleAgentRequest` function. */
@@ -36,6 +43,10 @@ export interface SimulatedBoothOptions {
   rebootDurationMs?: number;
   /** Polls at this fixed interval instead of holding a long poll. */
   pollIntervalMs?: number;
+  /** The output of `buildDisplayPage`. Without it, the booth starts no display server. */
+  displayPageDirectory?: string;
+  wallClock?: Clock;
+  monotonicClock?: Clock;
 }
 
 export interface SimulatedBoothSnapshot {
@@ -53,6 +64,10 @@ export interface SimulatedBooth {
   /** Returns the booth's ID. Rejects with a `ServerError`, which has the protocol's `code`. */
   pair(code: string, name: string): Promise<string>;
   getSnapshot(): SimulatedBoothSnapshot;
+  /** Null without `displayPageDirectory` or power. Each boot has a new URL. */
+  getDisplayUrl(): string | null;
+  /** Reports what a guest does, as the booth software would. */
+  emitActivity(event: ActivityEvent): void;
   setPrinter(report: PrinterReport | null): void;
   /** Launches or closes the software at the booth, without a command. */
   setSoftwareRunning(isRunning: boolean): void;
@@ -66,13 +81,26 @@ export interface SimulatedBooth {
   stop(): Promise<void>;
 }
 
+async function openDisplay(agent: Agent, pageDirectory?: string): Promise<Display | null> {
+  if (!pageDirectory) return null;
+  return startDisplay({
+    model: agent.createDisplayModel(SETUP_URL),
+    window: new FakeDisplayWindow(),
+    pageDirectory,
+    openUrl: () => undefined,
+    logger: silentLogger,
+  });
+}
+
 /** Runs the real agent on a simulated PC. */
 export async function createSimulatedBooth(
   options: SimulatedBoothOptions,
 ): Promise<SimulatedBooth> {
   const { serverUrl, pollIntervalMs, rebootDurationMs = DEFAULT_REBOOT_DURATION_MS } = options;
   const software = new FakeBoothSoftware();
-  const system = { wallClock: systemClock, monotonicClock: uptimeClock, logger: silentLogger };
+  const activity = new BoothActivity();
+  const { wallClock = systemClock, monotonicClock = uptimeClock } = options;
+  const system = { wallClock, monotonicClock, logger: silentLogger };
   const simulationController = new AbortController();
   const { signal } = simulationController;
   const fakePrinterSource = new FakePrinterSource(options.printer);
@@ -88,6 +116,7 @@ export async function createSimulatedBooth(
     powerControl,
     printerSource: statusFileSource ?? fakePrinterSource,
     readLocation: async () => options.location ?? null,
+    activity,
     createServerClient: pollIntervalMs
       ? withIntervalPolling(createClient, pollIntervalMs)
       : createClient,
@@ -97,6 +126,7 @@ export async function createSimulatedBooth(
 
   software.setRunning(options.isSoftwareRunning ?? false);
   let agent: Agent = await createAgent(dependencies);
+  let display = await openDisplay(agent, options.displayPageDirectory);
   let isPoweredOn = true;
   let powerTimer: NodeJS.Timeout | undefined;
   let lastTransition = Promise.resolve();
@@ -109,7 +139,10 @@ export async function createSimulatedBooth(
       if (shouldBeOn) {
         powerControl.simulateBoot();
         agent = await createAgent(dependencies);
+        display = await openDisplay(agent, options.displayPageDirectory);
       } else {
+        await display?.stop();
+        display = null;
         await agent.stop();
         software.setRunning(false);
       }
@@ -140,6 +173,8 @@ export async function createSimulatedBooth(
         printer: statusFileSource?.getPrinter()?.report ?? fakePrinterSource.getReport(),
       };
     },
+    getDisplayUrl: () => display?.url ?? null,
+    emitActivity: (event) => activity.emitEvent(event),
     setPrinter: (report) => fakePrinterSource.setReport(report),
     setSoftwareRunning: (isRunning) => software.setRunning(isRunning && isPoweredOn),
     setLaunchError(text) {

@@ -1,5 +1,6 @@
-import type { CommandType } from '@boothline/domain';
+import { startPayloadSchema, type CommandType, type DeliveredCommand } from '@boothline/domain';
 
+import type { ConfigRefresher } from '../config/configRefresher';
 import type { SessionContext } from '../session/sessionContext';
 import type { StatusReporter } from '../session/statusReporter';
 import type { CommandHandler } from './commandHandler';
@@ -8,11 +9,31 @@ import { createPowerHandlers } from './powerHandlers';
 export function createCommandHandlers(
   context: SessionContext,
   reporter: StatusReporter,
+  configRefresher: ConfigRefresher,
 ): Map<string, CommandHandler> {
+  const { booth, lock, software } = context;
+
+  /** Unlocks first, so that staff can reach the PC even if the software does not launch. */
+  async function startBooth({ payload }: DeliveredCommand): Promise<void> {
+    const { unlockMinutes } = startPayloadSchema.parse(payload);
+    if (unlockMinutes) lock.startTimedUnlock(unlockMinutes);
+    await software.start();
+  }
+
+  async function stopBooth(): Promise<void> {
+    lock.endTimedUnlock();
+    await booth.stopSoftware();
+  }
+
   const handlers: Record<CommandType, CommandHandler> = {
-    start: { isDurable: false, execute: () => context.software.start() },
-    stop: { isDurable: false, execute: () => context.booth.stopSoftware() },
+    start: { isDurable: false, execute: startBooth },
+    stop: { isDurable: false, execute: stopBooth },
     ...createPowerHandlers(context, reporter),
+    lockRefresh: {
+      isDurable: false,
+      isConcurrent: true,
+      execute: () => configRefresher.refreshConfig(),
+    },
   };
   return new Map(Object.entries(handlers));
 }

@@ -21,7 +21,7 @@ export const COMMAND_ERROR_TEXTS = {
   unexpected: 'Something went wrong on the booth PC. Try again.',
 };
 
-/** Executes commands one at a time and at most once each, and reports every result. */
+/** Executes commands one at a time and at most once each, unless concurrent. Reports every result. */
 export class CommandRunner {
   private readonly enqueue = pLimit(1);
   /** Commands that are queued, executing, or waiting for the server to accept their result. */
@@ -65,7 +65,9 @@ export class CommandRunner {
     const { signal, logger } = this.context;
     this.inProgressIds.add(record.id);
     try {
-      const result = record.result ?? (await this.enqueue(() => this.getResult(record, action)));
+      const run = (): Promise<CommandResult> => this.getResult(record, action);
+      const isConcurrent = this.handlers.get(record.type)?.isConcurrent;
+      const result = record.result ?? (await (isConcurrent ? run() : this.enqueue(run)));
       this.saveInBackground({ ...record, result });
       await this.reportResult(record.id, result);
       this.saveInBackground({ ...record, result, isReported: true });
@@ -80,6 +82,7 @@ export class CommandRunner {
     const { booth, journal, serverClock, signal } = this.context;
     const handler = this.handlers.get(command.type);
     if (!handler) throw new OperatorError(COMMAND_ERROR_TEXTS.unknownType);
+    if (handler.isConcurrent) return handler.execute(command);
     if (booth.getState() === 'offline') throw new OperatorError(COMMAND_ERROR_TEXTS.poweringOff);
 
     await journal.saveRecord(record, { isDurable: handler.isDurable }).catch((cause: unknown) => {

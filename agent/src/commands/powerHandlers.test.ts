@@ -1,9 +1,9 @@
 import { expect, test, vi } from 'vitest';
 
 import { OperatorError } from '../errors';
+import { POWER_ACTION_TIMEOUT_MS } from '../power/powerSequence';
 import { advanceTime, createPairedBooth } from '../testing/testBooth';
 import { COMMAND_ERROR_TEXTS } from './commandRunner';
-import { POWER_ACTION_TIMEOUT_MS } from './powerHandlers';
 
 const POWER_ACTIONS = ['restart', 'shutdown'];
 

@@ -3,3 +3,4 @@ export const SUPERVISOR_FILE_NAME = 'boothline-agent.js';
 export const WORKER_FILE_NAME = 'worker.js';
 export const PRINTER_COMMAND_FILE_NAME = 'printer.js';
 export const SETUP_PAGE_DIRECTORY_NAME = 'setup';
+export const DISPLAY_PAGE_DIRECTORY_NAME = 'display';

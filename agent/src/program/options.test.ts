@@ -10,6 +10,7 @@ test('parses the options that it formats', () => {
     statusFilePath: fc.option(fc.stringMatching(/^\/[\w ]+\.txt$/), { nil: undefined }),
     shouldDiscover: fc.boolean(),
     shouldOpenBrowser: fc.boolean(),
+    shouldShowDisplay: fc.boolean(),
     isBackground: fc.boolean(),
   });
   fc.assert(

@@ -5,7 +5,7 @@ const MAX_PORT = 65_535;
 
 export const USAGE_EXIT_CODE = 2;
 export const USAGE = `Usage: node boothline-agent.js [--state-directory DIR] [--port N] [--status-file FILE]
-                               [--no-discovery] [--no-browser] [--background]
+                               [--no-discovery] [--no-browser] [--no-display] [--background]
        node boothline-agent.js printer --status-file FILE`;
 
 export interface ProgramOptions {
@@ -16,6 +16,8 @@ export interface ProgramOptions {
   /** Lets the agent ask the operating system for printers and for its location. */
   shouldDiscover: boolean;
   shouldOpenBrowser: boolean;
+  /** Shows the lock, messages, PIN pad and guest bar on the PC's screen. */
+  shouldShowDisplay: boolean;
   /** Detaches the agent from the console that started it. */
   isBackground: boolean;
 }
@@ -29,6 +31,7 @@ export function parseOptions(args: string[]): ProgramOptions {
       'status-file': { type: 'string' },
       'no-discovery': { type: 'boolean', default: false },
       'no-browser': { type: 'boolean', default: false },
+      'no-display': { type: 'boolean', default: false },
       background: { type: 'boolean', default: false },
     },
   });
@@ -42,6 +45,7 @@ export function parseOptions(args: string[]): ProgramOptions {
     statusFilePath: statusFilePath ? path.resolve(statusFilePath) : undefined,
     shouldDiscover: !values['no-discovery'],
     shouldOpenBrowser: !values['no-browser'],
+    shouldShowDisplay: !values['no-display'],
     isBackground: values.background,
   };
 }
@@ -54,6 +58,7 @@ export function formatOptions(options: ProgramOptions): string[] {
     ...(options.statusFilePath ? ['--status-file', options.statusFilePath] : []),
     ...(options.shouldDiscover ? [] : ['--no-discovery']),
     ...(options.shouldOpenBrowser ? [] : ['--no-browser']),
+    ...(options.shouldShowDisplay ? [] : ['--no-display']),
     ...(options.isBackground ? ['--background'] : []),
   ];
 }

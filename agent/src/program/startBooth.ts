@@ -7,6 +7,8 @@ import { BoothActivity } from '../activity/boothActivity';
 import { createLocalApi, getLocalApiUrls } from '../activity/localApi';
 import { loadLocalApiKey } from '../activity/localApiKey';
 import { createAgent } from '../createAgent';
+import { startDisplay } from '../display/startDisplay';
+import { createBrowserDisplayWindow } from '../display/window/browserDisplayWindow';
 import { getErrorMessage } from '../errors';
 import type { Logger } from '../logger';
 import { createSystemPowerControl } from '../power/systemPowerControl';
@@ -23,16 +25,29 @@ import type { Platform } from '../system/platform';
 import { runProgram } from '../system/runProgram';
 import { uptimeClock } from '../time/uptimeClock';
 import { createPrinterScanners } from './createPrinterScanners';
-import { SETUP_PAGE_DIRECTORY_NAME, SUPERVISOR_FILE_NAME } from './distribution';
+import {
+  DISPLAY_PAGE_DIRECTORY_NAME,
+  SETUP_PAGE_DIRECTORY_NAME,
+  SUPERVISOR_FILE_NAME,
+} from './distribution';
+import { openInBrowser } from './openInBrowser';
 import { formatOptions, type ProgramOptions } from './options';
 
 const DEFAULT_SETUP_PORT = 27_615;
+const BROWSER_PROFILE_DIRECTORY_NAME = 'display-profile';
 
-/** Creates the agent with its production dependencies. Returns the URL of its setup page. */
+interface BoothEnvironment {
+  platform: Platform;
+  stateDirectory: string;
+  storage: Storage;
+  logger: Logger;
+}
+
+/** Creates the agent with its production dependencies, its setup page and its display. */
 export async function startBooth(
   options: ProgramOptions,
-  { platform, storage, logger }: { platform: Platform; storage: Storage; logger: Logger },
-): Promise<string> {
+  { platform, stateDirectory, storage, logger }: BoothEnvironment,
+): Promise<{ setupUrl: string; isSetupRestricted: boolean }> {
   const settings = await openStore(SETTINGS_STORE, { storage, logger });
   const software = new ProcessBoothSoftware({
     processTable: platform.processTable,
@@ -58,6 +73,7 @@ export async function startBooth(
     powerControl: await createSystemPowerControl(platform, runProgram),
     printerSource: printerMonitor,
     readLocation: options.shouldDiscover ? platform.readLocation : undefined,
+    activity,
     createServerClient: createHttpServerClient,
     storage,
     wallClock: systemClock,
@@ -65,6 +81,10 @@ export async function startBooth(
     logger,
   });
 
+  const displayWindow = createBrowserDisplayWindow({
+    profileDirectory: path.join(stateDirectory, BROWSER_PROFILE_DIRECTORY_NAME),
+    logger,
+  });
   const port = options.port ?? DEFAULT_SETUP_PORT;
   const localApiKey = await loadLocalApiKey({ storage, logger });
   const setupApi = createSetupApi({
@@ -79,6 +99,7 @@ export async function startBooth(
       isPortTemporary: new URL(url).port !== String(port),
       lastEvent: activity.getLastEvent(),
     }),
+    getDisplayStatus: () => displayWindow.getStatus(),
     autostartCommandLine: [
       process.execPath,
       path.join(__dirname, SUPERVISOR_FILE_NAME),
@@ -98,5 +119,15 @@ export async function startBooth(
     logger.error(`Port ${port} is unavailable (${getErrorMessage(error)}); using a free port`);
     return startLocalServer(routes, 0, keyedRoutes);
   });
-  return url;
+
+  if (options.shouldShowDisplay) {
+    await startDisplay({
+      model: agent.createDisplayModel(url),
+      window: displayWindow,
+      pageDirectory: path.join(__dirname, DISPLAY_PAGE_DIRECTORY_NAME),
+      openUrl: (setupUrl) => openInBrowser(setupUrl, platform, logger),
+      logger,
+    });
+  }
+  return { setupUrl: url, isSetupRestricted: agent.setupAccess.getRestriction() !== null };
 }

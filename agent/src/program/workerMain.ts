@@ -1,5 +1,4 @@
 // The entry of `worker.js`, which the supervisor runs.
-import { spawn } from 'node:child_process';
 import { setDefaultAutoSelectFamilyAttemptTimeout } from 'node:net';
 import path from 'node:path';
 
@@ -9,6 +8,7 @@ import { createFileStorage } from '../storage/storage';
 import { getPlatform } from '../system/getPlatform';
 import { createFileLogger } from './fileLogger';
 import { acquireInstanceLock } from './instanceLock';
+import { openInBrowser } from './openInBrowser';
 import { parseOptions } from './options';
 import { startBooth } from './startBooth';
 
@@ -23,23 +23,25 @@ async function runWorker(): Promise<void> {
   const logger = createFileLogger(path.join(stateDirectory, 'agent.log'));
   process.on('uncaughtExceptionMonitor', (error) => logger.error('The agent crashed', error));
 
-  function showSetupPage(url: string): void {
+  function showSetupPage(url: string, canOpenBrowser: boolean): void {
     console.log(`Setup page: ${url}`);
-    if (!options.shouldOpenBrowser) return;
-    spawn(platform.browserProgram, [url], { detached: true, stdio: 'ignore' }).on('error', () =>
-      logger.error(`${platform.browserProgram} could not be started`),
-    );
+    if (options.shouldOpenBrowser && canOpenBrowser) openInBrowser(url, platform, logger);
   }
 
   const lock = await acquireInstanceLock(stateDirectory);
   if (!lock.isAcquired) {
     console.log('Boothline is already running.');
-    showSetupPage(lock.setupUrl);
+    showSetupPage(lock.setupUrl, true);
     process.exit(0);
   }
-  const setupUrl = await startBooth(options, { platform, storage, logger });
+  const { setupUrl, isSetupRestricted } = await startBooth(options, {
+    platform,
+    stateDirectory,
+    storage,
+    logger,
+  });
   lock.publishSetupUrl(setupUrl);
-  showSetupPage(setupUrl);
+  showSetupPage(setupUrl, !isSetupRestricted);
 }
 
 setDefaultAutoSelectFamilyAttemptTimeout(CONNECT_ATTEMPT_TIMEOUT_MS);

@@ -1,11 +1,14 @@
 import {
+  boothConfigSchema,
   heartbeatResponseSchema,
   pairResponseSchema,
   pollResponseSchema,
   SECOND_MS,
+  type BoothConfig,
   type CommandResultRequest,
   type HeartbeatRequest,
   type HeartbeatResponse,
+  type MessageReceiptRequest,
   type PairRequest,
   type PairResponse,
   type PollRequest,
@@ -13,6 +16,7 @@ import {
 } from '@boothline/domain';
 import { z } from 'zod';
 
+import { downloadImage } from './downloadImage';
 import { postJson } from './postJson';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
@@ -33,6 +37,10 @@ export interface ServerClient {
   sendHeartbeat(request: HeartbeatRequest): Promise<HeartbeatResponse>;
   poll(request: PollRequest): Promise<PollResponse>;
   sendCommandResult(commandId: string, request: CommandResultRequest): Promise<unknown>;
+  fetchConfig(): Promise<BoothConfig>;
+  sendMessageReceipt(messageId: string, request: MessageReceiptRequest): Promise<unknown>;
+  /** Fetches a signed URL of the media store, without the token. */
+  downloadImage(url: string): Promise<Uint8Array>;
 }
 
 export type ServerClientFactory = (connection: ServerConnection) => ServerClient;
@@ -55,5 +63,9 @@ export const createHttpServerClient: ServerClientFactory = ({ serverUrl, agentTo
     },
     sendCommandResult: (commandId, request) =>
       post(`/v1/commands/${commandId}/result`, request, z.object({})),
+    fetchConfig: () => post('/v1/config', {}, boothConfigSchema),
+    sendMessageReceipt: (messageId, request) =>
+      post(`/v1/messages/${messageId}/receipt`, request, z.object({})),
+    downloadImage: (url) => downloadImage(url, signal),
   };
 };

@@ -1,20 +1,16 @@
-import type { BoothController } from '../boothController';
-import type { CommandJournal } from '../commands/commandJournal';
 import type { AgentDependencies } from '../dependencies';
-import type { LocationTracker } from '../location/locationTracker';
-import type { ServerClock } from '../time/serverClock';
+import type { DownloadImage } from '../images/imageCache';
+import type { BoothServices } from '../openBoothServices';
 import type { Connection } from './connection';
 
 /** What the parts of a session share. A session lasts while one agent process uses one token. */
-export interface SessionContext extends AgentDependencies {
+export interface SessionContext extends AgentDependencies, BoothServices {
   boothId: string;
   /** Higher than that of every earlier session on this PC. */
   sessionNumber: number;
-  booth: BoothController;
-  location: LocationTracker;
-  journal: CommandJournal;
   connection: Connection;
-  serverClock: ServerClock;
+  /** Bypasses `connection`, whose status concerns the server and not the media store. */
+  downloadImage: DownloadImage;
   /** Aborts when the session ends. */
   signal: AbortSignal;
 }

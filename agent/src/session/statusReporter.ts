@@ -1,12 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import {
-  HEARTBEAT_INTERVAL_MS,
-  printerReportSchema,
-  type BoothState,
-  type PrinterReport,
-} from '@boothline/domain';
+import { HEARTBEAT_INTERVAL_MS, type BoothState, type HeartbeatRequest } from '@boothline/domain';
 
+import { readPrinterReport } from '../printer/readPrinterReport';
 import type { ServerClient } from '../server/serverClient';
 import { sleep } from '../time/sleep';
 import type { SessionContext } from './sessionContext';
@@ -20,11 +16,14 @@ const SEQUENCES_PER_SESSION = 1_000_000_000;
  */
 export const CHANGE_DEBOUNCE_MS = 20;
 
-/** Sends a heartbeat at a fixed interval, and whenever the state, printer or position changes. */
+/** The fields that only a heartbeat carries, unlike `state`. */
+type StatusDetails = Pick<HeartbeatRequest, 'printer' | 'screen' | 'unlockedUntil'>;
+
+/** Sends a heartbeat at a fixed interval, and whenever its content changes. */
 export class StatusReporter {
   private sequence: number;
   private sentState: BoothState | null = null;
-  private sentPrinter: PrinterReport | null = null;
+  private sentDetails: StatusDetails | null = null;
   /** Aborted to send the next heartbeat without waiting for the interval. */
   private intervalController = new AbortController();
 
@@ -45,9 +44,11 @@ export class StatusReporter {
 
   /** Subscribes to changes, and resolves once the server has accepted the first heartbeat. */
   async start(): Promise<void> {
-    const { booth, printerSource, location, signal } = this.context;
+    const { booth, printerSource, screen, location, signal } = this.context;
     const unsubscribers = [
-      ...[booth, printerSource].map((source) => source?.onChange(() => void this.handleChange())),
+      ...[booth, printerSource, screen].map((source) =>
+        source?.onChange(() => void this.handleChange()),
+      ),
       location.onChange(() => this.intervalController.abort()),
     ];
     signal.addEventListener('abort', () => {
@@ -74,18 +75,18 @@ export class StatusReporter {
 
   private async handleChange(): Promise<void> {
     await sleep(CHANGE_DEBOUNCE_MS);
-    const isPrinterSent = isDeepStrictEqual(await this.readPrinter(), this.sentPrinter);
+    const areDetailsSent = isDeepStrictEqual(await this.readDetails(), this.sentDetails);
     const isStateSent = this.context.booth.getState() === this.sentState;
-    if (!isPrinterSent || !isStateSent) this.intervalController.abort();
+    if (!areDetailsSent || !isStateSent) this.intervalController.abort();
   }
 
   private async postHeartbeat(client: ServerClient): Promise<void> {
     const { boothId, location, serverClock } = this.context;
-    this.sentPrinter = await this.readPrinter();
+    this.sentDetails = await this.readDetails();
     const request = {
       boothId,
       ...this.createStateReport(),
-      printer: this.sentPrinter,
+      ...this.sentDetails,
       ...(location.stampPosition() ?? { lat: null, lng: null }),
       ts: new Date(serverClock.now()).toISOString(),
     };
@@ -96,14 +97,14 @@ export class StatusReporter {
     if (request.sequence !== this.sequence) this.intervalController.abort();
   }
 
-  /** A faulty source yields null, because a refused heartbeat would take the booth offline. */
-  private async readPrinter(): Promise<PrinterReport | null> {
-    try {
-      const report = await this.context.printerSource?.readPrinter();
-      return report ? printerReportSchema.parse(report) : null;
-    } catch (error) {
-      this.context.logger.error('Reading the printer failed', error);
-      return null;
-    }
+  private async readDetails(): Promise<StatusDetails> {
+    const { screen, lock } = this.context;
+    const printer = await readPrinterReport(this.context);
+    const unlockedUntil = lock.getUnlockedUntil();
+    return {
+      printer,
+      screen: screen.getSize(),
+      unlockedUntil: unlockedUntil === null ? undefined : new Date(unlockedUntil).toISOString(),
+    };
   }
 }

@@ -31,6 +31,7 @@ async function startSetupApi() {
       { ...booth, activity: new BoothActivity(), signal: createTestSignal() },
     ),
     getLocalApiStatus: () => null,
+    getDisplayStatus: () => 'browserMissing',
     autostartCommandLine: ['node'],
     defaultServerUrl: '',
     logger: silentLogger,

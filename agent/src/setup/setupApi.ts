@@ -1,7 +1,9 @@
-import express, { type ErrorRequestHandler, type Router } from 'express';
+import { MINUTE_MS, PIN_LOCKOUT_MS } from '@boothline/domain';
+import express, { type ErrorRequestHandler, type RequestHandler, type Router } from 'express';
 
 import { version as agentVersion } from '../../package.json';
 import type { Agent } from '../createAgent';
+import type { DisplayWindowStatus } from '../display/displayWindow';
 import type { Logger } from '../logger';
 import type { PrinterMonitor } from '../printer/printerMonitor';
 import type { Store } from '../storage/store';
@@ -15,11 +17,15 @@ import {
   printerFormSchema,
   rollFormSchema,
   settingsFormSchema,
+  unlockFormSchema,
 } from './setupForms';
-import type { FormRefusal, LocalApiStatus, SetupStatus } from './setupProtocol';
+import type { AccessRefusal, FormRefusal, LocalApiStatus, SetupStatus } from './setupProtocol';
 
 const UNEXPECTED_ERROR_TEXT =
   "That didn't work. Check that this PC's disk has space and try again.";
+const RESTRICTED_TEXT = 'The booth has locked its settings. Unlock it and try again.';
+const WRONG_PIN_TEXT = 'That is not the staff PIN.';
+const LOCKED_OUT_TEXT = `Too many wrong PINs. Try again in ${PIN_LOCKOUT_MS / MINUTE_MS} minutes.`;
 
 export interface SetupDependencies {
   agent: Agent;
@@ -29,6 +35,7 @@ export interface SetupDependencies {
   keepAwake: KeepAwake;
   printerMonitor: PrinterMonitor;
   getLocalApiStatus(): LocalApiStatus;
+  getDisplayStatus(): DisplayWindowStatus;
   /** Starts this agent with its current options. */
   autostartCommandLine: string[];
   defaultServerUrl: string;
@@ -54,6 +61,7 @@ export function createSetupApi(dependencies: SetupDependencies): Router {
       printer: printerMonitor.getOverview(),
       location: agent.location.getStatus(),
       localApi: dependencies.getLocalApiStatus(),
+      displayStatus: dependencies.getDisplayStatus(),
     };
   }
 
@@ -61,6 +69,24 @@ export function createSetupApi(dependencies: SetupDependencies): Router {
     await settings.update({ softwarePath });
     await software.refresh();
   }
+
+  const submitStaffPin: RequestHandler = async (request, response) => {
+    const { pin } = unlockFormSchema.parse(request.body);
+    const verdict = await agent.setupAccess.submitStaffPin(pin);
+    if (verdict === 'staff') {
+      response.json(await getStatus());
+    } else {
+      const text = verdict === 'lockedOut' ? LOCKED_OUT_TEXT : WRONG_PIN_TEXT;
+      response.status(403).json({ errors: { pin: text } } satisfies FormRefusal);
+    }
+  };
+
+  const refuseWhileRestricted: RequestHandler = (_request, response, next) => {
+    const restriction = agent.setupAccess.getRestriction();
+    if (!restriction) return next();
+    const refusal: AccessRefusal = { restriction, errors: { form: RESTRICTED_TEXT } };
+    response.status(403).json(refusal);
+  };
 
   // Express recognizes an error handler by its four parameters.
   const sendRefusal: ErrorRequestHandler = (error, request, response, next) => {
@@ -74,6 +100,8 @@ export function createSetupApi(dependencies: SetupDependencies): Router {
   return express
     .Router()
     .use(express.json())
+    .post('/unlock', submitStaffPin)
+    .use(refuseWhileRestricted)
     .get('/status', async (_request, response) => {
       response.json(await getStatus());
     })

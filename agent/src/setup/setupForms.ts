@@ -3,6 +3,9 @@ import {
   boothNameSchema,
   PAIRING_CODE_LENGTH,
   pairingCodeSchema,
+  PIN_MAX_LENGTH,
+  PIN_MIN_LENGTH,
+  pinSchema,
 } from '@boothline/domain';
 import { z } from 'zod';
 
@@ -22,6 +25,8 @@ export const pairFormSchema = z.object({
   name: boothNameSchema,
   softwarePath: executablePathSchema,
 });
+
+export const unlockFormSchema = z.object({ pin: pinSchema });
 
 export const settingsFormSchema = z.object({
   softwarePath: executablePathSchema,
@@ -72,6 +77,7 @@ export const locationFormSchema = z.object({
 const INVALID_FIELD_TEXTS: FormErrors = {
   code: `Enter the ${PAIRING_CODE_LENGTH} characters shown in the app. Codes never contain 0, O, 1, I or L.`,
   name: `Enter a name of up to ${BOOTH_NAME_MAX_LENGTH} characters.`,
+  pin: `Enter the ${PIN_MIN_LENGTH} to ${PIN_MAX_LENGTH} digits of the staff PIN.`,
 };
 
 const NOT_BOOTHLINE_ERRORS = {

@@ -1,7 +1,9 @@
 import type { ActivityEvent } from '../activity/boothActivity';
 import type { AgentStatus } from '../createAgent';
+import type { DisplayWindowStatus } from '../display/displayWindow';
 import type { LocationStatus } from '../location/locationTracker';
 import type { PrinterOverview } from '../printer/printerMonitor';
+import type { SetupRestriction } from './setupAccess';
 
 export interface LocalApiStatus {
   baseUrl: string;
@@ -22,6 +24,7 @@ export interface SetupStatus extends AgentStatus {
   printer: PrinterOverview;
   location: LocationStatus;
   localApi: LocalApiStatus;
+  displayStatus: DisplayWindowStatus;
 }
 
 /** The operator's text for each refused field, by name. The key `form` concerns the whole form. */
@@ -30,4 +33,9 @@ export type FormErrors = Record<string, string>;
 /** The response of a refused form. */
 export interface FormRefusal {
   errors: FormErrors;
+}
+
+/** The 403 response of every route but `POST /api/unlock` while the page is restricted. */
+export interface AccessRefusal extends FormRefusal {
+  restriction: SetupRestriction;
 }

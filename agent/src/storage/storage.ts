@@ -1,4 +1,4 @@
-import { mkdir, readFile, rename } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import pLimit, { type LimitFunction } from 'p-limit';
@@ -22,13 +22,17 @@ export interface WriteOptions {
   isDurable: boolean;
 }
 
-/** Named text files that outlast the agent. */
+/** Named files that outlast the agent. */
 export interface Storage {
   /** Returns null if the file does not exist. */
   read(fileName: string): Promise<string | null>;
-  /** Replaces the file atomically. Writes to one file complete in call order. */
-  write(fileName: string, content: string, options: WriteOptions): Promise<void>;
+  readBytes(fileName: string): Promise<Uint8Array | null>;
+  /** Replaces the file atomically. Writes and removals of one file complete in call order. */
+  write(fileName: string, content: string | Uint8Array, options: WriteOptions): Promise<void>;
   rename(fileName: string, newFileName: string): Promise<void>;
+  /** Does nothing if the file does not exist. */
+  remove(fileName: string): Promise<void>;
+  listFileNames(): Promise<string[]>;
 }
 
 export async function createFileStorage(directory: string): Promise<Storage> {
@@ -43,17 +47,20 @@ export async function createFileStorage(directory: string): Promise<Storage> {
     return queue;
   }
 
+  const readBytes = (fileName: string): Promise<Buffer | null> =>
+    readFile(getPath(fileName)).catch((error: unknown) => {
+      if (getErrorCode(error) === 'ENOENT') return null;
+      throw error;
+    });
+
   return {
-    read: (fileName) =>
-      readFile(getPath(fileName), 'utf8').catch((error: unknown) => {
-        if (getErrorCode(error) === 'ENOENT') return null;
-        throw error;
-      }),
+    read: async (fileName) => (await readBytes(fileName))?.toString() ?? null,
+    readBytes,
     write: (fileName, content, { isDurable }) =>
       getWriteQueue(fileName)(() =>
         pRetry(
           () =>
-            writeFileAtomic(getPath(fileName), content, {
+            writeFileAtomic(getPath(fileName), Buffer.from(content), {
               mode: OWNER_ONLY_FILE_MODE,
               fsync: isDurable,
             }),
@@ -61,5 +68,10 @@ export async function createFileStorage(directory: string): Promise<Storage> {
         ),
       ),
     rename: (fileName, newFileName) => rename(getPath(fileName), getPath(newFileName)),
+    remove: (fileName) =>
+      getWriteQueue(fileName)(() =>
+        pRetry(() => rm(getPath(fileName), { force: true }), LOCKED_FILE_RETRY_OPTIONS),
+      ),
+    listFileNames: () => readdir(directory),
   };
 }

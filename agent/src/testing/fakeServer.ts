@@ -1,9 +1,13 @@
 import {
   COMMAND_TTL_MS,
+  MESSAGE_TTL_MS,
   SECOND_MS,
+  type BoothConfig,
   type CommandResultRequest,
   type DeliveredCommand,
+  type DeliveredMessage,
   type HeartbeatRequest,
+  type MessageReceiptRequest,
   type PairRequest,
   type PollRequest,
 } from '@boothline/domain';
@@ -20,11 +24,27 @@ export class FakeServer {
   readonly heartbeats: HeartbeatRequest[] = [];
   readonly polls: PollRequest[] = [];
   readonly results: (CommandResultRequest & { id: string })[] = [];
+  readonly receipts: (MessageReceiptRequest & { id: string })[] = [];
+  config: Omit<BoothConfig, 'serverTime'> = {
+    name: 'Mirror 1',
+    counterVisible: true,
+    counterLabel: 'Prints',
+    counterBaseline: 0,
+    lockEnforced: false,
+    lockImage: null,
+    shutdownPinHash: null,
+    staffPinHash: null,
+    events: [],
+  };
+  configRequestCount = 0;
+  /** How long each method takes to answer, where it supports a delay. */
+  delaysMs: Partial<Record<'sendHeartbeat' | 'fetchConfig' | 'downloadImage', number>> = {};
   /** The error with which each request currently fails. */
   failures: Partial<Record<keyof ServerClient, ServerErrorCode>> = {};
   lastSequence: number | undefined;
   pollResponseDelayMs = 0;
   private commands: DeliveredCommand[] = [];
+  private messages: DeliveredMessage[] = [];
   private pollController = new AbortController();
 
   getTime(offsetMs = 0) {
@@ -32,9 +52,30 @@ export class FakeServer {
   }
 
   /** Delivers the command in one poll response, whatever the agent has in progress. */
-  deliverCommand(id: string, type: string) {
-    this.commands.push({ id, type, payload: {}, expiresAt: this.getTime(COMMAND_TTL_MS) });
+  deliverCommand(id: string, type: string, payload = {}) {
+    const expiresAt = type === 'lockRefresh' ? null : this.getTime(COMMAND_TTL_MS);
+    this.commands.push({ id, type, payload, expiresAt });
     this.pollController.abort();
+  }
+
+  /** Delivers the message in one poll response, whatever the agent holds. */
+  deliverMessage(id: string, fields: Partial<DeliveredMessage> = {}) {
+    const expiresAt = this.getTime(MESSAGE_TTL_MS);
+    this.messages.push({
+      id,
+      text: 'Hello',
+      bgColor: '#112233',
+      image: null,
+      expiresAt,
+      ...fields,
+    });
+    this.pollController.abort();
+  }
+
+  /** Fails every request from now on. */
+  disconnect() {
+    const methods = Object.keys(this.createClient({ serverUrl: '', signal: AbortSignal.abort() }));
+    this.failures = Object.fromEntries(methods.map((method) => [method, 'unreachable']));
   }
 
   readonly createClient: ServerClientFactory = ({ signal }) => ({
@@ -45,6 +86,7 @@ export class FakeServer {
     },
     sendHeartbeat: async (request) => {
       this.heartbeats.push(request);
+      if (this.delaysMs.sendHeartbeat) await sleep(this.delaysMs.sendHeartbeat, signal);
       this.throwIfFailing('sendHeartbeat');
       return { serverTime: this.getTime(), lastSequence: this.lastSequence };
     },
@@ -52,12 +94,16 @@ export class FakeServer {
       this.polls.push(request);
       this.throwIfFailing('poll');
       this.pollController = new AbortController();
-      if (this.commands.length === 0) {
+      if (this.commands.length + this.messages.length === 0) {
         const wakeSignal = AbortSignal.any([signal, this.pollController.signal]);
         await sleep(request.timeoutSec * SECOND_MS, wakeSignal);
       }
       signal.throwIfAborted();
-      const response = { commands: this.commands.splice(0), serverTime: this.getTime() };
+      const response = {
+        commands: this.commands.splice(0),
+        messages: this.messages.splice(0),
+        serverTime: this.getTime(),
+      };
       if (this.pollResponseDelayMs > 0) await sleep(this.pollResponseDelayMs);
       return response;
     },
@@ -65,6 +111,24 @@ export class FakeServer {
       this.throwIfFailing('sendCommandResult');
       this.results.push({ id, ...request });
       return {};
+    },
+    fetchConfig: async () => {
+      this.configRequestCount++;
+      this.throwIfFailing('fetchConfig');
+      const response = { ...this.config, serverTime: this.getTime() };
+      if (this.delaysMs.fetchConfig) await sleep(this.delaysMs.fetchConfig);
+      return response;
+    },
+    sendMessageReceipt: async (id, request) => {
+      this.throwIfFailing('sendMessageReceipt');
+      this.receipts.push({ id, ...request });
+      return {};
+    },
+    /** The bytes of an image are those of its URL. */
+    downloadImage: async (url) => {
+      if (this.delaysMs.downloadImage) await sleep(this.delaysMs.downloadImage, signal);
+      this.throwIfFailing('downloadImage');
+      return Buffer.from(url);
     },
   });
 

@@ -18,6 +18,29 @@
     <main>
       <p id="notice" class="notice" role="alert" hidden></p>
 
+      <section id="restricted-view" hidden>
+        <h1>Staff only</h1>
+        <p id="restriction" class="lead"></p>
+        <form id="unlock-form" class="card" autocomplete="off" novalidate>
+          <div class="field">
+            <label for="pin">Staff PIN</label>
+            <input
+              id="pin"
+              name="pin"
+              type="password"
+              inputmode="numeric"
+              autocomplete="off"
+              aria-describedby="pin-error"
+            />
+            <p id="pin-error" class="error" data-error="pin"></p>
+          </div>
+          <p class="error" data-error="form" role="alert"></p>
+          <div class="actions">
+            <button type="submit">Unlock</button>
+          </div>
+        </form>
+      </section>
+
       <section id="pair-view" hidden>
         <h1>Pair this booth</h1>
         <p class="lead">In the Boothline app, open Fleet and tap Add Booth to get a code.</p>
@@ -93,6 +116,10 @@
             This PC does not log on automatically. Turn on automatic logon for the booth’s user
             account.
           </p>
+        </div>
+        <div id="display-warning" class="notice" hidden>
+          <strong>This booth cannot show its lock, messages or PIN pad</strong>
+          <p id="display-warning-text"></p>
         </div>
         <div id="sleep-warning" class="notice" hidden>
           <strong>This PC may go to sleep</strong>

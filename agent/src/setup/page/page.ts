@@ -1,13 +1,17 @@
-import type { SetupStatus } from '../setupProtocol';
+import type { AccessRefusal, SetupStatus } from '../setupProtocol';
 import { getElement, setText, setVisible } from './dom';
 import { connectForm } from './forms';
 import { connectCopyButtons } from './localApiCard';
 import { formatCoordinates } from './renderLocation';
 import { AGENT_UNREACHABLE_TEXT, isPaired, renderNotice, renderStatus } from './renderStatus';
+import { renderRestriction } from './restrictedView';
 
 const STATUS_INTERVAL_MS = 1000;
 
-let visibleView: 'pair' | 'status' | null = null;
+const VIEWS = ['pair', 'status', 'restricted'] as const;
+type View = (typeof VIEWS)[number];
+
+let visibleView: View | null = null;
 let isPairingAgain = false;
 
 const getInput = (id: string): HTMLInputElement => getElement(id);
@@ -36,25 +40,38 @@ const FORM_FILLERS: Record<string, (status: SetupStatus) => void> = {
 function fillInputs(status: SetupStatus): void {
   getInput('server-url').value = status.pairing?.serverUrl ?? status.defaultServerUrl;
   getInput('code').value = '';
+  getInput('pin').value = '';
   getInput('name').value = status.pairing?.name ?? '';
   getInput('software').value = status.softwarePath ?? '';
   for (const fillForm of Object.values(FORM_FILLERS)) fillForm(status);
+}
+
+function showView(view: View): void {
+  visibleView = view;
+  for (const name of VIEWS) setVisible(`${name}-view`, name === view);
+}
+
+function showRestriction({ restriction }: AccessRefusal): void {
+  renderRestriction(restriction);
+  if (visibleView === 'restricted') return;
+  showView('restricted');
+  getInput('pin').focus();
 }
 
 function showStatus(status: SetupStatus): void {
   renderStatus(status);
   const view = isPaired(status) && !isPairingAgain ? 'status' : 'pair';
   if (view === visibleView) return;
-  visibleView = view;
   fillInputs(status);
-  setVisible('pair-view', view === 'pair');
-  setVisible('status-view', view === 'status');
+  showView(view);
   if (view === 'pair') getInput(getInput('server-url').value ? 'code' : 'server-url').focus();
 }
 
 async function refreshStatus(): Promise<void> {
   try {
-    showStatus(await (await fetch('/api/status')).json());
+    const body: SetupStatus | AccessRefusal = await (await fetch('/api/status')).json();
+    if ('restriction' in body) showRestriction(body);
+    else showStatus(body);
   } catch {
     renderNotice(AGENT_UNREACHABLE_TEXT);
     setText('connection', '');
@@ -71,6 +88,11 @@ connectForm(getElement('pair-form'), { url: '/api/pair', pendingText: 'Pairingâ€
   showStatus(status);
   fillInputs(status);
 });
+connectForm(
+  getElement('unlock-form'),
+  { url: '/api/unlock', pendingText: 'Checkingâ€¦' },
+  showStatus,
+);
 for (const [name, fillForm] of Object.entries(FORM_FILLERS)) {
   connectForm(
     getElement(`${name}-form`),

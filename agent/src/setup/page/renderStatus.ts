@@ -29,6 +29,11 @@ const CONNECTION_NOTICES: Partial<Record<SetupStatus['connection'], string>> = {
   stateCorrupt: "This PC's saved pairing was damaged. Re-pair the booth in the app for a new code.",
 };
 
+const DISPLAY_WARNINGS: Partial<Record<SetupStatus['displayStatus'], string>> = {
+  browserMissing: 'No browser was found for it. Install Microsoft Edge or Chromium on this PC.',
+  unsupportedDesktop: 'Log on to an X11 desktop, and install xdotool on this PC.',
+};
+
 export function renderNotice(text: string): void {
   setText('notice', text);
   setVisible('notice', text !== '');
@@ -51,6 +56,8 @@ export function renderStatus(status: SetupStatus): void {
   setVisible('autostart-warning', !status.isAutostartEnabled);
   setVisible('logon-warning', !status.hasAutomaticLogon);
   setVisible('sleep-warning', !status.isKeepingAwake);
+  setVisible('display-warning', status.displayStatus in DISPLAY_WARNINGS);
+  setText('display-warning-text', DISPLAY_WARNINGS[status.displayStatus] ?? '');
   renderPrinter(status.printer);
   renderLocalApi(status.localApi);
   renderLocation(status.location);

@@ -1,0 +1,35 @@
+import { IMAGE_MAX_BYTES, MINUTE_MS, SECOND_MS } from '@boothline/domain';
+import axios from 'axios';
+
+import { getErrorMessage } from '../errors';
+import { ServerError } from './serverError';
+import { serverUrlSchema } from './serverUrl';
+
+const RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
+const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
+const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
+
+/**
+ * Downloads a JPEG from a signed URL, without credentials or redirects. Rejects with a
+ * `ServerError`, whose message leaves out the URL's signature.
+ */
+export async function downloadImage(url: string, signal: AbortSignal): Promise<Uint8Array> {
+  const unsignedUrl = serverUrlSchema.safeParse(url).data;
+  if (!unsignedUrl) throw new ServerError('unexpectedResponse', 'url must be HTTPS or local');
+
+  const { data } = await axios
+    .get<Buffer>(url, {
+      responseType: 'arraybuffer',
+      timeout: RESPONSE_TIMEOUT_MS,
+      signal: AbortSignal.any([signal, AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS)]),
+      maxRedirects: 0,
+      maxContentLength: IMAGE_MAX_BYTES,
+      proxy: false,
+    })
+    .catch((error: unknown) => {
+      throw new ServerError('unreachable', `GET ${unsignedUrl} failed: ${getErrorMessage(error)}`);
+    });
+
+  if (JPEG_SIGNATURE.every((byte, index) => data[index] === byte)) return data;
+  throw new ServerError('unexpectedResponse', `GET ${unsignedUrl} returned no JPEG`);
+}

@@ -17,8 +17,8 @@ let outputDirectory: string;
 const getAgentPath = () => path.join(outputDirectory, 'boothline-agent.js');
 
 /** With an empty PATH and a home of its own, the agent can reach no system program or setting. */
-async function startAgent(homeDirectory: string, port = '0') {
-  const args = [getAgentPath(), '--port', port, '--no-browser', '--no-discovery'];
+async function startAgent(homeDirectory: string, port = '0', extraArgs: string[] = []) {
+  const args = [getAgentPath(), '--port', port, '--no-browser', '--no-discovery', ...extraArgs];
   const supervisor = spawn(process.execPath, args, {
     env: { HOME: homeDirectory, PATH: homeDirectory },
     stdio: ['ignore', 'pipe', 'inherit'],
@@ -52,6 +52,15 @@ describe.runIf(process.platform === 'linux')('the built agent, outside the check
       connection: 'neverPaired',
       defaultServerUrl: SERVER_URL,
     });
+  });
+
+  test.each([
+    [[], /browserMissing|unsupportedDesktop/],
+    [['--no-display'], /closed/],
+  ])('with the arguments %j reports the display as %s', async (extraArgs, expected) => {
+    const { setupUrl } = await startAgent(await createTemporaryDirectory(), '0', extraArgs);
+    const readStatus = async () => (await fetch(`${setupUrl}api/status`)).json();
+    await expect.poll(async () => (await readStatus()).displayStatus).toMatch(expected);
   });
 
   test("exits with the first instance's setup page when started twice", async () => {

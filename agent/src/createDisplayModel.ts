@@ -1,8 +1,9 @@
-import { findCurrentOrNextEvent, STAFF_UNLOCK_MINUTES } from '@boothline/domain';
+import { findCurrentOrNextEvent } from '@boothline/domain';
 
 import type { DisplayContent, DisplayModel, PinOutcome } from './display/displayModel';
 import type { Logger } from './logger';
 import type { BoothServices } from './openBoothServices';
+import { enterPin } from './pin/enterPin';
 import type { PowerSequence } from './power/powerSequence';
 
 interface DisplayModelDependencies extends BoothServices {
@@ -63,10 +64,9 @@ export function createDisplayModel(dependencies: DisplayModelDependencies): Disp
 
   async function submitPin(pin: string): Promise<PinOutcome> {
     // The shutdown PIN comes first, so that it reaches no setting even if both PINs are equal.
-    const verdict = await pins.verifyPin(pin, ['shutdown', 'staff']);
+    const verdict = await enterPin(dependencies, pin, ['shutdown', 'staff']);
     if (verdict === 'shutdown') return shutDown();
     if (verdict !== 'staff') return { type: verdict };
-    lock.extendTimedUnlock(STAFF_UNLOCK_MINUTES);
     return { type: 'staff', setupUrl: dependencies.setupUrl };
   }
 

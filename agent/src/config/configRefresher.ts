@@ -65,6 +65,7 @@ export class ConfigRefresher {
     await config.save(response);
     if (!response.lockImage) return;
     await images.loadImage(response.lockImage, downloadImage);
+    signal.throwIfAborted();
     await images.saveImage(response.lockImage.key);
   }
 }

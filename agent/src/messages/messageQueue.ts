@@ -81,9 +81,9 @@ export class MessageQueue extends ChangeEmitter {
   }
 
   async clear(): Promise<void> {
-    this.isShowing = false;
-    this.displayTimer.setDeadline(null);
-    if (this.getRecords().length > 0 || this.current) await this.saveRecords([]);
+    const write = this.getRecords().length > 0 && this.saveRecords([]);
+    this.endShowing();
+    await write;
   }
 
   private getWaitingRecords(): MessageRecord[] {

@@ -1,6 +1,5 @@
-import { STAFF_UNLOCK_MINUTES } from '@boothline/domain';
-
 import type { BoothServices } from '../openBoothServices';
+import { enterPin } from '../pin/enterPin';
 import type { PinVerdict } from '../pin/pinVerifier';
 
 /** What opens the setup page: the staff PIN, or where there is none, only the app. */
@@ -20,10 +19,6 @@ export function createSetupAccess({ config, lock, pins }: BoothServices): SetupA
       if (config.get()?.staffPinHash) return 'staffPin';
       return lock.isLocked() ? 'lock' : null;
     },
-    async submitStaffPin(pin) {
-      const verdict = await pins.verifyPin(pin, ['staff']);
-      if (verdict === 'staff') lock.extendTimedUnlock(STAFF_UNLOCK_MINUTES);
-      return verdict;
-    },
+    submitStaffPin: (pin) => enterPin({ pins, lock }, pin, ['staff']),
   };
 }

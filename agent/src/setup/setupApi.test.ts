@@ -5,6 +5,7 @@ import { BoothActivity } from '../activity/boothActivity';
 import { openPrinterMonitor } from '../printer/openPrinterMonitor';
 import { openStore } from '../storage/store';
 import { createXdgAutostart } from '../system/linux/xdgAutostart';
+import { PIN_CONFIG, STAFF_PIN, WRONG_PIN } from '../testing/configuredBooth';
 import { FakeScanner } from '../testing/fakeScanner';
 import { postSetupForm } from '../testing/postSetupForm';
 import { createScript, createTemporaryDirectory } from '../testing/temporaryFiles';
@@ -41,8 +42,44 @@ async function startSetupApi() {
   const softwarePath = await createScript('');
   const postForm = (route: string, fields = {}) =>
     postSetupForm(url + route, { ...PAIRING_INPUT, softwarePath: `"${softwarePath}"`, ...fields });
-  return { ...booth, softwarePath, postForm };
+  return { ...booth, softwarePath, postForm, url };
 }
+
+async function startRestrictedSetupApi() {
+  const api = await startSetupApi();
+  Object.assign(api.server.config, PIN_CONFIG);
+  await api.postForm('pair');
+  await vi.waitUntil(() => api.agent.setupAccess.getRestriction());
+  return api;
+}
+
+test('reveals no status while it is restricted', async () => {
+  const response = await fetch(`${(await startRestrictedSetupApi()).url}status`);
+  expect(response.status).toBe(403);
+  expect(await response.json()).toEqual({ restriction: 'staffPin', errors: expect.any(Object) });
+});
+
+test.each(['pair', 'settings', 'printer', 'roll', 'location'])(
+  'refuses the %s form while it is restricted',
+  async (route) => {
+    const { postForm } = await startRestrictedSetupApi();
+    expect(await postForm(route)).toMatchObject({ restriction: 'staffPin' });
+  },
+);
+
+test.each([WRONG_PIN, '12ab'])('refuses the PIN %s at its field', async (pin) => {
+  const { postForm } = await startRestrictedSetupApi();
+  expect(await postForm('unlock', { pin })).toEqual({
+    errors: { pin: expect.stringContaining('staff PIN') },
+  });
+});
+
+test('serves its status after the staff PIN', async () => {
+  const { postForm, url } = await startRestrictedSetupApi();
+  await postForm('unlock', { pin: STAFF_PIN });
+  const response = await fetch(`${url}status`);
+  expect(await response.json()).toMatchObject({ displayStatus: 'browserMissing' });
+});
 
 test('pairs and saves the software path, without revealing the token', async () => {
   const { postForm, softwarePath } = await startSetupApi();

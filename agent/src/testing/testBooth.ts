@@ -5,6 +5,7 @@ import { FakeBoothSoftware } from '../../../dev/booths/fakeBoothSoftware';
 import { FakePowerControl } from '../../../dev/booths/fakePowerControl';
 import { FakePrinterSource } from '../../../dev/booths/fakePrinterSource';
 import { silentLogger } from '../../../dev/booths/silentLogger';
+import { BoothActivity } from '../activity/boothActivity';
 import { createAgent } from '../createAgent';
 import type { AgentDependencies } from '../dependencies';
 import { FakeServer } from './fakeServer';
@@ -29,6 +30,7 @@ export async function createTestBooth(overrides: Partial<AgentDependencies> = {}
     software: new FakeBoothSoftware(),
     powerControl: new FakePowerControl(onPowerAction),
     printerSource: new FakePrinterSource(),
+    activity: new BoothActivity(),
     createServerClient: server.createClient,
     storage: new FakeStorage(),
     wallClock: systemClock,
@@ -41,8 +43,8 @@ export async function createTestBooth(overrides: Partial<AgentDependencies> = {}
     server,
     onPowerAction,
     agent: await createAgent(dependencies),
-    async sendCommand(id: string, type: string) {
-      server.deliverCommand(id, type);
+    async sendCommand(id: string, type: string, payload = {}) {
+      server.deliverCommand(id, type, payload);
       await advanceTime();
     },
     /** Replaces the agent with a new one on the same storage, as after a crash. */
@@ -52,10 +54,11 @@ export async function createTestBooth(overrides: Partial<AgentDependencies> = {}
       booth.agent = await createAgent(dependencies);
       await advanceTime();
     },
-    reboot: () =>
+    reboot: (whileOff = () => {}) =>
       booth.restartAgent(() => {
         dependencies.software.setRunning(false);
         dependencies.powerControl.simulateBoot();
+        whileOff();
       }),
   };
   onTestFinished(async () => {

@@ -9,6 +9,7 @@ const TRANSPILED_PACKAGES = [
   'nativewind',
   'firebase',
   '@firebase',
+  'nanoid',
   'kdbush',
   'supercluster',
   'p-timeout',

@@ -14,6 +14,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
     isMobile: true,
     hasTouch: true,
     actionTimeout: 10_000,

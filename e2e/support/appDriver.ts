@@ -47,6 +47,16 @@ export class AppDriver {
     await expect(control).toBeChecked({ checked: isOn });
   }
 
+  /** Taps `buttonName` and answers the file dialog that it opens. */
+  async pickFile(
+    buttonName: string,
+    file: string | { name: string; mimeType: string; buffer: Buffer },
+  ) {
+    const fileChooser = this.page.waitForEvent('filechooser');
+    await this.tapButton(buttonName);
+    await (await fileChooser).setFiles(file);
+  }
+
   async goBack() {
     await this.page.getByLabel(/back$/).filter({ visible: true }).last().tap();
   }

@@ -24,6 +24,7 @@ export async function startBuiltAgent(serverUrl: string) {
       '0',
       '--no-browser',
       '--no-discovery',
+      '--no-display',
     ],
     {
       cwd: directory,

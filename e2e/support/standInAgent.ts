@@ -41,6 +41,13 @@ export async function pairStandInAgent(backend: Backend, owner: OperatorClient, 
       expect(commands).toHaveLength(1);
       return commands[0];
     },
+    async receiveMessage() {
+      const { messages } = (await post('poll', { timeoutSec: 10 })).body;
+      expect(messages).toHaveLength(1);
+      return messages[0];
+    },
+    sendReceipt: (messageId: string, receipt: object) =>
+      post(`messages/${messageId}/receipt`, receipt),
     sendResult: (commandId: string, result: object) => post(`commands/${commandId}/result`, result),
   };
 }

@@ -2,7 +2,10 @@ import {
   type Alert,
   type AlertPrefs,
   type Booth,
+  type BoothMessage,
   type Command,
+  type Event,
+  hasOverlap,
   PAIRING_CODE_TTL_MS,
   type PrinterStatus,
   type Role,
@@ -13,6 +16,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Session } from '../../../src/services/auth/authService';
 import type { Services } from '../../../src/services/createServices';
 import type { DocumentMap, WithId } from '../../../src/services/subscription';
+import { FakeDateTimeInput } from '../FakeDateTimeInput';
 import { FakeMapSurface } from '../FakeMapSurface';
 import { FakePushDevice } from '../fakePushDevice';
 import { FakeSource } from './fakeSource';
@@ -26,6 +30,7 @@ export interface FakeServicesOptions {
   isSignedIn?: boolean;
   booths?: WithId<Booth>[];
   printerStatuses?: WithId<PrinterStatus>[];
+  events?: WithId<Event>[];
   alerts?: WithId<Alert>[];
   alertPrefs?: Partial<AlertPrefs>;
 }
@@ -47,6 +52,9 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     latestCommand: new FakeSource<WithId<Command>[]>([]),
     alerts: new FakeSource(options.alerts ?? []),
     alertPrefs: new FakeSource(options.alertPrefs ?? null),
+    latestRefresh: new FakeSource<WithId<Command>[]>([]),
+    events: new FakeSource(options.events ?? []),
+    messages: new FakeSource<WithId<BoothMessage>[]>([]),
     network: new FakeSource(true),
     foreground: new FakeSource(true),
   };
@@ -68,6 +76,51 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     pushDevice,
     pushRegistration: { register: jest.fn(async () => {}), unregister: jest.fn(async () => {}) },
     MapSurface: FakeMapSurface,
+    DateTimeInput: FakeDateTimeInput,
+    photoLibrary: {
+      pickImage: jest.fn(async () => ({ uri: 'file:///picked.jpg', bytes: new Uint8Array(3) })),
+      openSettings: jest.fn(async () => {}),
+    },
+    images: {
+      uploadImage: jest.fn(async (purpose) => `organizations/org1/${purpose}/image1.jpg`),
+      getImageUrl: jest.fn(async (key) => `https://media.example/${key}`),
+    },
+    events: {
+      subscribeToEvent: (_orgId, eventId, observer) =>
+        sources.events.select(
+          (events) => events.find(({ id }) => id === eventId) ?? null,
+          observer,
+        ),
+      subscribeToRange: jest.fn((_orgId, range, observer) =>
+        sources.events.select(
+          (events) => events.filter((event) => hasOverlap(event, range)),
+          observer,
+        ),
+      ),
+      subscribeToUpcoming: (_orgId, { now, boothId }, observer) =>
+        sources.events.select(
+          (events) =>
+            events.filter(
+              ({ endsAt, boothIds }) => endsAt > now && (!boothId || boothIds.includes(boothId)),
+            ),
+          observer,
+        ),
+      saveEvent: jest.fn(async (target, draft) => {
+        const id = 'id' in target ? target.id : target.idempotencyKey;
+        const others = sources.events.data.filter((event) => event.id !== id);
+        sources.events.emit([...others, { ...draft, id, orgId: 'org1', templateId: null }]);
+        return id;
+      }),
+      deleteEvent: jest.fn(async (eventId) =>
+        sources.events.emit(sources.events.data.filter(({ id }) => id !== eventId)),
+      ),
+    },
+    messages: {
+      subscribeToMessages: (_orgId, _boothId, observer) => sources.messages.subscribe(observer),
+      sendMessage: jest.fn(async (_orgId, id, message) =>
+        sources.messages.emit([{ ...message, id, status: 'sent', sentAt: Date.now() }]),
+      ),
+    },
     alerts: {
       subscribeToAlerts: (_session, count, observer) =>
         sources.alerts.select((alerts) => alerts.slice(0, count), observer),
@@ -101,8 +154,14 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
         expiresAt: Date.now() + PAIRING_CODE_TTL_MS,
         pairingId: 'pairing1',
       })),
-      updateBooth: jest.fn(async (_orgId, boothId, settings) =>
+      updateBooth: jest.fn(async (_session, boothId, settings) =>
         putBooth({ ...sources.booths.data[boothId], ...settings }),
+      ),
+      setPin: jest.fn(async (boothId, kind, pin) =>
+        putBooth({
+          ...sources.booths.data[boothId],
+          [kind === 'staff' ? 'staffPinEnabled' : 'pinEnabled']: pin !== null,
+        }),
       ),
       deleteBooth: jest.fn(async (boothId) =>
         sources.booths.emit(
@@ -113,6 +172,8 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     commands: {
       subscribeToLatestCommand: (_orgId, _boothId, observer) =>
         sources.latestCommand.subscribe(observer),
+      subscribeToLatestRefresh: (_orgId, _boothId, observer) =>
+        sources.latestRefresh.subscribe(observer),
       sendCommand: jest.fn(async (_orgId, command) =>
         sources.latestCommand.emit([
           { ...command, id: 'command1', payload: {}, status: 'pending', createdAt: Date.now() },

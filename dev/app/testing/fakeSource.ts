@@ -14,7 +14,7 @@ export class FakeSource<Data> {
     return () => void this.observers.delete(observer);
   }
 
-  select(selectData: (data: Data) => Data, observer: Observer<Data>) {
+  select<Selected>(selectData: (data: Data) => Selected, observer: Observer<Selected>) {
     return this.subscribe({
       ...observer,
       onData: (data, isLive) => observer.onData(selectData(data), isLive),

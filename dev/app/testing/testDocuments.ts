@@ -1,4 +1,4 @@
-import type { Alert, Booth, PrinterStatus } from '@boothline/domain';
+import type { Alert, Booth, Event, PrinterStatus } from '@boothline/domain';
 
 import type { WithId } from '../../../src/services/subscription';
 
@@ -21,6 +21,9 @@ export function createBooth(fields: Partial<WithId<Booth>> = {}): WithId<Booth> 
     counterLabel: 'Prints',
     counterBaseline: 0,
     pinEnabled: false,
+    staffPinEnabled: false,
+    unlockedUntil: null,
+    screen: null,
     lockEnforced: false,
     lockImageKey: null,
     pairedAt: Date.now(),
@@ -56,6 +59,26 @@ export function createAlert(fields: Partial<WithId<Alert>> = {}): WithId<Alert> 
     createdAt: Date.now(),
     readAt: null,
     clearedAt: null,
+    ...fields,
+  };
+}
+
+/** An event from 18:00 to 23:00 on the tests' date, in the zone of the test run. */
+export function createEvent(fields: Partial<WithId<Event>> = {}): WithId<Event> {
+  return {
+    id: 'event1',
+    orgId: 'org1',
+    name: 'Garden Wedding',
+    customerName: 'The bride',
+    customerPhone: null,
+    startsAt: new Date(2027, 5, 12, 18).getTime(),
+    endsAt: new Date(2027, 5, 12, 23).getTime(),
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    boothIds: ['booth1'],
+    address: null,
+    notes: null,
+    templateId: null,
+    albumEnabled: true,
     ...fields,
   };
 }

@@ -40,6 +40,7 @@ test('a command expires 60 s after the tap, in server time', async () => {
   expect(fake.services.commands.sendCommand).toHaveBeenCalledWith('org1', {
     boothId: 'booth1',
     type: 'start',
+    payload: {},
     createdBy: 'user1',
     expiresAt,
   });

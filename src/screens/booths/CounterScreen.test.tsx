@@ -26,9 +26,13 @@ test('a confirmed reset moves the baseline to the current total', async () => {
   await pressButton(/Reset counter/);
   await pressButton('Reset');
 
-  expect(services.booths.updateBooth).toHaveBeenCalledWith('org1', 'booth1', {
-    counterBaseline: 500,
-  });
+  expect(services.booths.updateBooth).toHaveBeenCalledWith(
+    expect.objectContaining({ orgId: 'org1' }),
+    'booth1',
+    {
+      counterBaseline: 500,
+    },
+  );
 });
 
 test('offers no reset before the printer has reported a total', async () => {

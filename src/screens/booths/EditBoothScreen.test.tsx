@@ -16,9 +16,13 @@ test('saves the trimmed name and goes back', async () => {
   await fillField('Booth name', ' Gold  Mirror ');
   await pressButton('Save');
 
-  expect(services.booths.updateBooth).toHaveBeenCalledWith('org1', 'booth1', {
-    name: 'Gold Mirror',
-  });
+  expect(services.booths.updateBooth).toHaveBeenCalledWith(
+    expect.objectContaining({ orgId: 'org1' }),
+    'booth1',
+    {
+      name: 'Gold Mirror',
+    },
+  );
   expect(screen.queryByLabelText('Booth name')).toBeNull();
 });
 

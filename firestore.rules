@@ -74,36 +74,86 @@ service cloud.firestore {
         return isMember() && getMember().role == 'owner';
       }
 
+      function getBoothPath(boothId) {
+        return /databases/$(database)/documents/organizations/$(orgId)/booths/$(boothId);
+      }
+
+      function isBoothId(boothId) {
+        return boothId is string && boothId.matches('[A-Za-z0-9_-]+') && exists(getBoothPath(boothId));
+      }
+
       function isBoothOnline(boothId) {
-        let booth = get(/databases/$(database)/documents/organizations/$(orgId)/booths/$(boothId)).data;
+        let booth = get(getBoothPath(boothId)).data;
         // OFFLINE_TIMEOUT_MS
         return booth.online && request.time < booth.lastSeenAt + duration.value(90, 's');
+      }
+
+      // A write that the SDK queued on a stalled connection arrives after its expiresAt.
+      function isExpiry(expiresAt, ttlSec) {
+        // 15 s allow for the error of the phone's clock correction.
+        return expiresAt > request.time && expiresAt <= request.time + duration.value(ttlSec + 15, 's');
+      }
+
+      // getImageKey
+      function isOptionalImageKey(key, purpose) {
+        return key == null
+          || (key is string && key.matches('organizations/' + orgId + '/' + purpose + '/[A-Za-z0-9_-]{1,128}[.]jpg'));
+      }
+
+      function isUnlockPayload(payload) {
+        return payload.keys().hasOnly(['unlockMinutes'])
+          && payload.unlockMinutes is int
+          // UNLOCK_MAX_MINUTES
+          && payload.unlockMinutes >= 1 && payload.unlockMinutes <= 120;
+      }
+
+      function isControlCommand(command) {
+        return command.type in ['start', 'stop', 'restart', 'shutdown']
+          && (command.payload == {} || (command.type == 'start' && isUnlockPayload(command.payload)))
+          // COMMAND_TTL_MS
+          && isExpiry(command.expiresAt, 60)
+          && isBoothOnline(command.boothId);
+      }
+
+      function isLockRefresh(command) {
+        return command.type == 'lockRefresh' && command.payload == {} && command.expiresAt == null;
       }
 
       function isNewCommand(command) {
         let fields = ['boothId', 'type', 'payload', 'status', 'createdBy', 'createdAt', 'expiresAt'];
         return command.keys().hasOnly(fields)
-          && command.boothId is string
-          && command.boothId.matches('[A-Za-z0-9_-]+')
-          && command.type in ['start', 'stop', 'restart', 'shutdown']
-          && command.payload == {}
+          && isBoothId(command.boothId)
           && command.status == 'pending'
           && command.createdBy == request.auth.uid
           && command.createdAt == request.time
-          // A write that the SDK queued on a stalled connection arrives after its expiresAt.
-          && command.expiresAt > request.time
-          // COMMAND_TTL_MS, plus 15 s for the error of the phone's clock correction.
-          && command.expiresAt <= request.time + duration.value(75, 's');
+          && (isLockRefresh(command) || isControlCommand(command));
+      }
+
+      function isNewMessage(message) {
+        let fields = ['boothId', 'text', 'bgColor', 'imageKey', 'status', 'createdBy', 'sentAt', 'expiresAt'];
+        return message.keys().hasOnly(fields)
+          && isBoothId(message.boothId)
+          // MESSAGE_MAX_LENGTH. A pattern counts code points, which is never more than the app counts.
+          && message.text is string && message.text.matches('(?s).{1,200}')
+          && message.bgColor is string && message.bgColor.matches('#[0-9a-f]{6}')
+          && isOptionalImageKey(message.imageKey, 'message')
+          && message.status == 'sent'
+          && message.createdBy == request.auth.uid
+          && message.sentAt == request.time
+          // MESSAGE_TTL_MS
+          && isExpiry(message.expiresAt, 3600);
       }
 
       function isBoothSettingsUpdate(booth) {
-        return changesOnly(['name', 'counterVisible', 'counterLabel', 'counterBaseline'])
+        return changesOnly(['name', 'counterVisible', 'counterLabel', 'counterBaseline', 'lockEnforced', 'lockImageKey'])
           // BOOTH_NAME_MAX_LENGTH
           && (isUnchanged('name') || isName(booth.name, 60))
           && (isUnchanged('counterVisible') || booth.counterVisible is bool)
           // COUNTER_LABEL_MAX_LENGTH
           && (isUnchanged('counterLabel') || isName(booth.counterLabel, 24))
-          && (isUnchanged('counterBaseline') || booth.counterBaseline is int);
+          && (isUnchanged('counterBaseline') || booth.counterBaseline is int)
+          && (isUnchanged('lockEnforced') || booth.lockEnforced is bool)
+          && (isUnchanged('lockImageKey') || isOptionalImageKey(booth.lockImageKey, 'lock'));
       }
 
       allow get: if isMember();
@@ -133,9 +183,16 @@ service cloud.firestore {
 
       match /commands/{commandId} {
         allow read: if isMember();
-        allow create: if isMember()
-          && isNewCommand(request.resource.data)
-          && isBoothOnline(request.resource.data.boothId);
+        allow create: if isMember() && isNewCommand(request.resource.data);
+      }
+
+      match /events/{eventId} {
+        allow read: if isMember();
+      }
+
+      match /messages/{messageId} {
+        allow read: if isMember();
+        allow create: if isMember() && isNewMessage(request.resource.data);
       }
     }
   }

@@ -5,6 +5,8 @@ import type { EmulatorOptions } from './emulatorWorkspace';
 export interface BackendOptions extends EmulatorOptions {
   /** The development host's port. Defaults to a free one. */
   port?: number;
+  /** Keeps stored images between runs. */
+  mediaDirectory?: string;
 }
 
 export type Backend = DevelopmentHost & { emulators: Emulators };
@@ -13,7 +15,7 @@ export type Backend = DevelopmentHost & { emulators: Emulators };
 export async function startBackend(options: BackendOptions = {}): Promise<Backend> {
   const emulators = await startEmulators(options);
   try {
-    const host = await startDevelopmentHost({ emulators, host: options.host, port: options.port });
+    const host = await startDevelopmentHost({ ...options, emulators });
     return { ...host, emulators, stop: () => host.stop().finally(emulators.stop) };
   } catch (error) {
     await emulators.stop();

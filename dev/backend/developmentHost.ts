@@ -15,6 +15,7 @@ import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 import { createDevRoutes } from './devRoutes';
 import type { EmulatorHosts } from './emulators';
 import { getFreePort } from './emulatorWorkspace';
+import type { FakeMediaStore } from './fakeMediaStore';
 import { FakePush } from './fakePush';
 import { createFunctionsRouter, FUNCTIONS_PATH, runScheduledFunctions } from './functionsRuntime';
 import { type Inbox, startInbox } from './inbox';
@@ -24,6 +25,7 @@ import {
   LOOPBACK_HOST,
   PROJECT_ID,
 } from './loopbackEnvironment';
+import { createMediaHosting } from './mediaHosting';
 import { OffsetClock } from './offsetClock';
 
 const SCHEDULE_INTERVAL_MS = 3 * SECOND_MS;
@@ -41,6 +43,8 @@ export interface DevelopmentHostOptions {
   clock?: Clock;
   /** With false, schedules run only through `runSchedules()`. */
   runSchedules?: boolean;
+  /** Keeps stored images between runs. Without it, `stop()` removes them. */
+  mediaDirectory?: string;
 }
 
 export interface DevelopmentHost {
@@ -53,6 +57,7 @@ export interface DevelopmentHost {
   auth: Auth;
   inbox: Inbox;
   push: FakePush;
+  mediaStore: FakeMediaStore;
   runSchedules(): Promise<void>;
   stop(): Promise<void>;
 }
@@ -92,9 +97,12 @@ export async function startDevelopmentHost(
   const inbox = await startInbox();
   const push = new FakePush({ firestore, clock });
   const mailer = createSmtpMailer({ url: inbox.smtpUrl, from: MAIL_FROM });
-  const functions = createFunctions({ firestore, auth, mailer, push, clock });
+  const media = createMediaHosting(() => url, options.mediaDirectory);
+  const { mediaStore } = media;
+  const functions = createFunctions({ firestore, auth, mailer, push, mediaStore, clock });
 
   const app = express()
+    .use(media.router)
     .use(FUNCTIONS_PATH, createFunctionsRouter(functions))
     .use('/dev', createDevRoutes(inbox, push, clock));
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
@@ -111,11 +119,23 @@ export async function startDevelopmentHost(
     const closed = new Promise((resolve) => server.close(resolve));
     server.closeAllConnections();
     await Promise.all([closed, stopSchedules?.(), inbox.stop()]);
-    await deleteApp(adminApp);
+    await Promise.all([deleteApp(adminApp), media.close()]);
   }
 
-  const url = `http://${getConnectableHost(host)}:${(server.address() as AddressInfo).port}`;
+  const url: string = `http://${getConnectableHost(host)}:${(server.address() as AddressInfo).port}`;
   const functionsUrl = url + FUNCTIONS_PATH;
   const agentUrl = `${functionsUrl}/handleAgentRequest`;
-  return { url, functionsUrl, agentUrl, app, firestore, auth, inbox, push, runSchedules, stop };
+  return {
+    url,
+    functionsUrl,
+    agentUrl,
+    app,
+    firestore,
+    auth,
+    inbox,
+    push,
+    mediaStore,
+    runSchedules,
+    stop,
+  };
 }

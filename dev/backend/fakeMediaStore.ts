@@ -5,7 +5,7 @@ import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
 import { SECOND_MS, type SignedUpload } from '@boothline/domain';
-import type { MediaStore, UploadOptions } from '@boothline/functions/src/adapters/mediaStore';
+import type { MediaStore, UploadOptions } from '@boothline/functions';
 import cors from 'cors';
 import { type Request, type Response, Router } from 'express';
 

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
 import {
+  type BoothMessage,
+  type CallableInput,
   type CallableName,
-  type CallableRequest,
   type CallableResponse,
   COMMAND_TTL_MS,
   type CommandType,
   getCollectionPath,
   getUserPath,
+  MESSAGE_TTL_MS,
   type User,
 } from '@boothline/domain';
 import { deleteApp, initializeApp } from 'firebase/app';
@@ -20,6 +22,7 @@ import {
   type Firestore,
   getDoc,
   getFirestore,
+  runTransaction,
   serverTimestamp,
   Timestamp,
 } from 'firebase/firestore';
@@ -33,6 +36,9 @@ export interface BackendAddresses extends EmulatorHosts {
   hostUrl: string;
 }
 
+type MessageContent = Pick<BoothMessage, 'text'> &
+  Partial<Pick<BoothMessage, 'bgColor' | 'imageKey'>>;
+
 /** A signed-in user of the `firebase` client SDK, subject to the rules like the phone app. */
 export interface OperatorClient {
   userId: string;
@@ -40,10 +46,12 @@ export interface OperatorClient {
   firestore: Firestore;
   call<Name extends CallableName>(
     name: Name,
-    request: CallableRequest<Name>,
+    request: CallableInput<Name>,
   ): Promise<CallableResponse<Name>>;
   /** Resolves with the command's ID once the server has accepted it. */
-  sendCommand(boothId: string, type: CommandType): Promise<string>;
+  sendCommand(boothId: string, type: CommandType, payload?: object): Promise<string>;
+  /** Sends a message in a transaction, as the app does. Resolves with its ID. */
+  sendMessage(boothId: string, content: MessageContent): Promise<string>;
   close(): Promise<void>;
 }
 
@@ -71,21 +79,39 @@ export async function connectOperator(
     userId,
     orgId,
     firestore,
-    async call<Name extends CallableName>(name: Name, request: CallableRequest<Name>) {
+    async call<Name extends CallableName>(name: Name, request: CallableInput<Name>) {
       const callable = httpsCallable<unknown, CallableResponse<Name>>(functions, name);
       return (await callable(request)).data;
     },
-    async sendCommand(boothId, type) {
+    async sendCommand(boothId, type, payload = {}) {
       const command = await addDoc(collection(firestore, getCollectionPath(orgId, 'commands')), {
         boothId,
         type,
-        payload: {},
+        payload,
         status: 'pending',
         createdBy: userId,
         createdAt: serverTimestamp(),
-        expiresAt: Timestamp.fromMillis(Date.now() + COMMAND_TTL_MS),
+        expiresAt:
+          type === 'lockRefresh' ? null : Timestamp.fromMillis(Date.now() + COMMAND_TTL_MS),
       });
       return command.id;
+    },
+    async sendMessage(boothId, { text, bgColor = '#000000', imageKey = null }) {
+      const messageRef = doc(collection(firestore, getCollectionPath(orgId, 'messages')));
+      await runTransaction(firestore, async (transaction) => {
+        if ((await transaction.get(messageRef)).exists()) return;
+        transaction.set(messageRef, {
+          boothId,
+          text,
+          bgColor,
+          imageKey,
+          status: 'sent',
+          createdBy: userId,
+          sentAt: serverTimestamp(),
+          expiresAt: Timestamp.fromMillis(Date.now() + MESSAGE_TTL_MS),
+        });
+      });
+      return messageRef.id;
     },
     close: () => deleteApp(app),
   };

@@ -47,6 +47,7 @@ export async function startDevelopmentServices(options: {
     firestorePort: FIRESTORE_PORT,
     port: HOST_PORT,
     dataDirectory: data.emulatorDirectory,
+    mediaDirectory: data.mediaDirectory,
   });
 
   try {

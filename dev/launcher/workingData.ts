@@ -6,6 +6,7 @@ const EXPORT_METADATA_PATH = 'emulators/firebase-export-metadata.json';
 export interface WorkingData {
   emulatorDirectory: string;
   boothsDirectory: string;
+  mediaDirectory: string;
   /** Makes this run's data the next run's. Throws unless the emulators have exported theirs. */
   commit(): void;
 }
@@ -30,6 +31,7 @@ export function openWorkingData(dataDirectory: string): WorkingData {
   return {
     emulatorDirectory: path.join(workingDirectory, 'emulators'),
     boothsDirectory: path.join(workingDirectory, 'booths'),
+    mediaDirectory: path.join(workingDirectory, 'media'),
     commit() {
       if (getExportTime() === importedExportTime) {
         throw new Error('The emulators exported no data, so this run’s changes were not saved.');

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 
 import { SECOND_MS, type SignedUpload } from '@boothline/domain';
-import type { MediaStore } from '@boothline/functions/src/adapters/mediaStore';
+import type { MediaStore } from '@boothline/functions';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 const TTL_SEC = 60;

@@ -6,10 +6,7 @@ import path from 'node:path';
 
 import { CreateBucketCommand, PutObjectCommand } from '@aws-sdk/client-s3';
 import { MINUTE_MS } from '@boothline/domain';
-import {
-  createS3Client,
-  type S3MediaStoreOptions,
-} from '@boothline/functions/src/adapters/s3MediaStore';
+import { createS3Client, type S3MediaStoreOptions } from '@boothline/functions';
 import waitFor from 'p-wait-for';
 import which from 'which';
 

@@ -7,6 +7,11 @@ const VALID = {
   MAIL_FROM: 'Boothline <a@example.com>',
   EXPO_PUSH_URL: 'https://push.example.com',
   EXPO_ACCESS_TOKEN: 'token',
+  S3_ENDPOINT: 'https://storage.example.com',
+  S3_REGION: 'eu-west-1',
+  S3_BUCKET: 'media',
+  S3_ACCESS_KEY_ID: 'id',
+  S3_SECRET_ACCESS_KEY: 'secret',
 };
 
 test('returns only the configuration variables', () => {

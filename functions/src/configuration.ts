@@ -9,6 +9,11 @@ function isSecureOrigin(text: string): boolean {
   return isSecure && pathname === '/';
 }
 
+const secureOriginSchema = z.custom<string>(
+  (value) => isSecureOrigin(String(value)),
+  'must be set to an https:// URL without a path',
+);
+
 const configurationSchema = z.object({
   SMTP_URL: z.url({
     protocol: /^smtps?$/,
@@ -16,16 +21,23 @@ const configurationSchema = z.object({
     error: 'must be set to an smtp:// or smtps:// URL',
   }),
   MAIL_FROM: z.string({ error: 'must be set to the sender address' }).includes('@'),
-  EXPO_PUSH_URL: z.custom<string>(
-    (value) => isSecureOrigin(String(value)),
-    'must be set to an https:// URL without a path',
-  ),
+  EXPO_PUSH_URL: secureOriginSchema,
   EXPO_ACCESS_TOKEN: z.string({ error: 'must be set to an Expo access token' }).min(1),
+  S3_ENDPOINT: secureOriginSchema,
+  S3_REGION: z.string({ error: "must be set to the bucket's region" }).min(1),
+  S3_BUCKET: z.string({ error: "must be set to the bucket's name" }).min(1),
+  S3_ACCESS_KEY_ID: z.string({ error: 'must be set to an access key ID' }).min(1),
+  S3_SECRET_ACCESS_KEY: z.string({ error: 'must be set to a secret access key' }).min(1),
+  S3_FORCE_PATH_STYLE: z.stringbool({ error: 'must be true or false' }).optional(),
 });
 export type Configuration = z.infer<typeof configurationSchema>;
 
 /** The variables that come from Secret Manager. */
-export const SECRET_NAMES: (keyof Configuration)[] = ['SMTP_URL', 'EXPO_ACCESS_TOKEN'];
+export const SECRET_NAMES: (keyof Configuration)[] = [
+  'SMTP_URL',
+  'EXPO_ACCESS_TOKEN',
+  'S3_SECRET_ACCESS_KEY',
+];
 
 /** Throws an error that names each missing or malformed variable, without its value. */
 export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration {

@@ -8,8 +8,14 @@ import { createAgentApi } from './agentApi/createAgentApi';
 import { createPairingCode } from './booths/createPairingCode';
 import { deleteBooth } from './booths/deleteBooth';
 import { detectOfflineBooths } from './booths/detectOfflineBooths';
+import { setBoothPin } from './booths/setBoothPin';
 import { expireCommands } from './commands/expireCommands';
+import { supersedeRefreshes } from './commands/lockRefresh';
 import type { Dependencies } from './dependencies';
+import { deleteEvent } from './events/deleteEvent';
+import { saveEvent } from './events/saveEvent';
+import { deleteUnusedImages } from './images/deleteUnusedImages';
+import { createImageUpload, getImageUrl } from './images/imageCallables';
 import { registerPushToken, unregisterPushToken } from './push/pushTokenCallables';
 import { defineCallable } from './requests/defineCallable';
 
@@ -25,8 +31,15 @@ const AGENT_API_OPTIONS: HttpsOptions = {
 const EVERY_MINUTE = '* * * * *';
 const EVERY_15_MINUTES = '*/15 * * * *';
 
+type ScheduleName =
+  | 'expireCommands'
+  | 'supersedeRefreshes'
+  | 'detectOfflineBooths'
+  | 'checkPushReceipts'
+  | 'deleteUnusedImages';
+
 export type Functions = Record<CallableName | 'handleAgentRequest', HttpsFunction> &
-  Record<'expireCommands' | 'detectOfflineBooths' | 'checkPushReceipts', ScheduleFunction>;
+  Record<ScheduleName, ScheduleFunction>;
 
 /** Returns every Cloud Function, keyed by its deployed name. */
 export function createFunctions(dependencies: Dependencies): Functions {
@@ -40,11 +53,18 @@ export function createFunctions(dependencies: Dependencies): Functions {
     deleteBooth: defineCallable(dependencies, 'deleteBooth', deleteBooth),
     registerPushToken: defineCallable(dependencies, 'registerPushToken', registerPushToken),
     unregisterPushToken: defineCallable(dependencies, 'unregisterPushToken', unregisterPushToken),
+    saveEvent: defineCallable(dependencies, 'saveEvent', saveEvent),
+    deleteEvent: defineCallable(dependencies, 'deleteEvent', deleteEvent),
+    setBoothPin: defineCallable(dependencies, 'setBoothPin', setBoothPin),
+    createImageUpload: defineCallable(dependencies, 'createImageUpload', createImageUpload),
+    getImageUrl: defineCallable(dependencies, 'getImageUrl', getImageUrl),
 
     handleAgentRequest: onRequest(AGENT_API_OPTIONS, createAgentApi(dependencies)),
 
     expireCommands: onSchedule(EVERY_MINUTE, () => expireCommands(dependencies)),
+    supersedeRefreshes: onSchedule(EVERY_MINUTE, () => supersedeRefreshes(dependencies)),
     detectOfflineBooths: onSchedule(EVERY_MINUTE, () => detectOfflineBooths(dependencies)),
     checkPushReceipts: onSchedule(EVERY_15_MINUTES, () => dependencies.push.checkReceipts()),
+    deleteUnusedImages: onSchedule(EVERY_15_MINUTES, () => deleteUnusedImages(dependencies)),
   };
 }

@@ -3,6 +3,7 @@ import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import type { Mailer } from './adapters/mailer';
+import type { MediaStore } from './adapters/mediaStore';
 import type { PushService } from './adapters/pushService';
 
 /** Everything that the functions use outside their own process. */
@@ -11,5 +12,6 @@ export interface Dependencies {
   auth: Auth;
   mailer: Mailer;
   push: PushService;
+  mediaStore: MediaStore;
   clock: Clock;
 }

@@ -1,6 +1,12 @@
 // The workspace's exports, for hosts that supply their own dependencies. `main.ts` is deployed.
 export type { Mail, Mailer } from './adapters/mailer';
+export type { MediaStore, UploadOptions } from './adapters/mediaStore';
 export type { PushService } from './adapters/pushService';
+export {
+  createS3Client,
+  createS3MediaStore,
+  type S3MediaStoreOptions,
+} from './adapters/s3MediaStore';
 export { createSmtpMailer } from './adapters/smtpMailer';
 export { createFunctions } from './createFunctions';
 export type { Dependencies } from './dependencies';

@@ -24,13 +24,21 @@ beforeAll(async () => {
   inbox = await startInbox();
   await buildFunctions(directory);
   await symlink(path.resolve('node_modules'), path.join(directory, 'node_modules'), 'junction');
+  const unusedUrl = `http://${LOOPBACK_HOST}:${await getFreePort()}`;
   await writeFile(
     path.join(directory, '.env.local'),
-    `MAIL_FROM=no-reply@example.com\nEXPO_PUSH_URL=http://${LOOPBACK_HOST}:${await getFreePort()}`,
+    [
+      'MAIL_FROM=no-reply@example.com',
+      `EXPO_PUSH_URL=${unusedUrl}`,
+      `S3_ENDPOINT=${unusedUrl}`,
+      'S3_REGION=test',
+      'S3_BUCKET=media',
+      'S3_ACCESS_KEY_ID=test',
+    ].join('\n'),
   );
   await writeFile(
     path.join(directory, '.secret.local'),
-    `SMTP_URL=${inbox.smtpUrl}\nEXPO_ACCESS_TOKEN=test`,
+    `SMTP_URL=${inbox.smtpUrl}\nEXPO_ACCESS_TOKEN=test\nS3_SECRET_ACCESS_KEY=test`,
   );
 
   const port = await getFreePort();
@@ -47,7 +55,9 @@ test('the bundle requires only Node modules and its declared dependencies', asyn
   const manifest = JSON.parse(await readFile(path.join(directory, 'package.json'), 'utf8'));
   const bundle = await readFile(path.join(directory, 'index.js'), 'utf8');
 
-  const packageNames = [...bundle.matchAll(/require\("(?!node:)([^/"]+)/g)].map(([, name]) => name);
+  const packageNames = [...bundle.matchAll(/require\("(?!node:)((?:@[^/"]+\/)?[^/"]+)/g)].map(
+    ([, name]) => name,
+  );
 
   expect(new Set(packageNames)).toEqual(new Set(Object.keys(manifest.dependencies)));
 });

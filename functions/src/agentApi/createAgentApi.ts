@@ -3,23 +3,25 @@ import {
   commandResultRequestSchema,
   documentIdSchema,
   heartbeatRequestSchema,
+  messageReceiptRequestSchema,
   pairRequestSchema,
   pollRequestSchema,
 } from '@boothline/domain';
 import express, { type Express, type RequestHandler } from 'express';
 import type { Request as FunctionRequest } from 'firebase-functions/https';
 
+import { getBoothConfig } from '../booths/getBoothConfig';
 import { pairBooth } from '../booths/pairBooth';
 import { recordHeartbeat } from '../booths/recordHeartbeat';
-import { pollCommands } from '../commands/pollCommands';
 import { recordCommandResult } from '../commands/recordCommandResult';
-import type { StoredCommand } from '../database/documents';
-import { ListenerPool } from '../database/listenerPool';
 import type { Dependencies } from '../dependencies';
+import { recordMessageReceipt } from '../messages/recordMessageReceipt';
 import { AgentError } from '../requests/errors';
 import { getCallerAddress } from '../requests/getCallerAddress';
 import { parseCredentials } from './agentToken';
+import { pollWork } from './pollWork';
 import { sendAgentError } from './sendAgentError';
+import { WorkListeners } from './workListeners';
 
 /** Cloud Functions reads and parses the body before any handler runs, and keeps it as `rawBody`. */
 const limitBodySize: RequestHandler = (request, _response, next) => {
@@ -34,7 +36,7 @@ const limitBodySize: RequestHandler = (request, _response, next) => {
 /** The routes of the agent protocol, described in docs/agent-protocol.md. */
 export function createAgentApi(dependencies: Dependencies): Express {
   const api = express().disable('x-powered-by').disable('etag').use(limitBodySize);
-  const listeners = new ListenerPool<StoredCommand>();
+  const listeners = new WorkListeners(dependencies);
 
   api.post('/v1/pair', async (request, response) => {
     const pairRequest = pairRequestSchema.parse(request.body);
@@ -54,7 +56,7 @@ export function createAgentApi(dependencies: Dependencies): Express {
     // Emitted after the response is sent, or earlier if the agent disconnects.
     response.on('close', () => requestEnd.abort());
     const { signal } = requestEnd;
-    response.json(await pollCommands(dependencies, poll, credentials, { listeners, signal }));
+    response.json(await pollWork(dependencies, poll, credentials, { listeners, signal }));
   });
 
   api.post('/v1/commands/:commandId/result', async ({ headers, body, params }, response) => {
@@ -62,6 +64,18 @@ export function createAgentApi(dependencies: Dependencies): Express {
     const commandId = documentIdSchema.parse(params.commandId);
     const result = commandResultRequestSchema.parse(body);
     await recordCommandResult(dependencies, commandId, result, credentials);
+    response.json({});
+  });
+
+  api.post('/v1/config', async ({ headers }, response) => {
+    response.json(await getBoothConfig(dependencies, parseCredentials(headers.authorization)));
+  });
+
+  api.post('/v1/messages/:messageId/receipt', async ({ headers, body, params }, response) => {
+    const credentials = parseCredentials(headers.authorization);
+    const messageId = documentIdSchema.parse(params.messageId);
+    const receipt = messageReceiptRequestSchema.parse(body);
+    await recordMessageReceipt(dependencies, messageId, receipt, credentials);
     response.json({});
   });
 

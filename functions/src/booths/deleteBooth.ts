@@ -1,10 +1,26 @@
 import type { CallableRequest, CallableResponse } from '@boothline/domain';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 import { requireOwner } from '../accounts/membership';
-import { getBoothRefs } from '../database/references';
+import { requireUnchanged, retryOnConflict } from '../database/conflicts';
+import { type BoothRefs, getBoothRefs } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import type { Caller } from '../requests/defineCallable';
 import { CallableError } from '../requests/errors';
+
+/** Conflicts with a concurrent `saveEvent`, so that no event keeps the ID of a deleted booth. */
+async function deleteBoothAndBookings(firestore: Firestore, refs: BoothRefs): Promise<void> {
+  const booth = await refs.booth.get();
+  if (!booth.exists) return;
+  const batch = firestore
+    .batch()
+    .delete(refs.printerStatus)
+    .delete(refs.booth, requireUnchanged(booth));
+  for (const { ref } of (await refs.events.select().get()).docs) {
+    batch.update(ref, { boothIds: FieldValue.arrayRemove(booth.id) });
+  }
+  await batch.commit();
+}
 
 /** Deletes the Booth document last, so that a call that fails halfway can be repeated. */
 export async function deleteBooth(
@@ -18,19 +34,23 @@ export async function deleteBooth(
     throw new CallableError('boothNotFound', `Booth ${boothId} does not exist`);
   }
 
-  // Revokes the token. The rules accept no further command for an offline booth, and without
-  // a `restartDeadline` the schedule raises no further alert for it.
+  // Revokes the token and the PINs. The rules accept no control command for an offline booth, and
+  // without a `restartDeadline` the schedule raises no further alert for it.
   await firestore
     .batch()
     .delete(refs.secrets)
     .update(refs.booth, { state: 'offline', online: false, restartDeadline: null })
     .commit();
 
-  const results = await Promise.all([refs.commands.select().get(), refs.alerts.select().get()]);
+  const results = await Promise.all([
+    refs.commands.select().get(),
+    refs.alerts.select().get(),
+    refs.messages.select().get(),
+  ]);
   const documents = results.flatMap(({ docs }) => docs);
   const writer = firestore.bulkWriter();
   await Promise.all([...documents.map(({ ref }) => writer.delete(ref)), writer.close()]);
 
-  await firestore.batch().delete(refs.printerStatus).delete(refs.booth).commit();
+  await retryOnConflict(() => deleteBoothAndBookings(firestore, refs));
   return {};
 }

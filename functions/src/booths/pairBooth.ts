@@ -6,6 +6,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { deriveAgentToken } from '../agentApi/agentToken';
 import { clearOfflineAlerts } from '../alerts/offlineAlerts';
 import { cancelUnfinishedCommands } from '../commands/cancelUnfinishedCommands';
+import { queueLockRefresh } from '../commands/lockRefresh';
 import { requireUnchanged, retryOnConflict } from '../database/conflicts';
 import type { StoredBooth } from '../database/documents';
 import { getBoothRefs, getServerCollection } from '../database/references';
@@ -23,8 +24,10 @@ const NEW_BOOTH_DEFAULTS = {
   counterLabel: DEFAULT_COUNTER_LABEL,
   counterBaseline: 0,
   pinEnabled: false,
+  staffPinEnabled: false,
   lockEnforced: false,
   lockImageKey: null,
+  screen: null,
 } satisfies Partial<StoredBooth>;
 
 async function redeemPairingCode(
@@ -56,6 +59,7 @@ async function redeemPairingCode(
     isConnectionLost: false,
     lastSeenAt: now,
     restartDeadline: null,
+    unlockedUntil: null,
     pairedAt: now,
     pairingId,
   } satisfies Partial<StoredBooth>;
@@ -72,6 +76,9 @@ async function redeemPairingCode(
     batch.update(refs.booth, pairedFields, requireUnchanged(booth));
     await clearOfflineAlerts(batch, refs, booth.data(), now);
     await cancelUnfinishedCommands(batch, refs, now);
+    // The status of an earlier refresh describes the previous PC.
+    const refreshes = await refs.commands.where('type', '==', 'lockRefresh').limit(1).get();
+    if (!refreshes.empty) queueLockRefresh(firestore, batch, pairingCode);
   } else {
     if (await isBoothLimitReached(firestore, orgId)) {
       throw new AgentError('boothLimitReached', BOOTH_LIMIT_MESSAGE);

@@ -11,8 +11,10 @@ import { clearOfflineAlerts } from '../alerts/offlineAlerts';
 import { updatePrinterAlerts } from '../alerts/printerAlerts';
 import { pushAlerts } from '../alerts/pushAlerts';
 import type { RaisedAlert } from '../alerts/raiseAlert';
+import { queueLockRefresh } from '../commands/lockRefresh';
 import { requireUnchanged, retryOnConflict } from '../database/conflicts';
 import type { StoredBooth } from '../database/documents';
+import { parseTimestamp } from '../database/parseTimestamp';
 import { getBoothRefs } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { AgentError } from '../requests/errors';
@@ -24,9 +26,15 @@ function getPositionUpdate(
   now: Timestamp,
 ): Partial<StoredBooth> {
   if (lat === null || lng === null) return {};
-  const time = Math.min(locatedAt ? Date.parse(locatedAt) : Infinity, now.toMillis());
-  // A Timestamp cannot hold every ISO 8601 year.
-  return { lat, lng, locatedAt: Timestamp.fromMillis(Math.max(0, time)) };
+  const time = locatedAt ? parseTimestamp(locatedAt) : now;
+  return { lat, lng, locatedAt: time < now ? time : now };
+}
+
+function getDisplayUpdate({ screen, unlockedUntil }: HeartbeatRequest): Partial<StoredBooth> {
+  return {
+    ...(screen && { screen }),
+    unlockedUntil: unlockedUntil ? parseTimestamp(unlockedUntil) : null,
+  };
 }
 
 interface HeartbeatOutcome extends Pick<HeartbeatResponse, 'lastSequence'> {
@@ -60,13 +68,19 @@ async function writeHeartbeat(
   }
 
   const batch = firestore.batch();
-  const update = { ...getStateUpdate(heartbeat, now), ...getPositionUpdate(heartbeat, now) };
+  const update = {
+    ...getStateUpdate(heartbeat, now),
+    ...getPositionUpdate(heartbeat, now),
+    ...getDisplayUpdate(heartbeat),
+  };
   const previousPrinter = printerSnapshot.data();
   const printer = getChangedPrinterStatus(previousPrinter, heartbeat, now);
   if (printer) {
     batch.set(refs.printerStatus, printer);
     update.printerRevision = (booth.printerRevision ?? 0) + 1;
     update.counterBaseline = getContinuedBaseline(booth.counterBaseline, previousPrinter, printer);
+    if (update.counterBaseline !== booth.counterBaseline)
+      queueLockRefresh(firestore, batch, credentials);
   }
   batch.update(refs.booth, update, requireUnchanged(boothSnapshot));
 

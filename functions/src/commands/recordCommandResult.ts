@@ -13,11 +13,13 @@ import type { StoredBooth, StoredCommand } from '../database/documents';
 import { getBoothRefs, getCollection } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { AgentError } from '../requests/errors';
+import { supersedeOlderRefreshes } from './lockRefresh';
 
 function getStateReport(
   command: StoredCommand,
   { status, state, sequence }: CommandResultRequest,
 ): StateReport | null {
+  if (command.type === 'lockRefresh') return null;
   if (state) return { state, sequence };
   // A result that arrives after the timeout implies nothing about the booth's present state.
   if (status === 'failed' || command.timedOut) return null;
@@ -40,11 +42,12 @@ function getBoothUpdate(
 
 /** Writes the command and the booth's state atomically. A repeated result changes nothing. */
 export function recordCommandResult(
-  { firestore, clock }: Dependencies,
+  dependencies: Dependencies,
   commandId: string,
   result: CommandResultRequest,
   credentials: AgentCredentials,
 ): Promise<void> {
+  const { firestore, clock } = dependencies;
   const commandRef = getCollection(firestore, credentials.orgId, 'commands').doc(commandId);
   const refs = getBoothRefs(firestore, credentials);
 
@@ -56,6 +59,9 @@ export function recordCommandResult(
       throw new AgentError('boothMismatch', `Command ${commandId} belongs to another booth`);
     }
     if (isCommandFinished(command.status) && !command.timedOut) return;
+    // First, or the next poll would take an older refresh for the newest.
+    if (command.type === 'lockRefresh')
+      await supersedeOlderRefreshes(dependencies, credentials, snapshot);
 
     const now = Timestamp.fromMillis(clock.now());
     const batch = firestore.batch().update(

@@ -1,4 +1,14 @@
-import type { Alert, Booth, Command, Member, OpenAlert, PrinterStatus } from '@boothline/domain';
+import type {
+  Alert,
+  Booth,
+  BoothMessage,
+  Command,
+  Event,
+  Member,
+  OpenAlert,
+  PinHash,
+  PrinterStatus,
+} from '@boothline/domain';
 import type { Timestamp } from 'firebase-admin/firestore';
 
 export interface StoredBooth extends Booth<Timestamp> {
@@ -9,6 +19,8 @@ export interface StoredBooth extends Booth<Timestamp> {
    * no field, so two heartbeats with the same `lastSeenAt` would otherwise not conflict.
    */
   printerRevision?: number;
+  /** Counts the saves of events with this booth, so that two concurrent ones conflict. */
+  eventRevision?: number;
 }
 
 export interface StoredCommand extends Command<Timestamp> {
@@ -16,8 +28,23 @@ export interface StoredCommand extends Command<Timestamp> {
   timedOut?: boolean;
 }
 
+export interface StoredMessage extends BoothMessage<Timestamp> {
+  /** True once a poll has returned it, although that response may have been lost. */
+  isPolled?: boolean;
+}
+
+/** An object in the `MediaStore` for which an upload was signed. */
+export interface StoredImage {
+  orgId: string;
+  key: string;
+  /** When the schedule next checks whether anything refers to `key`. */
+  checkAt: Timestamp;
+}
+
 export interface BoothSecrets {
   tokenHash: string;
+  shutdownPinHash?: PinHash | null;
+  staffPinHash?: PinHash | null;
 }
 
 /** A Firestore TTL policy removes the document some time after `deleteAt`. */
@@ -80,4 +107,7 @@ export interface OrganizationDocuments {
   printerStatuses: PrinterStatus<Timestamp>;
   commands: StoredCommand;
   alerts: StoredAlert;
+  events: Event<Timestamp>;
+  messages: StoredMessage;
+  images: StoredImage;
 }

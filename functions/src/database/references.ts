@@ -1,17 +1,19 @@
 import {
   type AlertPrefs,
+  type Event,
   getAlertPrefsPath,
   getOrganizationPath,
   getUserPath,
   type Organization,
   type User,
 } from '@boothline/domain';
-import type {
-  CollectionReference,
-  DocumentData,
-  DocumentReference,
-  Firestore,
-  Query,
+import {
+  type CollectionReference,
+  type DocumentData,
+  type DocumentReference,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
   Timestamp,
 } from 'firebase-admin/firestore';
 
@@ -21,6 +23,7 @@ import type {
   ServerDocuments,
   StoredAlert,
   StoredCommand,
+  StoredMessage,
 } from './documents';
 
 // The second type argument makes `update` check its fields too.
@@ -75,6 +78,9 @@ export function getCollectionGroup<Name extends keyof OrganizationDocuments>(
 }
 
 export type CommandQuery = Query<StoredCommand, StoredCommand>;
+export type CommandSnapshot = QueryDocumentSnapshot<StoredCommand, StoredCommand>;
+export type MessageQuery = Query<StoredMessage, StoredMessage>;
+export type MessageSnapshot = QueryDocumentSnapshot<StoredMessage, StoredMessage>;
 
 /** Queries an organization's `pending` and `acked` commands, oldest first. */
 export function getUnfinishedCommands(firestore: Firestore, orgId: string): CommandQuery {
@@ -83,12 +89,19 @@ export function getUnfinishedCommands(firestore: Firestore, orgId: string): Comm
     .orderBy('createdAt');
 }
 
+/** Queries an organization's `sent` messages that have not expired at `now`. */
+export function getSentMessages(firestore: Firestore, orgId: string, now: number): MessageQuery {
+  return getCollection(firestore, orgId, 'messages')
+    .where('status', '==', 'sent')
+    .where('expiresAt', '>', Timestamp.fromMillis(now));
+}
+
 export interface BoothKey {
   orgId: string;
   boothId: string;
 }
 
-/** The documents, commands and alerts of one booth. */
+/** The documents of one booth, and queries for those that refer to it. */
 export interface BoothRefs {
   booth: Reference<OrganizationDocuments['booths']>;
   secrets: Reference<OrganizationDocuments['boothSecrets']>;
@@ -97,6 +110,8 @@ export interface BoothRefs {
   unfinishedCommands: CommandQuery;
   alerts: Query<StoredAlert, StoredAlert>;
   openAlerts: Query<StoredAlert, StoredAlert>;
+  events: Query<Event<Timestamp>, Event<Timestamp>>;
+  messages: MessageQuery;
 }
 
 export function getBoothRefs(firestore: Firestore, { orgId, boothId }: BoothKey): BoothRefs {
@@ -109,5 +124,7 @@ export function getBoothRefs(firestore: Firestore, { orgId, boothId }: BoothKey)
     unfinishedCommands: getUnfinishedCommands(firestore, orgId).where('boothId', '==', boothId),
     alerts,
     openAlerts: alerts.where('clearedAt', '==', null),
+    events: getCollection(firestore, orgId, 'events').where('boothIds', 'array-contains', boothId),
+    messages: getCollection(firestore, orgId, 'messages').where('boothId', '==', boothId),
   };
 }

@@ -39,7 +39,7 @@ export function defineCallable<Name extends CallableName>(
       return await handler(dependencies, parsed.data as CallableRequest<Name>, caller);
     } catch (error) {
       if (!(error instanceof RateLimitError)) throw error;
-      throw new CallableError('rateLimited', error.message, error.retryAfterSec);
+      throw new CallableError('rateLimited', error.message, { retryAfterSec: error.retryAfterSec });
     }
   });
 }

@@ -1,4 +1,4 @@
-import type { AgentErrorCode, CallableErrorCode } from '@boothline/domain';
+import type { AgentErrorCode, CallableErrorCode, CallableErrorDetails } from '@boothline/domain';
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 
 const CALLABLE_ERROR_STATUSES: Record<CallableErrorCode, FunctionsErrorCode> = {
@@ -11,15 +11,19 @@ const CALLABLE_ERROR_STATUSES: Record<CallableErrorCode, FunctionsErrorCode> = {
   mailUnavailable: 'unavailable',
   boothNotFound: 'not-found',
   boothLimitReached: 'failed-precondition',
+  eventNotFound: 'not-found',
+  eventOverlap: 'failed-precondition',
+  pinInUse: 'failed-precondition',
 };
 
-/** Refuses a callable. The client receives `code` and `retryAfterSec` in `details`. */
+/** Refuses a callable. The client receives `code` among the error's `details`. */
 export class CallableError extends HttpsError {
-  constructor(code: CallableErrorCode, message: string, retryAfterSec?: number) {
-    super(CALLABLE_ERROR_STATUSES[code], message, {
-      code,
-      ...(retryAfterSec !== undefined && { retryAfterSec }),
-    });
+  constructor(
+    code: CallableErrorCode,
+    message: string,
+    details?: Omit<CallableErrorDetails, 'code'>,
+  ) {
+    super(CALLABLE_ERROR_STATUSES[code], message, { code, ...details });
   }
 }
 

@@ -3,8 +3,8 @@ import { expect, vi } from 'vitest';
 
 import { test } from '../../../dev/testing/serverTest';
 import { matchRefusal, pairTestAgent } from '../../../dev/testing/testAgent';
+import { MAX_COMMANDS_PER_POLL } from '../commands/deliverCommands';
 import { ListenerPool } from '../database/listenerPool';
-import { MAX_COMMANDS_PER_POLL } from './pollCommands';
 
 const getCommandIds = ({ body }) => body.commands.map(({ id }) => id);
 

@@ -1,26 +1,25 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-import { waitForCommands } from './waitForCommands';
+import { waitForWork } from './waitForWork';
 
 const TIMEOUT_MS = 45_000;
 const ACKED = { id: 'first', data: () => ({ status: 'acked' }) };
 const PENDING = { id: 'second', data: () => ({ status: 'pending' }) };
 
 function startWait() {
-  const observeCommands = vi.fn();
+  const observeWork = vi.fn();
   const onSettled = vi.fn();
   const abortController = new AbortController();
   const { signal } = abortController;
-  waitForCommands({
-    observeCommands,
-    isDeliverable: () => true,
+  waitForWork({
+    observeWork,
     timeoutMs: TIMEOUT_MS,
     signal,
   }).then(onSettled, onSettled);
-  const [{ onDocuments, onError }] = observeCommands.mock.calls[0];
+  const [{ onWork, onError }] = observeWork.mock.calls[0];
 
-  async function emitSnapshot(documents) {
-    onDocuments(documents);
+  async function emitSnapshot(commands, messages = []) {
+    onWork({ commands, messages });
     await vi.advanceTimersByTimeAsync(0);
   }
   return { emitSnapshot, onError, onSettled, abortController };
@@ -34,7 +33,7 @@ test('returns a pending command at once, with older acked ones', async () => {
 
   await emitSnapshot([ACKED, PENDING]);
 
-  expect(onSettled).toHaveBeenCalledWith([ACKED, PENDING]);
+  expect(onSettled).toHaveBeenCalledWith({ commands: [ACKED, PENDING], messages: [] });
 });
 
 test('redelivers an acked command after one second, despite further snapshots', async () => {
@@ -45,7 +44,7 @@ test('redelivers an acked command after one second, despite further snapshots', 
   await vi.advanceTimersByTimeAsync(999);
   expect(onSettled).not.toHaveBeenCalled();
   await vi.advanceTimersByTimeAsync(1);
-  expect(onSettled).toHaveBeenCalledWith([ACKED]);
+  expect(onSettled).toHaveBeenCalledWith({ commands: [ACKED], messages: [] });
 });
 
 test('does not redeliver a command whose result was in flight', async () => {
@@ -64,7 +63,7 @@ test('returns at once a command that another poll acks during the wait', async (
 
   await emitSnapshot([ACKED]);
 
-  expect(onSettled).toHaveBeenCalledWith([ACKED]);
+  expect(onSettled).toHaveBeenCalledWith({ commands: [ACKED], messages: [] });
 });
 
 test('returns nothing after timeoutMs', async () => {
@@ -74,7 +73,7 @@ test('returns nothing after timeoutMs', async () => {
   await vi.advanceTimersByTimeAsync(TIMEOUT_MS - 1);
   expect(onSettled).not.toHaveBeenCalled();
   await vi.advanceTimersByTimeAsync(1);
-  expect(onSettled).toHaveBeenCalledWith([]);
+  expect(onSettled).toHaveBeenCalledWith({ commands: [], messages: [] });
 });
 
 test('rejects with a listener error', async () => {
@@ -94,6 +93,26 @@ test('an abort returns nothing, and clears the timers', async () => {
   abortController.abort();
   await vi.advanceTimersByTimeAsync(0);
 
-  expect(onSettled).toHaveBeenCalledWith([]);
+  expect(onSettled).toHaveBeenCalledWith({ commands: [], messages: [] });
   expect(vi.getTimerCount()).toBe(0);
+});
+
+test('returns a new message at once', async () => {
+  const { emitSnapshot, onSettled } = startWait();
+  const message = { id: 'message', data: () => ({}) };
+
+  await emitSnapshot([], [message]);
+
+  expect(onSettled).toHaveBeenCalledWith({ commands: [], messages: [message] });
+});
+
+test('redelivers a message without a receipt only after one second', async () => {
+  const { emitSnapshot, onSettled } = startWait();
+  const message = { id: 'message', data: () => ({ isPolled: true }) };
+  await emitSnapshot([], [message]);
+
+  await vi.advanceTimersByTimeAsync(999);
+  expect(onSettled).not.toHaveBeenCalled();
+  await vi.advanceTimersByTimeAsync(1);
+  expect(onSettled).toHaveBeenCalledWith({ commands: [], messages: [message] });
 });

@@ -1,0 +1,53 @@
+import type { BoothConfig } from '@boothline/domain';
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
+import { getBoothRefs } from '../database/references';
+import type { Dependencies } from '../dependencies';
+import { getRemoteImage } from '../images/getRemoteImage';
+import { AgentError } from '../requests/errors';
+
+export const CONFIG_MAX_EVENT_COUNT = 500;
+
+export async function getBoothConfig(
+  dependencies: Dependencies,
+  credentials: AgentCredentials,
+): Promise<BoothConfig> {
+  const { firestore, clock } = dependencies;
+  const refs = getBoothRefs(firestore, credentials);
+  const [boothSnapshot, secrets] = await readAsAgent(firestore, credentials, [
+    refs.booth,
+    refs.secrets,
+  ]);
+  const booth = boothSnapshot.data();
+  if (!booth) throw new AgentError('invalidToken', 'agentToken belongs to a deleted booth');
+
+  // A booth's events never overlap, so the order of their ends is the order of their starts.
+  const { docs } = await refs.events
+    .where('endsAt', '>', Timestamp.fromMillis(clock.now()))
+    .orderBy('endsAt')
+    .limit(CONFIG_MAX_EVENT_COUNT)
+    .get();
+
+  return {
+    name: booth.name,
+    counterVisible: booth.counterVisible,
+    counterLabel: booth.counterLabel,
+    counterBaseline: booth.counterBaseline,
+    lockEnforced: booth.lockEnforced,
+    lockImage: await getRemoteImage(dependencies, booth.lockImageKey),
+    shutdownPinHash: secrets.data()?.shutdownPinHash ?? null,
+    staffPinHash: secrets.data()?.staffPinHash ?? null,
+    events: docs.map((snapshot) => {
+      const { name, startsAt, endsAt, timeZone } = snapshot.data();
+      return {
+        id: snapshot.id,
+        name,
+        startsAt: startsAt.toDate().toISOString(),
+        endsAt: endsAt.toDate().toISOString(),
+        timeZone,
+      };
+    }),
+    serverTime: new Date(clock.now()).toISOString(),
+  };
+}

@@ -1,0 +1,30 @@
+import type { CallableRequest, CallableResponse } from '@boothline/domain';
+
+import { requireOwner } from '../accounts/membership';
+import { queueLockRefresh } from '../commands/lockRefresh';
+import { requireUnchanged, retryOnConflict } from '../database/conflicts';
+import { getCollection } from '../database/references';
+import type { Dependencies } from '../dependencies';
+import type { Caller } from '../requests/defineCallable';
+
+/** Also succeeds if the event does not exist, so that a call can be repeated. */
+export async function deleteEvent(
+  { firestore }: Dependencies,
+  { eventId }: CallableRequest<'deleteEvent'>,
+  caller: Caller,
+): Promise<CallableResponse<'deleteEvent'>> {
+  const { orgId, userId } = await requireOwner(firestore, caller);
+
+  await retryOnConflict(async () => {
+    const snapshot = await getCollection(firestore, orgId, 'events').doc(eventId).get();
+    const event = snapshot.data();
+    if (!event) return;
+
+    const batch = firestore.batch().delete(snapshot.ref, requireUnchanged(snapshot));
+    for (const boothId of event.boothIds) {
+      queueLockRefresh(firestore, batch, { orgId, boothId }, userId);
+    }
+    await batch.commit();
+  });
+  return {};
+}

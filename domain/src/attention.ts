@@ -11,6 +11,7 @@ export type PrinterIssue = 'printerError' | 'paperLow' | 'ribbonLow';
 export function getPrinterIssue(printer: PrinterReport, thresholdPct: number): PrinterIssue | null {
   const isLow = (levelPct: number | null): boolean =>
     levelPct !== null && getLevelSeverity(levelPct, thresholdPct) === 'critical';
+  if (printer.isUnreadable) return null;
   if (printer.error !== null) return 'printerError';
   if (isLow(printer.paperPct)) return 'paperLow';
   return isLow(printer.ribbonPct) ? 'ribbonLow' : null;

@@ -95,3 +95,14 @@ test('the count never falls, for any sequence of reports', () => {
     ),
   );
 });
+
+test('continues after a swap to another model when neither has a serial number', () => {
+  const reports = [{ totalPrints: 500 }, { model: 'CY-02', totalPrints: 30_000 }];
+
+  expect(
+    replayReports(
+      reports.map((report) => ({ ...report, serialNumber: undefined })),
+      488,
+    ),
+  ).toEqual([12, 12]);
+});

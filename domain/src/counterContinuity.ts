@@ -25,10 +25,13 @@ export function mergePrinterReport(
 export function getContinuedBaseline(
   counterBaseline: number,
   previous: PrinterReport | undefined,
-  { totalPrints, serialNumber }: PrinterReport,
+  { totalPrints, serialNumber, model }: PrinterReport,
 ): number {
   if (!previous || previous.totalPrints === null || totalPrints === null) return counterBaseline;
-  const isSameCount = serialNumber === previous.serialNumber && totalPrints >= previous.totalPrints;
-  if (isSameCount) return counterBaseline;
+  // Without a serial number, only another model reveals a swap.
+  const isSamePrinter =
+    serialNumber === previous.serialNumber &&
+    (serialNumber !== undefined || model === previous.model);
+  if (isSamePrinter && totalPrints >= previous.totalPrints) return counterBaseline;
   return totalPrints - getCounterValue(previous.totalPrints, counterBaseline);
 }

@@ -61,6 +61,20 @@ test('a tapped notification opens its booth and marks its alerts read', async ()
   expect(sources.alerts.data[0].readAt).not.toBeNull();
 });
 
+test('a sign-out without a network invalidates the token once the network is back', async () => {
+  const consoleWarn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+  const { pushDevice, sources } = await launchApp(createFake('granted'));
+  const unregisterDevice = jest
+    .spyOn(pushDevice, 'unregister')
+    .mockRejectedValueOnce(new Error('offline'));
+  await applyChange(() => sources.userId.emit(null));
+
+  await applyChange(() => sources.network.emit(true));
+
+  expect(unregisterDevice).toHaveBeenCalledTimes(2);
+  consoleWarn.mockRestore();
+});
+
 test('signing out removes the token from the server and from the phone', async () => {
   const { pushDevice, services } = await launchApp(createFake('granted'));
   const unregisterDevice = jest.spyOn(pushDevice, 'unregister');

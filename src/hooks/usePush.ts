@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import type { RootStackParamList } from '../navigation/routes';
 import { useServices } from '../providers/ServicesProvider';
 import type { PushPermission } from '../services/push/pushDevice';
+import { cancelPushRemoval } from '../services/push/pushRemoval';
 import { withTimeout } from '../services/withTimeout';
 import { useIsOffline } from './useConnection';
 import { useSession } from './useSession';
@@ -21,7 +22,7 @@ export interface Push {
 
 /** Registers this phone once permission is granted. It never asks for permission by itself. */
 export function usePush(): Push {
-  const { pushDevice, pushRegistration } = useServices();
+  const { pushDevice, pushRegistration, storage } = useServices();
   const queryClient = useQueryClient();
   const isOffline = useIsOffline();
   const { data: permission } = useQuery({
@@ -30,7 +31,11 @@ export function usePush(): Push {
   });
   const registration = useQuery({
     queryKey: ['pushRegistration', useSession().userId],
-    queryFn: () => withTimeout(pushRegistration.register()).then(() => true),
+    async queryFn() {
+      await withTimeout(pushRegistration.register());
+      await cancelPushRemoval({ storage });
+      return true;
+    },
     enabled: permission === 'granted' && !isOffline,
     retry: REGISTRATION_RETRY_COUNT,
     retryOnMount: false,

@@ -146,7 +146,7 @@ export const strings = {
     title: 'Printer',
     paper: 'Paper',
     ribbon: 'Ribbon',
-    printsLeft: 'prints left',
+    printsLeft: (count: number | null): string => (count === 1 ? 'print left' : 'prints left'),
     none: 'No printer reported',
     noneMessage: 'Choose the printer on the booth’s setup page to see its paper and ribbon.',
     unknownModel: 'Unknown model',

@@ -4,6 +4,7 @@ import {
   getCounterValue,
   HOUR_MS,
   MINUTE_MS,
+  type PrinterReport,
   SECOND_MS,
 } from '@boothline/domain';
 import { differenceInCalendarDays, format, isSameDay } from 'date-fns';
@@ -22,6 +23,11 @@ export function formatCounter(booth: Booth, totalPrints: number | null): string 
   return formatCount(
     totalPrints === null ? null : getCounterValue(totalPrints, booth.counterBaseline),
   );
+}
+
+/** Returns "56", or "~56" for an estimate. */
+export function formatRemainingPrints({ remainingPrints, isEstimated }: PrinterReport): string {
+  return `${isEstimated && remainingPrints !== null ? '~' : ''}${formatCount(remainingPrints)}`;
 }
 
 export function formatUnreadCount(count: number): string {

@@ -177,3 +177,11 @@ test('reports the count of a booth whose printer no source finds', async () => {
   expect(await monitor.readPrinter()).toMatchObject({ totalPrints: 3, paperPct: null });
   expect(await monitor.readPrinter()).not.toHaveProperty('isUnreadable');
 });
+
+test('does not report an error-free printer while the spooler cannot be read', async () => {
+  const spooler = new FakeScanner();
+  spooler.scanPrinters.mockRejectedValue(new Error('timeout'));
+  const { monitor, submitPrint } = await startMonitor({ spooler });
+  submitPrint(3);
+  expect(await monitor.readPrinter()).toBeNull();
+});

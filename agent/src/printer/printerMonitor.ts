@@ -27,6 +27,8 @@ import { isPhotoPrinter } from './selectPrinter';
 export const OVERVIEW_SCAN_PERIOD_MS = 10 * SECOND_MS;
 
 const LIFE_COUNTER_SOURCE_IDS: (SourceId | undefined)[] = ['statusFile', 'usb'];
+/** The sources whose total is the agent's own count. */
+const COUNTED_SOURCE_IDS: SourceId[] = ['spooler', 'cups'];
 
 export interface PrinterOverview {
   choice: PrinterChoice;
@@ -120,7 +122,9 @@ export class PrinterMonitor extends ChangeEmitter implements PrinterSource {
     const totalPrints = counter.getTotal();
     if (!report) {
       // With no printer to read, the prints of the booth software still feed the counter.
-      const canCount = totalPrints > 0 && !this.getActiveSource()?.getScan()?.problem;
+      const canCount =
+        totalPrints > 0 &&
+        !COUNTED_SOURCE_IDS.some((id) => this.sources.get(id)?.getScan()?.problem);
       return canCount ? { ...createReport({ model: '' }), totalPrints } : null;
     }
     if (sourceId !== 'spooler' || report.isUnreadable) return { ...report, totalPrints };

@@ -13,10 +13,14 @@ function omitUndefined<Fields extends object>(fields: Fields): Fields {
 /** Returns the PrinterStatus that replaces `stored`, or null if the heartbeat changes nothing. */
 export function getChangedPrinterStatus(
   stored: PrinterStatus<Timestamp> | undefined,
-  { boothId, printer }: HeartbeatRequest,
+  { boothId, printer, state }: HeartbeatRequest,
   now: Timestamp,
 ): PrinterStatus<Timestamp> | null {
-  if (!printer) return null;
+  if (!printer) {
+    // A booth that no longer finds its printer keeps its last levels, marked as not current.
+    const isNewlyMissing = stored && !stored.isUnreadable && state !== 'offline';
+    return isNewlyMissing ? { ...stored, isUnreadable: true, updatedAt: now } : null;
+  }
   const status = { ...omitUndefined(mergePrinterReport(stored, printer)), boothId, updatedAt: now };
   return isDeepStrictEqual({ ...stored, updatedAt: now }, status) ? null : status;
 }

@@ -134,3 +134,12 @@ test('answers a stale heartbeat with the sequence to exceed', async ({ agent }) 
   await agent.sendHeartbeat({ sequence: 7 });
   expect((await agent.sendHeartbeat({ sequence: 3 })).body.lastSequence).toBe(7);
 });
+
+test('marks the levels of a printer that is no longer reported as not current', async ({
+  agent,
+}) => {
+  await agent.sendHeartbeat({ printer: TEST_PRINTER });
+  await agent.sendHeartbeat({ printer: null });
+
+  expect((await agent.printerStatusRef.get()).get('isUnreadable')).toBe(true);
+});

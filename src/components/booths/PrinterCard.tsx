@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { usePrinterStatus } from '../../hooks/useBooth';
 import { strings } from '../../locales/en';
-import { formatCount } from '../../locales/format';
+import { formatRemainingPrints } from '../../locales/format';
 import { Card } from '../ui/Card';
 import { ListGroup, ListRow } from '../ui/List';
 import { Notice } from '../ui/Notice';
@@ -41,6 +41,7 @@ export function PrinterCard({
   }
 
   const errorText = getPrinterErrorText(printer);
+  const isCurrent = !isStale && !printer.isUnreadable;
   const levelNote = getLevelNote(printer, isStale);
   return (
     <Card className="gap-3">
@@ -52,19 +53,18 @@ export function PrinterCard({
           <Text variant="heading">{getPrinterName(printer)}</Text>
         </View>
         <View accessible className="items-end">
-          <Text variant="title" isTabular color={isStale ? 'secondary' : 'content'}>
-            {printer.isEstimated && printer.remainingPrints !== null && '~'}
-            {formatCount(printer.remainingPrints)}
+          <Text variant="title" isTabular color={isCurrent ? 'content' : 'secondary'}>
+            {formatRemainingPrints(printer)}
           </Text>
           <Text variant="caption" color="secondary">
-            {strings.printer.printsLeft}
+            {strings.printer.printsLeft(printer.remainingPrints)}
           </Text>
         </View>
       </View>
       <PrinterLevels printer={printer} isStale={isStale} />
       {errorText && (
         <Notice
-          tone={isStale ? 'neutral' : 'danger'}
+          tone={isCurrent ? 'danger' : 'neutral'}
           icon="alert-circle"
           title={errorText.title}
           message={errorText.advice}

@@ -14,7 +14,7 @@ interface PrinterLevelsProps {
 export function PrinterLevels({ printer, isStale }: PrinterLevelsProps): ReactElement {
   const meterProps = {
     thresholdPct: useThresholdPct(),
-    isStale,
+    isStale: isStale || printer.isUnreadable === true,
     isEstimated: printer.isEstimated ?? false,
   };
   return (

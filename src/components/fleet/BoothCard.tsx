@@ -12,7 +12,7 @@ import { useBooth, usePrinterStatus } from '../../hooks/useBooth';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
-import { formatAge, formatCounter } from '../../locales/format';
+import { formatAge, formatCounter, formatRemainingPrints } from '../../locales/format';
 import { OnlineDot, StatusBadge } from '../booths/BoothStatus';
 import { PrinterLevels } from '../booths/PrinterLevels';
 import { CARD_CLASS_NAME } from '../ui/Card';
@@ -79,14 +79,20 @@ export const BoothCard = memo(function BoothCard({
         <StatusBadge status={status} />
       </View>
       {printer && (
-        <View className="flex-row items-center gap-4">
+        <View className="flex-row items-end gap-4">
           {booth.counterVisible && <PrintCounter booth={booth} printer={printer} />}
-          <View className="flex-1">
+          <View className="flex-1 gap-1">
             <PrinterLevels printer={printer} isStale={!isOnline || isAppOffline} />
+            {printer.remainingPrints !== null && (
+              <Text
+                variant="caption"
+                color="secondary"
+              >{`${formatRemainingPrints(printer)} ${strings.printer.printsLeft(printer.remainingPrints)}`}</Text>
+            )}
           </View>
         </View>
       )}
-      {isOnline && printer?.error ? (
+      {isOnline && printer?.error && !printer.isUnreadable ? (
         <View className="flex-row items-center gap-2 rounded-xl bg-dangerTint px-3 py-2">
           <Icon name="alert-circle" color="danger" size={17} />
           <Text variant="captionStrong" color="danger" numberOfLines={2} className="flex-1">

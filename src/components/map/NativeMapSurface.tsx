@@ -39,26 +39,32 @@ export function NativeMapSurface({
 }: MapSurfaceProps): ReactElement {
   const mapRef = useRef<MapView>(null);
   const theme = useIsDarkTheme() ? 'dark' : 'light';
-  const [initialRegion] = useState(targetRegion);
+  const [firstTarget] = useState(targetRegion);
+  const [visibleRegion, setVisibleRegion] = useState(targetRegion);
 
   useEffect(() => {
-    if (targetRegion !== initialRegion) mapRef.current?.animateToRegion(targetRegion);
-  }, [targetRegion, initialRegion]);
+    if (targetRegion !== firstTarget) mapRef.current?.animateToRegion(targetRegion);
+  }, [targetRegion, firstTarget]);
 
   return (
     <MapView
+      // Android reads the theme only when it creates the map.
+      key={theme}
       ref={mapRef}
       style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
+      initialRegion={visibleRegion}
       userInterfaceStyle={theme}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
       moveOnMarkerPress={false}
-      onRegionChangeComplete={(region) => onRegionChange(region)}
+      onRegionChangeComplete={(region) => {
+        setVisibleRegion(region);
+        onRegionChange(region);
+      }}
     >
       {markers.map((marker) => (
-        <NativeMarker key={`${theme}/${marker.key}`} marker={marker} />
+        <NativeMarker key={marker.key} marker={marker} />
       ))}
     </MapView>
   );

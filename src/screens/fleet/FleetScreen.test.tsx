@@ -38,13 +38,15 @@ test('offers staff no way to add a booth', async () => {
   expect(screen.queryByRole('button', { name: 'Add Booth' })).toBeNull();
 });
 
-test('a card shows the state, the counter and both levels', async () => {
+test('a card shows the state, the counter, both levels and the prints left', async () => {
   await renderApp({
     booths: [createBooth({ counterBaseline: 156 })],
     printerStatuses: [createPrinterStatus()],
   });
 
-  expect(getButton(/Mirror 1/)).toHaveTextContent(/Idle.*344Prints.*Paper64%.*Ribbon63%/);
+  expect(getButton(/Mirror 1/)).toHaveTextContent(
+    /Idle.*344Prints.*Paper64%.*Ribbon63%256 prints left/,
+  );
 });
 
 test('search ignores letter case and accents', async () => {

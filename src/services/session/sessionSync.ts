@@ -4,6 +4,7 @@ import type { SessionStore } from '../../stores/sessionStore';
 import type { Session } from '../auth/authService';
 import { clearOfflineCache } from '../cache/offlineCache';
 import type { Services } from '../createServices';
+import { completePushRemoval, requestPushRemoval } from '../push/pushRemoval';
 import type { Unsubscribe } from '../subscription';
 
 const SESSION_STORAGE_KEY = 'cache/v1/session';
@@ -12,10 +13,8 @@ const SESSION_STORAGE_KEY = 'cache/v1/session';
  * Keeps `store` in step with Firebase. The stored session opens the app first, because Firebase
  * waits for the network before it reports a user.
  */
-export function startSessionSync(
-  { auth, pushDevice, storage }: Services,
-  store: SessionStore,
-): Unsubscribe {
+export function startSessionSync(services: Services, store: SessionStore): Unsubscribe {
+  const { auth, device, storage } = services;
   let isStopped = false;
   let unsubscribeFromUserId: Unsubscribe | undefined;
   let unsubscribeFromSession: Unsubscribe | undefined;
@@ -35,7 +34,7 @@ export function startSessionSync(
   function handleUserId(userId: string | null): void {
     unsubscribeFromSession?.();
     if (userId !== getCurrentSession()?.userId) {
-      if (getCurrentSession()) pushDevice.unregister().catch(console.warn);
+      if (getCurrentSession()) requestPushRemoval(services).catch(console.warn);
       store.setState({ status: userId ? 'loadingAccount' : 'signedOut' }, true);
       clearOfflineCache(storage).catch(console.warn);
     }
@@ -53,8 +52,14 @@ export function startSessionSync(
       if (!isStopped) unsubscribeFromUserId = auth.subscribeToUserId(handleUserId);
     });
 
+  const unsubscribeFromNetwork = device.subscribeToNetwork((isConnected) => {
+    const isSignedOut = store.getState().status !== 'signedIn';
+    if (isConnected && isSignedOut) completePushRemoval(services).catch(console.warn);
+  });
+
   return () => {
     isStopped = true;
+    unsubscribeFromNetwork();
     unsubscribeFromUserId?.();
     unsubscribeFromSession?.();
   };

@@ -81,3 +81,9 @@ test('yields a valid report whatever the fields hold', () => {
     }),
   );
 });
+
+test('reads the working printer beside a malformed entry', () => {
+  const entries = [{ Status: '' }, { Model: 'DS620', Status: 'STATUS_OK', MediaRemaining: 6 }];
+  const printers = parseStatusFile(Buffer.from(JSON.stringify(entries)));
+  expect(printers.map(({ report }) => report.remainingPrints)).toEqual([6]);
+});

@@ -81,11 +81,12 @@ function convertEntry(entry: Entry, index: number): FoundPrinter {
 /** Returns null if `bytes` is not a complete status file that lists a printer. */
 export function parseStatusFile(bytes: Uint8Array): FoundPrinter[] | null {
   try {
-    return z
-      .array(entrySchema)
-      .min(1)
-      .parse(JSON.parse(decodeText(bytes)))
-      .map(convertEntry);
+    // A malformed entry, such as a spare's, must not hide the other printers.
+    const entries = z
+      .array(entrySchema.nullable().catch(null))
+      .parse(JSON.parse(decodeText(bytes)));
+    const printers = entries.flatMap((entry, index) => (entry ? [convertEntry(entry, index)] : []));
+    return printers.length > 0 ? printers : null;
   } catch {
     return null;
   }

@@ -103,7 +103,8 @@ export async function queryUsbPrinter(
     model: model.name,
     fault: getStatusFault(status),
     levels: await queryLevels(model, queryNumber),
-    lifeCount: await queryNumber('lifeCount'),
+    // A false zero would later count the printer's whole life as new prints.
+    lifeCount: (await queryNumber('lifeCount')) || null,
     serialNumber: (await sendQuery(channel, 'serialNumber', signal)) ?? undefined,
   });
 }

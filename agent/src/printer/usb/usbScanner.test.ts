@@ -5,7 +5,7 @@ import { SimulatedUsbPrinter } from '../../../../dev/booths/simulatedUsbPrinter'
 import { FakeScanner } from '../../testing/fakeScanner';
 import { getFault } from '../printerReports';
 import { USB_MODELS } from './queryUsbPrinter';
-import { UsbScanner } from './usbScanner';
+import { MAX_SKIPPED_SCAN_COUNT, UsbScanner } from './usbScanner';
 
 const CX02 = {
   usbId: '1343:000a',
@@ -112,6 +112,21 @@ test("keeps the levels and takes the queue's error while a job is stuck", async 
   queue.jobCount = 1;
   queue.printers = [{ model: 'CX-02', fault: getFault('paperJam') }];
   expect(await scanReport()).toMatchObject({ remainingPrints: 100, errorCode: 'paperJam' });
+});
+
+test("takes the error of any of the printer's queues", async () => {
+  const { queue, scanReport } = createScanner();
+  await scanReport();
+  queue.jobCount = 1;
+  queue.printers = [{ model: 'CX-02 Strips' }, { model: 'CX-02', fault: getFault('paperJam') }];
+  expect(await scanReport()).toMatchObject({ errorCode: 'paperJam' });
+});
+
+test('stops reporting levels that a forgotten job has frozen', async () => {
+  const { queue, scanReport } = createScanner();
+  queue.jobCount = 1;
+  for (let index = 0; index < MAX_SKIPPED_SCAN_COUNT; index++) await scanReport();
+  await expect(scanReport()).rejects.toThrow('waiting for minutes');
 });
 
 test('times out and closes the channel of a printer that does not answer', async () => {

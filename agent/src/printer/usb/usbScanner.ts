@@ -12,6 +12,10 @@ import { discardInput } from './usbProtocol';
 
 export const USB_QUERY_TIMEOUT_MS = 2 * SECOND_MS;
 
+/** Five minutes of scans. After that, levels that a queued job keeps frozen count as unknown. */
+export const MAX_SKIPPED_SCAN_COUNT = 60;
+
+const QUEUE_BUSY_TEXT = 'A print job has been waiting for minutes, so the printer cannot be asked.';
 const NO_ANSWER_TEXT = 'The printer did not answer over USB.';
 const NO_ACCESS_TEXT = 'This user is not allowed to use the printer’s USB connection.';
 
@@ -19,6 +23,7 @@ const NO_ACCESS_TEXT = 'This user is not allowed to use the printer’s USB conn
 export class UsbScanner implements PrinterScanner {
   readonly intervalMs = 5 * SECOND_MS;
   private printers: FoundPrinter[] = [];
+  private skippedScanCount = 0;
   /** Stays true after a timeout for as long as the system blocks a read. */
   private isChannelOpen = false;
   /** A query failed, so the printer may still hold its response. */
@@ -36,8 +41,11 @@ export class UsbScanner implements PrinterScanner {
       const model = USB_MODELS[usbId];
       if (!model) continue;
       const queueState = await this.queue?.scanPrinters();
-      if (queueState && queueState.jobCount !== 0)
+      if (queueState && queueState.jobCount !== 0) {
+        this.skippedScanCount += 1;
         return { printers: this.applyQueueFault(queueState) };
+      }
+      this.skippedScanCount = 0;
       const report = await this.queryWithTimeout(path, model);
       printers.push({ name: [model.name, report.serialNumber].join(' ').trim(), report });
     }
@@ -47,8 +55,16 @@ export class UsbScanner implements PrinterScanner {
 
   /** A job stays queued while the printer is jammed or empty, so the queue must tell of that. */
   private applyQueueFault(queueState: PrintQueueState): FoundPrinter[] {
-    const queued = selectPrinter(queueState.printers.filter(isPhotoPrinter), {});
-    if (!queued?.report.error) return this.printers;
+    // One printer can have several queues, and the job may be stuck in any of them.
+    const photoQueues = queueState.printers.filter(isPhotoPrinter);
+    const queued =
+      photoQueues.find(
+        ({ report }) => report.error !== null && report.errorCode !== 'disconnected',
+      ) ?? selectPrinter(photoQueues, {});
+    if (!queued?.report.error) {
+      if (this.skippedScanCount > MAX_SKIPPED_SCAN_COUNT) throw new OperatorError(QUEUE_BUSY_TEXT);
+      return this.printers;
+    }
     if (this.printers.length === 0) return [queued];
     const { error, errorCode } = queued.report;
     return this.printers.map(({ name, report }) => ({

@@ -5,6 +5,7 @@ import {
   COUNTER_LABEL_MAX_LENGTH,
   OFFLINE_TIMEOUT_MS,
   ORGANIZATION_NAME_MAX_LENGTH,
+  UNLOCK_MAX_MINUTES,
 } from '@boothline/domain';
 import { deleteField, serverTimestamp } from 'firebase/firestore';
 import { beforeAll, describe, expect, test } from 'vitest';
@@ -31,6 +32,9 @@ describe.each([
   { path: `${ORG}/booths/booth`, readers: MEMBERS, listers: MEMBERS },
   { path: `${ORG}/printerStatuses/booth`, readers: MEMBERS, listers: MEMBERS },
   { path: `${ORG}/commands/command`, readers: MEMBERS, listers: MEMBERS },
+  { path: `${ORG}/events/event`, readers: MEMBERS, listers: MEMBERS },
+  { path: `${ORG}/messages/message`, readers: MEMBERS, listers: MEMBERS },
+  { path: `${ORG}/images/image`, readers: [], listers: [] },
   { path: `${ORG}/boothSecrets/booth`, readers: [], listers: [] },
   { path: 'signInCodes/code', readers: [], listers: [] },
   { path: 'pairingCodes/code', readers: [], listers: [] },
@@ -95,13 +99,16 @@ describe.each([
   });
 });
 
-describe("a booth's counter", () => {
+describe("a booth's settings", () => {
   const updateBooth = (fields) => (client) => client.doc(`${ORG}/booths/booth`).update(fields);
 
   test.each([
     { counterVisible: false },
     { counterLabel: 'x'.repeat(COUNTER_LABEL_MAX_LENGTH) },
     { counterBaseline: 500 },
+    { lockEnforced: true },
+    { lockImageKey: `${ORG}/lock/image.jpg` },
+    { lockImageKey: null },
     { counterBaseline: -5, counterLabel: 'Photos taken', counterVisible: true },
   ])('accepts %j from the owner only', async (fields) => {
     expect(await getAllowedRoles(updateBooth(fields))).toEqual(['owner']);
@@ -115,6 +122,13 @@ describe("a booth's counter", () => {
     { counterLabel: 'x'.repeat(COUNTER_LABEL_MAX_LENGTH + 1) },
     { counterBaseline: 1.5 },
     { counterBaseline: null },
+    { lockEnforced: 'yes' },
+    { lockImageKey: `${ORG}-other/lock/image.jpg` },
+    { lockImageKey: `${ORG}/message/image.jpg` },
+    { lockImageKey: `${ORG}/lock/../image.jpg` },
+    { lockImageKey: deleteField() },
+    { pinEnabled: true },
+    { unlockedUntil: null },
     { counterBaseline: 1, isConnectionLost: true },
   ])('refuses %j', async (fields) => {
     expect(await isAllowedForOwner(updateBooth(fields))).toBe(false);
@@ -156,7 +170,26 @@ describe('creating a command', () => {
     expect(await canAdd({ type })).toBe(true);
   });
 
+  test('accepts a lockRefresh for an offline booth from members', async () => {
+    const refresh = { boothId: 'offline', type: 'lockRefresh', expiresAt: null };
+
+    expect(await getAllowedRoles((client, role) => addCommand(client, role, refresh))).toEqual(
+      MEMBERS,
+    );
+  });
+
+  test.each([1, UNLOCK_MAX_MINUTES])('accepts unlockMinutes %i', async (unlockMinutes) => {
+    expect(await canAdd({ payload: { unlockMinutes } })).toBe(true);
+  });
+
   test.each([
+    { payload: { unlockMinutes: 0 } },
+    { payload: { unlockMinutes: 1.5 } },
+    { payload: { unlockMinutes: UNLOCK_MAX_MINUTES + 1 } },
+    { payload: { unlockMinutes: 30 }, type: 'stop' },
+    { type: 'lockRefresh' },
+    { type: 'lockRefresh', expiresAt: null, boothId: 'foreign' },
+    { type: 'lockRefresh', expiresAt: null, payload: { unlockMinutes: 30 } },
     { boothId: 'offline' },
     { boothId: 'overdue' },
     { boothId: 'foreign' },

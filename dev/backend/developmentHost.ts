@@ -63,7 +63,7 @@ export interface DevelopmentHost {
 }
 
 /** firebase-admin finds emulators through the environment, so a process can use only one set. */
-async function connectAdminApp({ authHost, firestoreHost }: EmulatorHosts): Promise<App> {
+export async function connectAdminApp({ authHost, firestoreHost }: EmulatorHosts): Promise<App> {
   Object.assign(process.env, getLoopbackEnvironment(await getFreePort()), {
     FIREBASE_CONFIG: JSON.stringify({ projectId: PROJECT_ID }),
     FIREBASE_AUTH_EMULATOR_HOST: authHost,

@@ -19,6 +19,8 @@ export type BoothSetup = Pick<
 export interface FleetBoothSnapshot extends SimulatedBoothSnapshot {
   isSoftwareRunning: boolean;
   isLaunchFailing: boolean;
+  /** Null without power, or if the fleet has no `displayPageDirectory`. */
+  displayUrl: string | null;
 }
 
 export interface SimulatedFleet {
@@ -49,6 +51,7 @@ function getSnapshot({ booth, controls }: FleetEntry): FleetBoothSnapshot {
     ...snapshot,
     isSoftwareRunning: snapshot.state === 'running',
     isLaunchFailing: controls.isLaunchFailing ?? false,
+    displayUrl: booth.getDisplayUrl(),
   };
 }
 
@@ -66,6 +69,7 @@ function getRecord(entry: FleetEntry): BoothRecord {
 export async function openSimulatedFleet(
   serverUrl: string,
   stateDirectory: string,
+  displayPageDirectory?: string,
 ): Promise<SimulatedFleet> {
   const fleetPath = path.join(stateDirectory, 'fleet.json');
   const entries: FleetEntry[] = [];
@@ -76,6 +80,7 @@ export async function openSimulatedFleet(
     const booth = await createSimulatedBooth({
       ...record.setup,
       serverUrl,
+      displayPageDirectory,
       stateDirectory: path.join(stateDirectory, record.directoryName),
     });
     await applyControls(booth, record.controls);

@@ -1,5 +1,7 @@
 import path from 'node:path';
 
+import { buildDisplayPage } from '@boothline/agent/src/display/buildDisplayPage';
+
 import { type Backend, startBackend } from '../backend/backend';
 import type { Inbox } from '../backend/inbox';
 import { createConsoleRoutes } from '../console/consoleRoutes';
@@ -10,6 +12,7 @@ import { AUTH_PORT, FIRESTORE_PORT, HOST_PORT } from './ports';
 import { openWorkingData } from './workingData';
 
 const DATA_DIRECTORY = path.resolve(__dirname, '../../.dev-data');
+const DISPLAY_PAGE_DIRECTORY = path.join(DATA_DIRECTORY, 'display-page');
 const MAIL_CHECK_INTERVAL_MS = 200;
 
 export interface DevelopmentServices {
@@ -29,7 +32,11 @@ function printNewEmails(inbox: Inbox): void {
 
 async function startDemoFleet(backend: Backend, stateDirectory: string): Promise<SimulatedFleet> {
   const addresses = { hostUrl: backend.url, ...backend.emulators };
-  const fleet = await seedDemoCompany({ addresses, stateDirectory });
+  const fleet = await seedDemoCompany({
+    addresses,
+    stateDirectory,
+    displayPageDirectory: DISPLAY_PAGE_DIRECTORY,
+  });
   await seedStaffMember(backend, DEMO_OWNER_EMAIL, DEMO_STAFF_EMAIL);
   return fleet;
 }
@@ -41,6 +48,7 @@ export async function startDevelopmentServices(options: {
 }): Promise<DevelopmentServices> {
   const { listenHost, isSeeded } = options;
   const data = openWorkingData(path.join(DATA_DIRECTORY, isSeeded ? 'demo' : 'backend'));
+  await buildDisplayPage(DISPLAY_PAGE_DIRECTORY);
   const backend = await startBackend({
     host: listenHost,
     authPort: AUTH_PORT,
@@ -53,7 +61,7 @@ export async function startDevelopmentServices(options: {
   try {
     const fleet = isSeeded
       ? await startDemoFleet(backend, data.boothsDirectory)
-      : await openSimulatedFleet(backend.agentUrl, data.boothsDirectory);
+      : await openSimulatedFleet(backend.agentUrl, data.boothsDirectory, DISPLAY_PAGE_DIRECTORY);
     backend.app.use('/dev', createConsoleRoutes(fleet));
     printNewEmails(backend.inbox);
     return {

@@ -6,6 +6,8 @@ export interface DemoBooth extends BoothSetup {
   name: string;
   /** The command that takes the booth to its demo state after pairing. */
   command?: CommandType;
+  shutdownPin?: string;
+  lockEnforced?: boolean;
 }
 
 /** `rollCapacity` is the number of 4x6 prints on one roll. */
@@ -40,11 +42,13 @@ export function createPrinterReport(
   };
 }
 
+const DEMO_SHUTDOWN_PIN = '1234';
 const SHARED_VENUE = { lat: 51.5245, lng: -0.0786 };
 
 export const DEMO_BOOTHS: DemoBooth[] = [
   {
     name: 'Mirror 1',
+    shutdownPin: DEMO_SHUTDOWN_PIN,
     isSoftwareRunning: true,
     printer: createPrinterReport('DS620', 14, 344),
     location: { lat: 51.5074, lng: -0.1657 },
@@ -62,7 +66,13 @@ export const DEMO_BOOTHS: DemoBooth[] = [
     printer: createPrinterReport('DS-RX1HS', 71, 207),
     location: { lat: 51.4826, lng: -0.0077 },
   },
-  { name: 'Retro Box', command: 'stop', printer: createPrinterReport('QW410', 96, 6) },
+  {
+    name: 'Retro Box',
+    command: 'stop',
+    shutdownPin: DEMO_SHUTDOWN_PIN,
+    lockEnforced: true,
+    printer: createPrinterReport('QW410', 96, 6),
+  },
   {
     name: 'Studio',
     printer: { ...createPrinterReport('CY-02', 27, 1211), isEstimated: true },

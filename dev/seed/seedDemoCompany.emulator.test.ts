@@ -48,7 +48,7 @@ it('leaves six booths in their demo states', async () => {
     'Mirror 1': 'running',
     'Classic 2': 'offline',
     'Open Air': 'running',
-    'Retro Box': 'stopped',
+    'Retro Box': 'locked',
     Studio: 'idle',
     'Glam Booth': 'running',
   });
@@ -72,6 +72,21 @@ it('has the alerts that those reports raise', async () => {
     'Mirror 1: paper low',
     'Mirror 1: ribbon low',
   ]);
+});
+
+it('has two events in progress', async () => {
+  const now = Date.now();
+  const liveEvents = (await listDocuments('events')).filter(
+    ({ startsAt, endsAt }) => startsAt.toMillis() <= now && now < endsAt.toMillis(),
+  );
+
+  expect(liveEvents.map(({ name }) => name).sort()).toEqual(['Garden Wedding', 'Summer Gala']);
+});
+
+it('turns on the shutdown PIN of two booths', async () => {
+  const booths = (await listDocuments('booths')).filter(({ pinEnabled }) => pinEnabled);
+
+  expect(booths.map(({ name }) => name).sort()).toEqual(['Mirror 1', 'Retro Box']);
 });
 
 it('locates five booths at four spots', async () => {

@@ -15,6 +15,7 @@ import {
 } from '../backend/operatorClient';
 import { openSimulatedFleet, type SimulatedFleet } from '../console/simulatedFleet';
 import { DEMO_BOOTHS, type DemoBooth } from './demoBooths';
+import { createDemoEvents } from './demoEvents';
 
 export const DEMO_COMPANY_NAME = 'Golden Hour Booths';
 export const DEMO_OWNER_EMAIL = 'owner@boothline.test';
@@ -26,6 +27,8 @@ export interface DemoCompanyOptions {
   /** Holds the simulated booths. If it already has some, they are started and nothing is seeded. */
   stateDirectory: string;
   ownerEmail?: string;
+  /** The output of `buildDisplayPage`. Without it, the booths serve no display. */
+  displayPageDirectory?: string;
 }
 
 /** Polls a count, because the emulator can leave a listener stale if it races with the write. */
@@ -47,37 +50,50 @@ function waitForDocument(
   });
 }
 
+async function lockBooth(owner: OperatorClient, boothId: string): Promise<void> {
+  const booth = doc(owner.firestore, getCollectionPath(owner.orgId, 'booths'), boothId);
+  await updateDoc(booth, { lockEnforced: true });
+  await owner.sendCommand(boothId, 'lockRefresh');
+  await waitForDocument(owner, 'booths', { __name__: boothId, state: 'locked' });
+}
+
 async function seedBooth(
   owner: OperatorClient,
   fleet: SimulatedFleet,
-  { name, command, ...setup }: DemoBooth,
-): Promise<void> {
+  { name, command, shutdownPin, lockEnforced, ...setup }: DemoBooth,
+): Promise<string> {
   const { code } = await owner.call('createPairingCode', {});
   const boothId = await fleet.pairBooth(code, name, setup);
   await waitForDocument(owner, 'printerStatuses', { boothId });
-  if (!command) return;
-
-  await owner.sendCommand(boothId, command);
-  await waitForDocument(owner, 'commands', { boothId, status: 'done' });
+  if (command) {
+    await owner.sendCommand(boothId, command);
+    await waitForDocument(owner, 'commands', { boothId, type: command, status: 'done' });
+  }
   // The simulated PC would take a few more seconds, and be saved as on by a stop in between.
   if (command === 'shutdown') await fleet.updateBooth(boothId, { isPoweredOn: false });
+  if (shutdownPin) await owner.call('setBoothPin', { boothId, kind: 'shutdown', pin: shutdownPin });
+  if (lockEnforced) await lockBooth(owner, boothId);
+  return boothId;
 }
 
 /**
- * Creates the demo company as its owner would: by signing in, pairing booths and sending commands.
+ * Creates the demo company as its owner would: by pairing booths, setting them up and booking them.
  * Resolves once the server has every booth's state. The caller stops the returned fleet.
  */
 export async function seedDemoCompany(options: DemoCompanyOptions): Promise<SimulatedFleet> {
   const { addresses, stateDirectory, ownerEmail = DEMO_OWNER_EMAIL } = options;
   const agentUrl = `${addresses.hostUrl}${FUNCTIONS_PATH}/handleAgentRequest`;
-  const fleet = await openSimulatedFleet(agentUrl, stateDirectory);
+  const fleet = await openSimulatedFleet(agentUrl, stateDirectory, options.displayPageDirectory);
   if (fleet.listBooths().length > 0) return fleet;
 
   const owner = await signInOperator(addresses, ownerEmail);
   try {
     const organization = doc(owner.firestore, getOrganizationPath(owner.orgId));
     await updateDoc(organization, { name: DEMO_COMPANY_NAME });
-    for (const booth of DEMO_BOOTHS) await seedBooth(owner, fleet, booth);
+    const boothIds = new Map<string, string>();
+    for (const booth of DEMO_BOOTHS) boothIds.set(booth.name, await seedBooth(owner, fleet, booth));
+    for (const event of createDemoEvents(Date.now(), boothIds))
+      await owner.call('saveEvent', event);
     return fleet;
   } catch (error) {
     await fleet.stop();

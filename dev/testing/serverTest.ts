@@ -5,6 +5,7 @@ import {
   getAlertPrefsPath,
   getCollectionPath,
   getUserPath,
+  HOUR_MS,
   type Member,
 } from '@boothline/domain';
 import { collection, doc, getDocs, orderBy, query, setDoc, where } from 'firebase/firestore';
@@ -68,6 +69,21 @@ export async function listAlerts({ firestore, orgId, userId }: OperatorClient) {
 
 export function setAlertPrefs({ firestore, userId }: OperatorClient, prefs: Partial<AlertPrefs>) {
   return setDoc(doc(firestore, getAlertPrefsPath(userId)), prefs, { merge: true });
+}
+
+const EVENT_BASE_TIME = Date.now();
+
+/** Returns a `saveEvent` request. The hours count from the start of the test file. */
+export function createTestEvent(boothIds: string[], startHour = 1, endHour = startHour + 1) {
+  return {
+    name: 'Wedding',
+    customerName: 'Customer',
+    startsAt: new Date(EVENT_BASE_TIME + startHour * HOUR_MS).toISOString(),
+    endsAt: new Date(EVENT_BASE_TIME + endHour * HOUR_MS).toISOString(),
+    timeZone: 'Europe/London',
+    boothIds,
+    albumEnabled: true,
+  };
 }
 
 export function createTestPushToken() {

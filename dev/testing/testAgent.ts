@@ -1,4 +1,9 @@
-import { getCollectionPath, type PairResponse } from '@boothline/domain';
+import {
+  boothConfigSchema,
+  getCollectionPath,
+  type OrganizationCollection,
+  type PairResponse,
+} from '@boothline/domain';
 import { expect } from 'vitest';
 
 import type { OperatorClient } from '../backend/operatorClient';
@@ -58,7 +63,7 @@ export async function pairTestAgent(
 
   const post = (path: string, body: unknown) =>
     postAgentRequest(host, path, body, { Authorization: `Bearer ${agentToken}` });
-  const getRef = (collection: 'booths' | 'printerStatuses' | 'commands', id: string) =>
+  const getRef = (collection: OrganizationCollection, id: string) =>
     host.firestore.collection(getCollectionPath(operator.orgId, collection)).doc(id);
   const sendHeartbeat = (fields = {}) =>
     post('heartbeat', { boothId, state: 'idle', ts: new Date().toISOString(), ...fields });
@@ -74,6 +79,18 @@ export async function pairTestAgent(
     getBooth: async () => (await getRef('booths', boothId).get()).data(),
     getCommand: async (id: string) => (await getRef('commands', id).get()).data(),
     getCommandRef: (id: string) => getRef('commands', id),
+    getMessage: async (id: string) => (await getRef('messages', id).get()).data(),
+    getConfig: async () => boothConfigSchema.parse((await post('config', {})).body),
+    /** Returns the booth's `lockRefresh` commands, oldest first. */
+    async listRefreshes() {
+      const { docs } = await host.firestore
+        .collection(getCollectionPath(operator.orgId, 'commands'))
+        .where('boothId', '==', boothId)
+        .where('type', '==', 'lockRefresh')
+        .orderBy('createdAt')
+        .get();
+      return docs.map((snapshot) => ({ id: snapshot.id, ...snapshot.data() }));
+    },
     sendHeartbeat,
     /** Sends one heartbeat per report, in order. Each report overrides `TEST_PRINTER`. */
     async reportPrinter(...reports: object[]) {

@@ -179,3 +179,7 @@ li + li {
   background: light-dark(#fee2e2, #450a0a);
   color: light-dark(#b91c1c, #fca5a5);
 }
+
+.display-link {
+  color: var(--primary);
+}

@@ -55,6 +55,9 @@ function renderBooth(booth) {
   card.querySelector('.secondary').textContent = printer ? `${printer.brand} ${printer.model}` : '';
   card.querySelector('.badge').textContent = state;
   card.querySelector('.badge').className = `badge ${STATE_TONES[state] ?? ''}`;
+  const displayLink = card.querySelector('.display-link');
+  displayLink.hidden = booth.displayUrl === null;
+  displayLink.href = booth.displayUrl ?? '';
 
   const values = { ...booth, ...printer };
   for (const input of card.elements) {

@@ -18,6 +18,8 @@ test('removes every document of the booth, and no other', async ({ agent, host, 
   const otherAgent = await pairTestAgent(host, owner);
   await otherAgent.reportPrinter({ paperPct: 5 });
   await otherAgent.receiveCommand('start');
+  await owner.sendMessage(otherAgent.boothId, { text: 'Hello' });
+  await owner.call('setBoothPin', { boothId: otherAgent.boothId, kind: 'staff', pin: '1234' });
 
   await owner.call('deleteBooth', { boothId: otherAgent.boothId });
 

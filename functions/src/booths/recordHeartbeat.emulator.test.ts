@@ -143,3 +143,21 @@ test('marks the levels of a printer that is no longer reported as not current', 
 
   expect((await agent.printerStatusRef.get()).get('isUnreadable')).toBe(true);
 });
+
+test('keeps the screen when a heartbeat omits it', async ({ agent }) => {
+  const screen = { width: 1080, height: 1920 };
+  await agent.sendHeartbeat({ screen });
+
+  await agent.sendHeartbeat();
+
+  expect(await agent.getBooth()).toMatchObject({ screen });
+});
+
+test('keeps unlockedUntil only while heartbeats report it', async ({ agent }) => {
+  const unlockedUntil = new Date('2030-01-01T12:00:00Z');
+
+  await agent.sendHeartbeat({ unlockedUntil });
+  expect((await agent.getBooth()).unlockedUntil.toDate()).toEqual(unlockedUntil);
+  await agent.sendHeartbeat();
+  expect((await agent.getBooth()).unlockedUntil).toBeNull();
+});

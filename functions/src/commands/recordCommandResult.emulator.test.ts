@@ -123,3 +123,9 @@ test("does not find another organization's command", async ({ agent, host }) => 
 test.for(['a%2Fb', '__id__', '%E0'])('refuses the command ID %s', async (id, { agent }) => {
   expect(await agent.sendResult(id)).toMatchObject(matchRefusal(400, 'invalidRequest'));
 });
+
+test.for(['start', 'stop'])('a done %s keeps a reported lock', async (type, { agent }) => {
+  await agent.sendResult(await agent.receiveCommand(type), { state: 'locked' });
+
+  expect(await agent.getBooth()).toMatchObject({ state: 'locked' });
+});

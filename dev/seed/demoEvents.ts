@@ -50,7 +50,7 @@ const DEMO_EVENTS: DemoEvent[] = [
     customerName: 'Hillview Academy',
     customerPhone: '+44 20 7946 0456',
     boothNames: ['Retro Box'],
-    startOffsetMs: 2 * DAY_MS,
+    startOffsetMs: 6 * HOUR_MS,
     durationHours: 4,
   },
   {

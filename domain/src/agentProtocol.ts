@@ -40,6 +40,8 @@ export const heartbeatRequestSchema = z.object({
   locatedAt: isoTimeSchema.optional(),
   /** The size of the booth's screen, in pixels. */
   screen: screenSizeSchema.optional(),
+  /** The agent cannot open its window on the booth's screen. Defaults to false. */
+  isDisplayDown: z.boolean().optional(),
   /** The end of a timed unlock that is in effect. */
   unlockedUntil: isoTimeSchema.optional(),
   ts: isoTimeSchema,

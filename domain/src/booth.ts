@@ -47,6 +47,8 @@ export interface Booth<Time = number> {
   unlockedUntil: Time | null;
   /** Null until the booth's display has reported it. */
   screen: ScreenSize | null;
+  /** The agent cannot open its window, so the lock screen, messages and the counter are not shown. */
+  isDisplayDown: boolean;
   pairedAt: Time;
   /** Identifies the `createPairingCode` call whose code paired this booth last. */
   pairingId: string;

@@ -14,7 +14,6 @@ export default defineConfig({
   reporter: 'list',
   use: {
     viewport: { width: 390, height: 844 },
-    locale: 'en-GB',
     isMobile: true,
     hasTouch: true,
     actionTimeout: 10_000,

@@ -1,36 +1,33 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { Text } from '../../src/components/ui/Text';
+import { formatWallDate } from '../../src/locales/formatEvent';
 import type { DateTimeInputProps } from '../../src/services/events/dateTimeInput';
-import { FONT_FAMILIES } from '../../src/theme/fonts';
-import { useIsDarkTheme, usePalette } from '../../src/theme/usePalette';
 
-/** Stands in for the system's picker in a browser, with the browser's own. */
+/** Looks like the phone's control, and opens the browser's own picker. */
 export function FakeDateTimeInput({
   mode,
   label,
   value,
   onChange,
 }: DateTimeInputProps): ReactElement {
-  const palette = usePalette();
   return (
-    <input
-      type={mode}
-      aria-label={label}
-      value={value[mode]}
-      min={mode === 'date' ? '2000-01-01' : undefined}
-      onChange={({ target }) =>
-        target.value && target.validity.valid && onChange({ ...value, [mode]: target.value })
-      }
-      style={{
-        height: 44,
-        padding: '0 8px',
-        border: 0,
-        borderRadius: 12,
-        background: palette.muted,
-        color: palette.content,
-        colorScheme: useIsDarkTheme() ? 'dark' : 'light',
-        font: `14px ${FONT_FAMILIES.regular}`,
-      }}
-    />
+    <View className="min-h-11 justify-center rounded-xl bg-muted px-3">
+      <Text isTabular aria-hidden>
+        {mode === 'date' ? formatWallDate(value.date) : value.time}
+      </Text>
+      <input
+        type={mode}
+        aria-label={label}
+        value={value[mode]}
+        min={mode === 'date' ? '2000-01-01' : undefined}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onChange={({ target }) =>
+          target.value && target.validity.valid && onChange({ ...value, [mode]: target.value })
+        }
+        style={{ position: 'absolute', inset: 0, width: '100%', opacity: 0 }}
+      />
+    </View>
   );
 }

@@ -32,7 +32,8 @@ export interface Event<Time = number> extends Interval<Time> {
   albumEnabled: boolean;
 }
 
-function isTimeZone(timeZone: string): boolean {
+/** Whether this runtime knows the zone. A phone's zone table may be older than the server's. */
+export function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });
     return true;

@@ -64,4 +64,8 @@ test('messages', async ({ app, page, backend, owner, email }) => {
 
   await app.getField('Message').fill('Please return the props. '.repeat(9));
   await captureScreen(page, 'messages-too-long');
+
+  await app.getField('Message').fill('');
+  await agent.sendHeartbeat({ isDisplayDown: true });
+  await captureScreen(page, 'messages-display-down');
 });

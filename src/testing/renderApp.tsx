@@ -55,3 +55,9 @@ export async function toggleSwitch(name: string) {
   fireEvent.press(screen.getByRole('switch', { name }));
   await applyChange();
 }
+
+/** A tab has the role `button` on iOS and `tab` on Android. */
+export async function openTab(name: string) {
+  fireEvent.press(screen.getByRole(/^(button|tab)$/, { name: new RegExp(`^${name}`) }));
+  await applyChange();
+}

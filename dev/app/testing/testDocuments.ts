@@ -24,6 +24,7 @@ export function createBooth(fields: Partial<WithId<Booth>> = {}): WithId<Booth> 
     staffPinEnabled: false,
     unlockedUntil: null,
     screen: null,
+    isDisplayDown: false,
     lockEnforced: false,
     lockImageKey: null,
     pairedAt: Date.now(),

@@ -3,12 +3,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments';
 import { AppError } from '../../services/appError';
-import { applyChange, fillField, getButton, pressButton, renderApp } from '../../testing/renderApp';
+import {
+  applyChange,
+  fillField,
+  getButton,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../testing/renderApp';
 
 async function openCalendar() {
   const booths = [createBooth(), createBooth({ id: 'booth2', name: 'Studio' })];
   const fake = await renderApp({ booths, events: [createEvent()] });
-  await pressButton(/^Calendar/);
+  await openTab('Calendar');
   return fake;
 }
 

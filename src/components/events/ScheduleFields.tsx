@@ -1,4 +1,4 @@
-import type { Interval } from '@boothline/domain';
+import { type Interval, isTimeZone } from '@boothline/domain';
 import timeZoneNames from '@vvo/tzdb/time-zones-names.json';
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
@@ -32,10 +32,12 @@ function TimeRow({ labels, value, errorText, onChange }: TimeRowProps): ReactEle
   const { DateTimeInput } = useServices();
   return (
     <View className="gap-1 px-4 py-2">
-      <View className="flex-row flex-wrap items-center gap-2">
-        <Text className="grow">{labels.title}</Text>
-        <DateTimeInput mode="date" label={labels.date} value={value} onChange={onChange} />
-        <DateTimeInput mode="time" label={labels.time} value={value} onChange={onChange} />
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Text>{labels.title}</Text>
+        <View className="shrink flex-row flex-wrap items-center gap-2">
+          <DateTimeInput mode="date" label={labels.date} value={value} onChange={onChange} />
+          <DateTimeInput mode="time" label={labels.time} value={value} onChange={onChange} />
+        </View>
       </View>
       <FieldError text={errorText} />
     </View>
@@ -54,6 +56,7 @@ export function ScheduleFields({ control, stored }: ScheduleFieldsProps): ReactE
   const end = useController({ control, name: 'end' }).field;
   const timeZone = useController({ control, name: 'timeZone' }).field;
   const [isPickingZone, setIsPickingZone] = useState(false);
+  const [isZoneUnknown, setIsZoneUnknown] = useState(false);
   const text = strings.eventForm;
 
   const result = resolveInterval(
@@ -72,7 +75,9 @@ export function ScheduleFields({ control, stored }: ScheduleFieldsProps): ReactE
   }
 
   function chooseZone(zoneId: string): void {
-    timeZone.onChange(zoneId);
+    const isKnown = isTimeZone(zoneId);
+    if (isKnown) timeZone.onChange(zoneId);
+    setIsZoneUnknown(!isKnown);
     setIsPickingZone(false);
   }
 
@@ -99,6 +104,7 @@ export function ScheduleFields({ control, stored }: ScheduleFieldsProps): ReactE
           onPress={() => setIsPickingZone(true)}
         />
       </ListGroup>
+      <FieldError text={isZoneUnknown ? text.unknownZone : undefined} />
       {isPickingZone && (
         <PickerModal
           title={text.timeZone}

@@ -1,4 +1,4 @@
-import { type Booth, getBoothStatus } from '@boothline/domain';
+import { type Booth, getBoothStatus, isOnlineStatus } from '@boothline/domain';
 import { type ReactElement, useState } from 'react';
 
 import { useBoothCommands } from '../../hooks/useBoothCommands';
@@ -14,8 +14,7 @@ import { UnlockSheet } from './UnlockSheet';
 
 /** Shows the end of a timed unlock, and nothing without one. */
 export function UnlockNotice({ booth, now }: { booth: Booth; now: number }): ReactElement | null {
-  if (!booth.lockEnforced || booth.unlockedUntil === null || now >= booth.unlockedUntil)
-    return null;
+  if (booth.unlockedUntil === null || now >= booth.unlockedUntil) return null;
   return (
     <Notice
       tone="locked"
@@ -25,14 +24,15 @@ export function UnlockNotice({ booth, now }: { booth: Booth; now: number }): Rea
   );
 }
 
-/** Offers a timed unlock while the booth is locked, and shows how it went. */
+/** Offers a timed unlock, which lifts the lock and opens the booth's setup page, and shows how it went. */
 export function TimedUnlock({ booth }: { booth: WithId<Booth> }): ReactElement {
   const now = useServerNow();
   const isOffline = useIsOffline();
-  const isLocked = getBoothStatus(booth, useStatusTime()) === 'locked';
+  const status = getBoothStatus(booth, useStatusTime());
+  const isOnline = isOnlineStatus(status);
   const { latestCommand, error, sendCommand } = useBoothCommands(booth.id);
   const [step, setStep] = useState<'idle' | 'choosing' | 'sent'>('idle');
-  if (step === 'choosing' && (isOffline || !isLocked)) setStep('idle');
+  if (step === 'choosing' && (isOffline || !isOnline)) setStep('idle');
 
   function unlockBooth(unlockMinutes: number): void {
     setStep('sent');
@@ -42,8 +42,9 @@ export function TimedUnlock({ booth }: { booth: WithId<Booth> }): ReactElement {
   return (
     <>
       <UnlockNotice booth={booth} now={now} />
-      {isLocked && (
+      {isOnline && (
         <Button
+          variant={status === 'locked' ? 'primary' : 'secondary'}
           icon="lock-open"
           label={strings.lock.unlock}
           isDisabled={isOffline}

@@ -1,19 +1,22 @@
 import { getReadableTextColor, type ScreenSize } from '@boothline/domain';
 import { Image } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '../../locales/en';
 import { ScreenPreview } from '../booths/ScreenPreview';
 import { Text } from '../ui/Text';
 
-/** The longest text that fits the preview in each of the two larger sizes. */
-const TITLE_MAX_LENGTH = 50;
-const BODY_MAX_LENGTH = 120;
+const MAX_FONT_SIZE = 24;
+const LINE_HEIGHT_FACTOR = 1.25;
+/** The area that one character needs, with the waste at line ends, as a multiple of size squared. */
+const CHARACTER_AREA_FACTOR = 1.1;
 
-function getTextVariant(length: number): 'figure' | 'bodyStrong' | 'captionStrong' {
-  if (length <= TITLE_MAX_LENGTH) return 'figure';
-  return length <= BODY_MAX_LENGTH ? 'bodyStrong' : 'captionStrong';
+/** Returns a font size at which `text` fits the box, as the booth's page also shrinks it. */
+function getFontSize(text: string, { width, height }: ScreenSize): number {
+  const sizeByArea = Math.sqrt((width * height) / (CHARACTER_AREA_FACTOR * text.length));
+  const sizeByLines = height / (LINE_HEIGHT_FACTOR * text.split('\n').length);
+  return Math.max(1, Math.min(MAX_FONT_SIZE, sizeByArea, sizeByLines));
 }
 
 interface MessagePreviewProps {
@@ -31,8 +34,8 @@ export function MessagePreview({
 }: MessagePreviewProps): ReactElement {
   const isPortrait = screen !== null && screen.height > screen.width;
   const shownText = text.trim() || strings.messages.previewPlaceholder;
-  // An image, or a narrow screen, leaves the text about half the room.
-  const effectiveLength = shownText.length * (imageUri || isPortrait ? 2 : 1);
+  const [textBox, setTextBox] = useState<ScreenSize>({ width: 300, height: 150 });
+  const fontSize = getFontSize(shownText, textBox);
 
   return (
     <ScreenPreview screen={screen} label={strings.messages.preview} backgroundColor={bgColor}>
@@ -46,14 +49,19 @@ export function MessagePreview({
             style={{ flex: 1, alignSelf: 'stretch' }}
           />
         )}
-        <View className="flex-1 justify-center self-stretch">
+        <View
+          className="flex-1 justify-center self-stretch overflow-hidden"
+          onLayout={({ nativeEvent }) => setTextBox(nativeEvent.layout)}
+        >
           <Text
-            variant={getTextVariant(effectiveLength)}
+            variant="figure"
             allowFontScaling={false}
-            adjustsFontSizeToFit
-            numberOfLines={isPortrait ? 12 : 8}
             className="text-center"
-            style={{ color: getReadableTextColor(bgColor) }}
+            style={{
+              color: getReadableTextColor(bgColor),
+              fontSize,
+              lineHeight: fontSize * LINE_HEIGHT_FACTOR,
+            }}
           >
             {shownText}
           </Text>

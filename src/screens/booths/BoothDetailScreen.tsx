@@ -6,6 +6,7 @@ import { BoothLinks } from '../../components/booths/BoothLinks';
 import { BoothLoader } from '../../components/booths/BoothLoader';
 import { BoothPresence } from '../../components/booths/BoothPresence';
 import { CommandPanel } from '../../components/booths/CommandPanel';
+import { DisplayDownNotice } from '../../components/booths/DisplayDownNotice';
 import { PrinterCard } from '../../components/booths/PrinterCard';
 import { BoothEventCards } from '../../components/events/BoothEventCards';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
@@ -30,6 +31,7 @@ function BoothDetail({ booth }: { booth: WithId<Booth> }): ReactElement {
     <ScreenContent refreshControl={useRefreshControl()}>
       <BoothPresence booth={booth} status={status} />
       <CommandPanel booth={booth} status={status} />
+      {(booth.lockEnforced || booth.pinEnabled) && <DisplayDownNotice booth={booth} />}
       <PrinterCard boothId={booth.id} isStale={!isOnlineStatus(status) || isAppOffline} />
       <BoothEventCards boothId={booth.id} now={now} />
       <PushPrompt isHiddenWhenDenied />

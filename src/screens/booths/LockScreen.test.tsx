@@ -83,3 +83,16 @@ test.each([
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
 });
+
+test('a lock without a staff PIN leads to the PIN settings', async () => {
+  await openLock({ lockEnforced: true });
+  await pressButton(/No staff PIN is set/);
+
+  expect(screen.getByRole('switch', { name: 'Staff PIN' })).toBeOnTheScreen();
+});
+
+test('says so when the booth cannot show its lock', async () => {
+  await openLock({ lockEnforced: true, isDisplayDown: true });
+
+  expect(screen.getByText('The booth’s display isn’t working')).toBeOnTheScreen();
+});

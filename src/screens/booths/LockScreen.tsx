@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { BoothLoader } from '../../components/booths/BoothLoader';
+import { DisplayDownNotice } from '../../components/booths/DisplayDownNotice';
 import { SettingsDelivery } from '../../components/booths/SettingsDelivery';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { SettingSwitch } from '../../components/layout/SettingSwitch';
@@ -33,6 +34,7 @@ function LockSettings({ booth }: { booth: WithId<Booth> }): ReactElement {
   return (
     <ScreenContent>
       <SettingsDelivery booth={booth} />
+      <DisplayDownNotice booth={booth} />
       <ListGroup>
         <SettingSwitch
           icon="lock-closed"
@@ -43,6 +45,14 @@ function LockSettings({ booth }: { booth: WithId<Booth> }): ReactElement {
           isReadOnly={!isOwner}
           onSave={(lockEnforced) => saveBooth({ lockEnforced })}
         />
+        {booth.lockEnforced && !booth.staffPinEnabled && (
+          <ListRow
+            icon="warning"
+            tone="warning"
+            {...strings.lock.noStaffPin}
+            onPress={() => navigation.navigate('Pin', { boothId: booth.id })}
+          />
+        )}
       </ListGroup>
       {!isOwner && <OwnerOnlyNotice />}
       <TimedUnlock booth={booth} />

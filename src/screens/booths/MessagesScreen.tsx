@@ -2,6 +2,7 @@ import { getMessageStatus, type MessageStatus, SECOND_MS } from '@boothline/doma
 import { type ReactElement, useLayoutEffect } from 'react';
 
 import { BoothLoader } from '../../components/booths/BoothLoader';
+import { DisplayDownNotice } from '../../components/booths/DisplayDownNotice';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { MessageComposer } from '../../components/messages/MessageComposer';
 import { Button } from '../../components/ui/Button';
@@ -81,6 +82,7 @@ export function MessagesScreen({ navigation, route }: RootScreenProps<'Messages'
       <BoothLoader boothId={boothId}>
         {(booth) => (
           <ScreenContent>
+            <DisplayDownNotice booth={booth} />
             <MessageComposer booth={booth} />
             <SentMessages boothId={boothId} />
           </ScreenContent>

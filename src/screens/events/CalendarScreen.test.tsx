@@ -3,11 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServicesOptions } from '../../../dev/app/testing/fakeServices';
 import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments';
-import { applyChange, getButton, pressButton, renderApp } from '../../testing/renderApp';
+import { applyChange, getButton, openTab, pressButton, renderApp } from '../../testing/renderApp';
 
 async function openCalendar(options: FakeServicesOptions) {
   const fake = await renderApp({ booths: [createBooth()], ...options });
-  await pressButton(/^Calendar/);
+  await openTab('Calendar');
   return fake;
 }
 
@@ -87,4 +87,12 @@ test('a Fleet card names the next event', async () => {
   await renderApp({ booths: [createBooth()], events: [createLaterEvent(1)] });
 
   expect(screen.getByText('Next: School Prom, Sun 18:00')).toBeOnTheScreen();
+});
+
+test('Event Detail names a booth that has not received the schedule', async () => {
+  const { sources } = await openCalendar({ events: [createEvent()] });
+  await pressButton(/Garden Wedding/);
+  await applyChange(() => sources.latestRefresh.emit([{ status: 'pending' } as never]));
+
+  expect(getButton(/Mirror 1/)).toHaveTextContent(/Hasn’t received its latest schedule/);
 });

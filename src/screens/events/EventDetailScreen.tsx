@@ -12,7 +12,7 @@ import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { ListGroup, ListRow } from '../../components/ui/List';
 import { Text } from '../../components/ui/Text';
-import { useBooth } from '../../hooks/useBooth';
+import { useBooth, useLatestRefresh } from '../../hooks/useBooth';
 import { useDeleteEvent, useEvent } from '../../hooks/useEvents';
 import { useServerNow, useStatusTime } from '../../hooks/useNow';
 import { useIsOwner } from '../../hooks/useSession';
@@ -30,6 +30,7 @@ function BoothRow({ boothId }: { boothId: string }): ReactElement | null {
   const navigation = useNavigation();
   const statusTime = useStatusTime();
   const { data: booth } = useBooth(boothId);
+  const refresh = useLatestRefresh(boothId);
   if (!booth) return null;
 
   const status = getBoothStatus(booth, statusTime);
@@ -38,6 +39,7 @@ function BoothRow({ boothId }: { boothId: string }): ReactElement | null {
       icon="camera"
       tone={STATUS_TONES[status]}
       title={booth.name}
+      detail={refresh && refresh.status !== 'done' ? strings.events.scheduleQueued : undefined}
       accessory={<StatusBadge status={status} />}
       onPress={() => navigation.navigate('BoothDetail', { boothId })}
     />

@@ -2,7 +2,7 @@ import { type Booth, HOUR_MS } from '@boothline/domain';
 import { screen } from '@testing-library/react-native';
 
 import { createBooth } from '../../../dev/app/testing/testDocuments';
-import { getButton, pressButton, renderApp } from '../../testing/renderApp';
+import { getButton, openTab, pressButton, renderApp } from '../../testing/renderApp';
 
 function locateBooth(name: string, lat: number, fields: Partial<Booth> = {}) {
   return createBooth({
@@ -17,7 +17,7 @@ function locateBooth(name: string, lat: number, fields: Partial<Booth> = {}) {
 
 async function openMap(booths: ReturnType<typeof createBooth>[]) {
   await renderApp({ booths });
-  await pressButton(/^Map/);
+  await openTab('Map');
 }
 
 test('a pin shows the status and the age of the position, and opens the booth', async () => {

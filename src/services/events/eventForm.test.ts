@@ -88,3 +88,9 @@ test.each([
 
   expect(getEventDays(event).lastDay).toBe(expected);
 });
+
+test('an event in a zone that the phone does not know is shown in the phone’s zone', () => {
+  expect(toFormValues(createEvent({ timeZone: 'America/Future_City' }))).toEqual(
+    toFormValues(createEvent()),
+  );
+});

@@ -12,6 +12,7 @@ import {
   getDeviceTimeZone,
   isSameWallTime,
   shiftWallTime,
+  toKnownZone,
   toWallTime,
   type WallTime,
 } from './wallTime';
@@ -41,7 +42,8 @@ export function createEmptyValues(date: string): EventFormValues {
 }
 
 export function toFormValues(event: Event): EventFormValues {
-  const { name, customerName, boothIds, albumEnabled, timeZone } = event;
+  const { name, customerName, boothIds, albumEnabled } = event;
+  const timeZone = toKnownZone(event.timeZone);
   return {
     name,
     customerName,

@@ -1,3 +1,4 @@
+import { isTimeZone } from '@boothline/domain';
 import { fromZonedTime } from 'date-fns-tz';
 
 /** What a calendar and a clock show in some zone. */
@@ -11,11 +12,16 @@ export interface WallTime {
 /** Creating a formatter takes far longer than using one. */
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+/** Returns the phone's own zone in place of one that its zone table lacks. */
+export function toKnownZone(timeZone: string): string {
+  return isTimeZone(timeZone) ? timeZone : getDeviceTimeZone();
+}
+
 function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formatters.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: toKnownZone(timeZone),
       hourCycle: 'h23',
       year: 'numeric',
       month: '2-digit',

@@ -24,7 +24,7 @@ export function createDisplayModel(dependencies: DisplayModelDependencies): Disp
     if (!cached || !lock.isLocked()) return null;
     const event = findCurrentOrNextEvent(cached.events, serverClock.now());
     return {
-      imageKey: getCachedKey(cached.lockImageKey),
+      imageKey: getCachedKey(cached.lockImageKey) ?? getCachedKey(cached.previousLockImageKey),
       nextEvent: event && { name: event.name, startsAt: event.startsAt, timeZone: event.timeZone },
     };
   }

@@ -1,6 +1,7 @@
 import type { Clock } from '@boothline/domain';
 
 import type { BoothActivity } from './activity/boothActivity';
+import type { DisplayMonitor } from './display/displayMonitor';
 import type { ReadLocation } from './location/coordinates';
 import type { Logger } from './logger';
 import type { PowerControl } from './power/powerControl';
@@ -20,6 +21,8 @@ export interface AgentDependencies {
   readLocation?: ReadLocation;
   /** Without it, the lock and messages never wait for a photo session. */
   activity?: BoothActivity;
+  /** Without it, the display is never reported as down. */
+  displayMonitor?: DisplayMonitor;
   createServerClient: ServerClientFactory;
   storage: Storage;
   /** The PC's clock, which may be wrong and may step. */

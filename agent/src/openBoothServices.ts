@@ -58,7 +58,7 @@ export async function openBoothServices(
 
   function removeUnusedImages(): void {
     images
-      .removeUnusedImages(messages.getImageKeys().concat(config.get()?.lockImageKey ?? []))
+      .removeUnusedImages(messages.getImageKeys().concat(config.getLockImageKeys()))
       .catch((error: unknown) => logger.error('Removing unused images failed', error));
   }
   for (const source of [config, messages]) source.onChange(removeUnusedImages);

@@ -16,7 +16,8 @@ export const boothConfigSchema = z.object({
   counterLabel: z.string(),
   counterBaseline: z.int(),
   lockEnforced: z.boolean(),
-  lockImage: remoteImageSchema.nullable(),
+  /** Null if the booth has no lock image. `url` is null while the server cannot sign it. */
+  lockImage: remoteImageSchema.extend({ url: z.url().nullable() }).nullable(),
   /** Null while that PIN is off. */
   shutdownPinHash: pinHashSchema.nullable(),
   staffPinHash: pinHashSchema.nullable(),

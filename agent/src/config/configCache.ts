@@ -7,6 +7,8 @@ import type { Store, StoreDefinition } from '../storage/store';
 /** A `BoothConfig` without its signed URL, and with times in milliseconds. */
 const cachedConfigSchema = boothConfigSchema.omit({ lockImage: true, serverTime: true }).extend({
   lockImageKey: imageKeySchema.nullable(),
+  /** The replaced image, which is kept until that of `lockImageKey` is on disk. */
+  previousLockImageKey: imageKeySchema.nullable().default(null),
   events: z.array(
     boothConfigSchema.shape.events.element.extend({ startsAt: z.number(), endsAt: z.number() }),
   ),
@@ -42,7 +44,24 @@ export class ConfigCache extends ChangeEmitter {
       endsAt: Date.parse(event.endsAt),
     }));
     const lockImageKey = config.lockImage?.key ?? null;
-    return this.replace(cachedConfigSchema.parse({ ...config, events, lockImageKey }));
+    const cached = this.get();
+    const storedKey = cached && (cached.previousLockImageKey ?? cached.lockImageKey);
+    const isReplacement = lockImageKey !== null && lockImageKey !== storedKey;
+    const previousLockImageKey = isReplacement ? storedKey : null;
+    return this.replace(
+      cachedConfigSchema.parse({ ...config, events, lockImageKey, previousLockImageKey }),
+    );
+  }
+
+  /** Returns the keys of the lock images to keep, in order of preference. */
+  getLockImageKeys(): string[] {
+    const cached = this.get();
+    return [cached?.lockImageKey, cached?.previousLockImageKey].flatMap((key) => key ?? []);
+  }
+
+  async releasePreviousLockImage(): Promise<void> {
+    const cached = this.get();
+    if (cached?.previousLockImageKey) await this.replace({ ...cached, previousLockImageKey: null });
   }
 
   async clear(): Promise<void> {

@@ -100,6 +100,42 @@ test('removes a replaced lock image', async () => {
   expect(contents).toEqual([replacement.url]);
 });
 
+test('keeps a cached lock image whose URL is null', async () => {
+  const { changeConfig, findResult, getContent } = await createConfiguredBooth(LOCK_CONFIG);
+  const commandId = await changeConfig({ lockImage: { key: lockImage.key, url: null } });
+  expect(findResult(commandId).status).toBe('done');
+  expect(getContent().lock.imageKey).toBe(lockImage.key);
+});
+
+test('finishes a lockRefresh only once an uncached image has a URL', async () => {
+  const { server, changeConfig, findResult } = await createConfiguredBooth();
+  const commandId = await changeConfig({ lockImage: { key: lockImage.key, url: null } });
+  expect(findResult(commandId)).toBeUndefined();
+  server.config.lockImage = lockImage;
+  await advanceTime(MAX_REFRESH_RETRY_DELAY_MS);
+  expect(findResult(commandId).status).toBe('done');
+});
+
+test('shows the previous lock image until its replacement has downloaded', async () => {
+  const { server, changeConfig, getContent } = await createConfiguredBooth(LOCK_CONFIG);
+  const replacement = createRemoteImage('second');
+  server.failures.downloadImage = 'unreachable';
+  await changeConfig({ lockImage: replacement });
+  await advanceTime(MAX_REFRESH_RETRY_DELAY_MS);
+  expect(getContent().lock.imageKey).toBe(lockImage.key);
+  server.failures = {};
+  await advanceTime(MAX_REFRESH_RETRY_DELAY_MS);
+  expect(getContent().lock.imageKey).toBe(replacement.key);
+});
+
+test('has the previous lock image after a reboot during its replacement', async () => {
+  const booth = await createConfiguredBooth(LOCK_CONFIG);
+  booth.server.failures.downloadImage = 'unreachable';
+  await booth.changeConfig({ lockImage: createRemoteImage('second') });
+  await booth.rebootOffline();
+  expect(booth.getContent().lock.imageKey).toBe(lockImage.key);
+});
+
 test('drops the config and its image once the token is revoked', async () => {
   const booth = await createConfiguredBooth(LOCK_CONFIG);
   booth.server.failures.sendHeartbeat = 'invalidToken';

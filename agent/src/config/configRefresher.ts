@@ -64,8 +64,13 @@ export class ConfigRefresher {
     counter.setBaseline(response.counterBaseline);
     await config.save(response);
     if (!response.lockImage) return;
-    await images.loadImage(response.lockImage, downloadImage);
+    const { key, url } = response.lockImage;
+    if (url !== null) await images.loadImage({ key, url }, downloadImage);
+    else if (!images.hasImage(key))
+      throw new Error(`lockImage.url is null for uncached key ${key}`);
     signal.throwIfAborted();
-    await images.saveImage(response.lockImage.key);
+    await images.saveImage(key);
+    signal.throwIfAborted();
+    await config.releasePreviousLockImage();
   }
 }

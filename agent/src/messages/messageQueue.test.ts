@@ -1,7 +1,7 @@
 import { HEARTBEAT_INTERVAL_MS, MESSAGE_TTL_MS, MINUTE_MS, SECOND_MS } from '@boothline/domain';
 import { expect, test, vi } from 'vitest';
 
-import { PHOTO_SESSION_GRACE_MS } from '../activity/photoSessionGate';
+import { PHOTO_SESSION_TIMEOUT_MS } from '../activity/photoSessionGate';
 import { createMessageBooth } from '../testing/messageBooth';
 import { advanceTime } from '../testing/testBooth';
 import { MESSAGE_DISPLAY_MS } from './messageQueue';
@@ -77,11 +77,25 @@ test('waits for a photo session to end', async () => {
   expect(getMessageId()).toBe('m1');
 });
 
-test('waits at most 2 minutes for a photo session', async () => {
+test('waits until a photo session is abandoned', async () => {
   const { activity, sendMessage, getMessageId } = await createMessageBooth();
   activity.emitEvent({ type: 'view' });
   await sendMessage('m1');
-  await advanceTime(PHOTO_SESSION_GRACE_MS);
+  await advanceTime(PHOTO_SESSION_TIMEOUT_MS - SECOND_MS);
+  expect(getMessageId()).toBeNull();
+  await advanceTime(SECOND_MS);
+  expect(getMessageId()).toBe('m1');
+});
+
+test('waits longer after another view', async () => {
+  const { activity, sendMessage, getMessageId } = await createMessageBooth();
+  activity.emitEvent({ type: 'view' });
+  await sendMessage('m1');
+  await advanceTime(MINUTE_MS);
+  activity.emitEvent({ type: 'view' });
+  await advanceTime(PHOTO_SESSION_TIMEOUT_MS - SECOND_MS);
+  expect(getMessageId()).toBeNull();
+  await advanceTime(SECOND_MS);
   expect(getMessageId()).toBe('m1');
 });
 

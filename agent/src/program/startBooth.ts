@@ -7,6 +7,7 @@ import { BoothActivity } from '../activity/boothActivity';
 import { createLocalApi, getLocalApiUrls } from '../activity/localApi';
 import { loadLocalApiKey } from '../activity/localApiKey';
 import { createAgent } from '../createAgent';
+import { DisplayMonitor } from '../display/displayMonitor';
 import { startDisplay } from '../display/startDisplay';
 import { createBrowserDisplayWindow } from '../display/window/browserDisplayWindow';
 import { getErrorMessage } from '../errors';
@@ -57,14 +58,18 @@ export async function startBooth(
   await software.refresh();
   void software.watchProcesses();
 
+  // The monitors end with the process.
+  const { signal } = new AbortController();
+  const displayMonitor = new DisplayMonitor(uptimeClock, signal);
+  displayMonitor.setStatus(options.shouldShowDisplay ? 'opening' : 'closed');
+
   const activity = new BoothActivity();
   const printerMonitor = await openPrinterMonitor(createPrinterScanners(options, platform), {
     activity,
     storage,
     monotonicClock: uptimeClock,
     logger,
-    // The scans end with the process.
-    signal: new AbortController().signal,
+    signal,
   });
 
   const agent = await createAgent({
@@ -74,6 +79,7 @@ export async function startBooth(
     printerSource: printerMonitor,
     readLocation: options.shouldDiscover ? platform.readLocation : undefined,
     activity,
+    displayMonitor,
     createServerClient: createHttpServerClient,
     storage,
     wallClock: systemClock,
@@ -83,6 +89,7 @@ export async function startBooth(
 
   const displayWindow = createBrowserDisplayWindow({
     profileDirectory: path.join(stateDirectory, BROWSER_PROFILE_DIRECTORY_NAME),
+    onStatusChange: (status) => displayMonitor.setStatus(status),
     logger,
   });
   const port = options.port ?? DEFAULT_SETUP_PORT;

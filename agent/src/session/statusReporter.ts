@@ -17,7 +17,10 @@ const SEQUENCES_PER_SESSION = 1_000_000_000;
 export const CHANGE_DEBOUNCE_MS = 20;
 
 /** The fields that only a heartbeat carries, unlike `state`. */
-type StatusDetails = Pick<HeartbeatRequest, 'printer' | 'screen' | 'unlockedUntil'>;
+type StatusDetails = Pick<
+  HeartbeatRequest,
+  'printer' | 'screen' | 'isDisplayDown' | 'unlockedUntil'
+>;
 
 /** Sends a heartbeat at a fixed interval, and whenever its content changes. */
 export class StatusReporter {
@@ -44,9 +47,9 @@ export class StatusReporter {
 
   /** Subscribes to changes, and resolves once the server has accepted the first heartbeat. */
   async start(): Promise<void> {
-    const { booth, printerSource, screen, location, signal } = this.context;
+    const { booth, printerSource, screen, displayMonitor, location, signal } = this.context;
     const unsubscribers = [
-      ...[booth, printerSource, screen].map((source) =>
+      ...[booth, printerSource, screen, displayMonitor].map((source) =>
         source?.onChange(() => void this.handleChange()),
       ),
       location.onChange(() => this.intervalController.abort()),
@@ -98,12 +101,13 @@ export class StatusReporter {
   }
 
   private async readDetails(): Promise<StatusDetails> {
-    const { screen, lock } = this.context;
+    const { screen, displayMonitor, lock } = this.context;
     const printer = await readPrinterReport(this.context);
     const unlockedUntil = lock.getUnlockedUntil();
     return {
       printer,
       screen: screen.getSize(),
+      isDisplayDown: displayMonitor?.isDown(),
       unlockedUntil: unlockedUntil === null ? undefined : new Date(unlockedUntil).toISOString(),
     };
   }

@@ -1,9 +1,11 @@
+import { containsTime } from '@boothline/domain';
+
 import type { BoothServices } from '../openBoothServices';
 import { enterPin } from '../pin/enterPin';
 import type { PinVerdict } from '../pin/pinVerifier';
 
-/** What opens the setup page: the staff PIN, or where there is none, only the app. */
-export type SetupRestriction = 'staffPin' | 'lock';
+/** `lock` and `event` apply without a staff PIN, where only the app opens the setup page. */
+export type SetupRestriction = 'staffPin' | 'lock' | 'event';
 
 export interface SetupAccess {
   /** Returns null while anyone at the PC may use the setup page. */
@@ -12,12 +14,14 @@ export interface SetupAccess {
   submitStaffPin(pin: string): Promise<PinVerdict>;
 }
 
-export function createSetupAccess({ config, lock, pins }: BoothServices): SetupAccess {
+export function createSetupAccess({ config, lock, pins, serverClock }: BoothServices): SetupAccess {
   return {
     getRestriction() {
-      if (lock.hasTimedUnlock()) return null;
+      if (lock.isSetupUnlocked()) return null;
       if (config.get()?.staffPinHash) return 'staffPin';
-      return lock.isLocked() ? 'lock' : null;
+      if (lock.isLocked()) return 'lock';
+      const events = config.get()?.events ?? [];
+      return events.some((event) => containsTime(event, serverClock.now())) ? 'event' : null;
     },
     submitStaffPin: (pin) => enterPin({ pins, lock }, pin, ['staff']),
   };

@@ -9,6 +9,15 @@ import { AgentError } from '../requests/errors';
 
 export const CONFIG_MAX_EVENT_COUNT = 500;
 
+/** Keeps `key` if signing fails, because a null image makes the booth delete its copy. */
+async function getLockImage(
+  dependencies: Dependencies,
+  key: string | null,
+): Promise<BoothConfig['lockImage']> {
+  if (key === null) return null;
+  return (await getRemoteImage(dependencies, key)) ?? { key, url: null };
+}
+
 export async function getBoothConfig(
   dependencies: Dependencies,
   credentials: AgentCredentials,
@@ -35,7 +44,7 @@ export async function getBoothConfig(
     counterLabel: booth.counterLabel,
     counterBaseline: booth.counterBaseline,
     lockEnforced: booth.lockEnforced,
-    lockImage: await getRemoteImage(dependencies, booth.lockImageKey),
+    lockImage: await getLockImage(dependencies, booth.lockImageKey),
     shutdownPinHash: secrets.data()?.shutdownPinHash ?? null,
     staffPinHash: secrets.data()?.staffPinHash ?? null,
     events: docs.map((snapshot) => {

@@ -60,6 +60,7 @@ async function redeemPairingCode(
     lastSeenAt: now,
     restartDeadline: null,
     unlockedUntil: null,
+    isDisplayDown: false,
     pairedAt: now,
     pairingId,
   } satisfies Partial<StoredBooth>;

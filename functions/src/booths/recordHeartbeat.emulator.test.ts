@@ -153,6 +153,14 @@ test('keeps the screen when a heartbeat omits it', async ({ agent }) => {
   expect(await agent.getBooth()).toMatchObject({ screen });
 });
 
+test('keeps isDisplayDown only while heartbeats report it', async ({ agent }) => {
+  expect((await agent.getBooth()).isDisplayDown).toBe(false);
+  await agent.sendHeartbeat({ isDisplayDown: true });
+  expect((await agent.getBooth()).isDisplayDown).toBe(true);
+  await agent.sendHeartbeat();
+  expect((await agent.getBooth()).isDisplayDown).toBe(false);
+});
+
 test('keeps unlockedUntil only while heartbeats report it', async ({ agent }) => {
   const unlockedUntil = new Date('2030-01-01T12:00:00Z');
 

@@ -30,9 +30,14 @@ function getPositionUpdate(
   return { lat, lng, locatedAt: time < now ? time : now };
 }
 
-function getDisplayUpdate({ screen, unlockedUntil }: HeartbeatRequest): Partial<StoredBooth> {
+function getDisplayUpdate({
+  screen,
+  isDisplayDown = false,
+  unlockedUntil,
+}: HeartbeatRequest): Partial<StoredBooth> {
   return {
     ...(screen && { screen }),
+    isDisplayDown,
     unlockedUntil: unlockedUntil ? parseTimestamp(unlockedUntil) : null,
   };
 }

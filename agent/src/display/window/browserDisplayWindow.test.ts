@@ -14,9 +14,11 @@ function showWindow(desktop: Partial<Desktop>) {
     return new Promise((resolve) => setImmediate(resolve));
   });
   const logger = { info: vi.fn(), error: vi.fn() };
+  const onStatusChange = vi.fn();
   const window = createBrowserDisplayWindow({
     profileDirectory: 'unused',
     logger,
+    onStatusChange,
     desktop: {
       browserPrograms: [],
       browserArguments: [],
@@ -27,7 +29,7 @@ function showWindow(desktop: Partial<Desktop>) {
   });
   onTestFinished(() => window.close());
   window.show('http://127.0.0.1:1/', 'fullScreen', 1);
-  return { window, delaysMs, logger };
+  return { window, delaysMs, logger, onStatusChange };
 }
 
 test('reports a missing browser, and logs it once', async () => {
@@ -35,6 +37,12 @@ test('reports a missing browser, and logs it once', async () => {
   await expect.poll(() => delaysMs.length).toBeGreaterThan(2);
   expect(window.getStatus()).toBe('browserMissing');
   expect(logger.error).toHaveBeenCalledOnce();
+});
+
+test('announces each change of its status once', async () => {
+  const { delaysMs, onStatusChange } = showWindow({ browserPrograms: ['/nonexistent/chromium'] });
+  await expect.poll(() => delaysMs.length).toBeGreaterThan(2);
+  expect(onStatusChange.mock.calls).toEqual([['opening'], ['browserMissing']]);
 });
 
 test('reports an unsupported desktop', async () => {

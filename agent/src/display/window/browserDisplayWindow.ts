@@ -22,6 +22,7 @@ export interface BrowserDisplayWindowOptions {
   logger: Logger;
   /** Defaults to the desktop of this PC. */
   desktop?: Desktop;
+  onStatusChange?: (status: DisplayWindowStatus) => void;
 }
 
 class BrowserDisplayWindow implements DisplayWindow {
@@ -30,14 +31,14 @@ class BrowserDisplayWindow implements DisplayWindow {
   private layoutChange = new AbortController();
   private running: { closing: AbortController; loop: Promise<void> } | null = null;
 
-  constructor(private readonly options: Required<BrowserDisplayWindowOptions>) {}
+  constructor(private readonly options: BrowserDisplayWindowOptions & { desktop: Desktop }) {}
 
   show(url: string, mode: DisplayMode, barAspectRatio: number): void {
     this.layout = { mode, barAspectRatio };
     this.layoutChange.abort();
     if (this.running) return;
     const closing = new AbortController();
-    this.status = 'opening';
+    this.setStatus('opening');
     this.running = { closing, loop: this.keepOpen(url, closing.signal) };
   }
 
@@ -49,7 +50,7 @@ class BrowserDisplayWindow implements DisplayWindow {
     this.running?.closing.abort();
     await this.running?.loop;
     this.running = null;
-    this.status = 'closed';
+    this.setStatus('closed');
   }
 
   private async keepOpen(url: string, signal: AbortSignal): Promise<void> {
@@ -95,7 +96,7 @@ class BrowserDisplayWindow implements DisplayWindow {
       this.layoutChange = new AbortController();
       const { mode, barAspectRatio } = this.layout;
       await window.place(getPlacement(mode, barAspectRatio, await window.readScreenSize()));
-      this.status = 'open';
+      this.setStatus('open');
       await sleep(REASSERT_INTERVAL_MS, this.layoutChange.signal);
     }
     signal.throwIfAborted();
@@ -104,7 +105,13 @@ class BrowserDisplayWindow implements DisplayWindow {
   private reportFailure(status: DisplayWindowStatus, cause?: unknown): void {
     if (status !== this.status)
       this.options.logger.error(`Display window status: ${status}`, cause);
+    this.setStatus(status);
+  }
+
+  private setStatus(status: DisplayWindowStatus): void {
+    if (status === this.status) return;
     this.status = status;
+    this.options.onStatusChange?.(status);
   }
 }
 

@@ -1,15 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 
 import { test as base } from '@playwright/test';
-import express from 'express';
 
 import { type Backend, startBackend } from '../../dev/backend/backend';
-import { LOOPBACK_HOST } from '../../dev/backend/loopbackEnvironment';
 import { type OperatorClient, signInOperator } from '../../dev/backend/operatorClient';
 import { AppDriver } from './appDriver';
-import { PREVIEW_DIRECTORY } from './exportPreview';
+import { startPreviewServer } from './previewServer';
 
 export { expect } from '@playwright/test';
 
@@ -55,13 +51,9 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   previewUrl: [
     async ({}, use) => {
-      const server = express()
-        .use(express.static(PREVIEW_DIRECTORY))
-        .use((_request, response) => response.sendFile('index.html', { root: PREVIEW_DIRECTORY }))
-        .listen(0, LOOPBACK_HOST);
-      await once(server, 'listening');
-      await use(`http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`);
-      server.close();
+      const server = await startPreviewServer();
+      await use(server.url);
+      server.stop();
     },
     { scope: 'worker' },
   ],

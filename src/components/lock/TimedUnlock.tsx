@@ -52,9 +52,12 @@ export function TimedUnlock({ booth }: { booth: WithId<Booth> }): ReactElement {
         />
       )}
       <ErrorNotice error={error} />
-      {step === 'sent' && !error && latestCommand && latestCommand.status !== 'done' && (
-        <CommandOutcome command={latestCommand} now={now} />
-      )}
+      {step === 'sent' &&
+        !error &&
+        latestCommand &&
+        (latestCommand.status !== 'done' || !booth.lockEnforced) && (
+          <CommandOutcome command={latestCommand} now={now} />
+        )}
       <UnlockSheet
         isOpen={step === 'choosing'}
         boothName={booth.name}

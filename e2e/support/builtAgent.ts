@@ -11,7 +11,7 @@ import { buildAgent } from '../../agent/buildAgent';
  * Builds the agent into a temporary directory outside the checkout and runs it with Node alone.
  * It has the real power control, so a test must never send it Restart or Shutdown.
  */
-export async function startBuiltAgent(serverUrl: string) {
+export async function startBuiltAgent(serverUrl: string, extraArguments: string[] = []) {
   const directory = await mkdtemp(path.join(tmpdir(), 'boothline-agent-'));
   await buildAgent(path.join(directory, 'agent'), serverUrl);
   const agent = spawn(
@@ -25,6 +25,7 @@ export async function startBuiltAgent(serverUrl: string) {
       '--no-browser',
       '--no-discovery',
       '--no-display',
+      ...extraArguments,
     ],
     {
       cwd: directory,

@@ -1,6 +1,6 @@
 import { SECOND_MS, SIGN_IN_CODE_LENGTH } from '@boothline/domain';
 import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler, View } from 'react-native';
+import { BackHandler, Platform, View } from 'react-native';
 
 import { useRequestSignInCode, useSignInWithCode } from '../../hooks/useAuthActions';
 import { useNow } from '../../hooks/useNow';
@@ -32,6 +32,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   const resendDelayMs = sentAt + RESEND_DELAY_MS - useNow(deviceClock, SECOND_MS);
 
   useEffect(() => {
+    if (Platform.OS !== 'android') return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onChangeEmail();
       return true;

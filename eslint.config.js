@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/*.spec.ts', '**/testing/**', 'e2e/**'];
-const PROGRAMS = ['src', 'functions', 'agent', 'domain'];
+const PROGRAMS = ['src', 'functions', 'agent', 'gallery', 'domain'];
 
 /** Forbids `program` to import `dev/` or any other program except `domain`. */
 function getImportZone(program) {

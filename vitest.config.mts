@@ -11,7 +11,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{agent,benchmarks,dev,domain,functions}/**/*.test.ts'],
+          include: ['{agent,benchmarks,dev,domain,functions,gallery}/**/*.test.ts'],
           exclude: [...EXCLUDED, ...EMULATOR_TESTS, ...SYSTEM_TESTS, 'dev/app/**'],
           setupFiles: ['dev/testing/seedPropertyTests.ts'],
           testTimeout: 20_000,

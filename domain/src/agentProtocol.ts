@@ -8,6 +8,7 @@ import { documentIdSchema } from './documentId';
 import { pairingCodeSchema } from './pairing';
 import { printerReportSchema } from './printer';
 import { isoTimeSchema } from './time';
+import { uploadStatusSchema } from './uploadProtocol';
 
 export const POLL_MAX_TIMEOUT_SEC = 45;
 export const POLL_MAX_ID_COUNT = 100;
@@ -44,6 +45,7 @@ export const heartbeatRequestSchema = z.object({
   isDisplayDown: z.boolean().optional(),
   /** The end of a timed unlock that is in effect. */
   unlockedUntil: isoTimeSchema.optional(),
+  uploads: uploadStatusSchema.optional(),
   ts: isoTimeSchema,
   sequence: sequenceSchema.optional(),
 });

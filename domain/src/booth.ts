@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { createLineSchema } from './text';
 import { SECOND_MS } from './time';
+import type { UploadStatus } from './uploadProtocol';
 
 export const BOOTH_NAME_MAX_LENGTH = 60;
 export const MAX_BOOTHS_PER_ORGANIZATION = 2000;
@@ -49,6 +50,8 @@ export interface Booth<Time = number> {
   screen: ScreenSize | null;
   /** The agent cannot open its window, so the lock screen, messages and the counter are not shown. */
   isDisplayDown: boolean;
+  /** Absent until an agent that uploads has reported it. */
+  uploads?: UploadStatus;
   pairedAt: Time;
   /** Identifies the `createPairingCode` call whose code paired this booth last. */
   pairingId: string;

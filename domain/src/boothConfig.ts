@@ -31,6 +31,13 @@ export const boothConfigSchema = z.object({
       timeZone: z.string(),
     }),
   ),
+  /**
+   * The booth's events, ended ones included, from which it tells whether a file belongs to an
+   * album. The most recent, if there are very many.
+   */
+  albumEvents: z
+    .array(z.object({ startsAt: isoTimeSchema, endsAt: isoTimeSchema, albumEnabled: z.boolean() }))
+    .default([]),
   serverTime: isoTimeSchema,
 });
 export type BoothConfig = z.infer<typeof boothConfigSchema>;

@@ -5,7 +5,9 @@ import { pushTokenSchema } from './alert';
 import { documentIdSchema } from './documentId';
 import { saveEventRequestSchema } from './event';
 import { IMAGE_MAX_BYTES, imageKeySchema, imagePurposeSchema, type SignedUpload } from './image';
+import { MEDIA_BATCH_SIZE, mediaKeySchema } from './media';
 import { pinKindSchema, pinSchema } from './pin';
+import { isoTimeSchema } from './time';
 
 export const CALLABLE_REQUEST_SCHEMAS = {
   requestSignInCode: z.object({ email: emailSchema }),
@@ -29,6 +31,17 @@ export const CALLABLE_REQUEST_SCHEMAS = {
     byteCount: z.int().min(1).max(IMAGE_MAX_BYTES),
   }),
   getImageUrl: z.object({ key: imageKeySchema }),
+  getMediaUrls: z.object({ keys: z.array(mediaKeySchema).min(1).max(MEDIA_BATCH_SIZE) }),
+  deleteMedia: z.object({
+    collection: z.enum(['photos', 'guestbookClips']),
+    ids: z.array(documentIdSchema).min(1).max(MEDIA_BATCH_SIZE),
+  }),
+  /** Turning sharing on issues a new token. While it stays on, the token stays too. */
+  setAlbumSharing: z.object({
+    eventId: documentIdSchema,
+    shareEnabled: z.boolean(),
+    expiresAt: isoTimeSchema.nullable(),
+  }),
 };
 
 export type CallableName = keyof typeof CALLABLE_REQUEST_SCHEMAS;
@@ -59,6 +72,10 @@ interface CallableResponses {
   setBoothPin: EmptyResponse;
   createImageUpload: SignedUpload & { key: string };
   getImageUrl: { url: string };
+  /** In the order of `keys`. They are valid for `MEDIA_URL_TTL_SEC`. */
+  getMediaUrls: { urls: string[] };
+  deleteMedia: EmptyResponse;
+  setAlbumSharing: { shareUrl: string | null };
 }
 
 export type CallableResponse<Name extends CallableName> = CallableResponses[Name];
@@ -79,6 +96,9 @@ export const callableErrorDetailsSchema = z.object({
     'eventOverlap',
     /** The booth's other PIN has the same digits. */
     'pinInUse',
+    /** The event's album is switched off. */
+    'albumDisabled',
+    'expiryInPast',
   ]),
   /** With `rateLimited`: the seconds until the limit lifts. */
   retryAfterSec: z.number().optional(),

@@ -1,5 +1,16 @@
 export type OrganizationCollection =
-  'members' | 'booths' | 'printerStatuses' | 'commands' | 'alerts' | 'events' | 'messages';
+  | 'members'
+  | 'booths'
+  | 'printerStatuses'
+  | 'commands'
+  | 'alerts'
+  | 'events'
+  | 'messages'
+  | 'albums'
+  | 'photos'
+  | 'guestbookClips'
+  | 'statBuckets'
+  | 'fleetStatBuckets';
 
 export function getUserPath(userId: string): string {
   return `users/${userId}`;

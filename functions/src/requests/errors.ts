@@ -14,6 +14,8 @@ const CALLABLE_ERROR_STATUSES: Record<CallableErrorCode, FunctionsErrorCode> = {
   eventNotFound: 'not-found',
   eventOverlap: 'failed-precondition',
   pinInUse: 'failed-precondition',
+  albumDisabled: 'failed-precondition',
+  expiryInPast: 'invalid-argument',
 };
 
 /** Refuses a callable. The client receives `code` among the error's `details`. */

@@ -21,6 +21,7 @@ function createProject(platform) {
   const scriptTransform = preset.transform['\\.[jt]sx?$'];
   return {
     preset: `jest-expo/${platform}`,
+    displayName: platform,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.ts?(x)'],
     transform: { '\\.mjs$': scriptTransform },

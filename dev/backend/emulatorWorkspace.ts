@@ -58,6 +58,7 @@ export async function createEmulatorWorkspace(
       hub: await getLoopbackListener(),
       logging: await getLoopbackListener(),
       ui: { enabled: false },
+      singleProjectMode: false,
       ...(functions && {
         functions: { host: LOOPBACK_HOST, port: functions.port },
         eventarc: await getLoopbackListener(),

@@ -19,6 +19,11 @@ export interface EmulatorHosts {
   authHost: string;
   /** `host:port` */
   firestoreHost: string;
+  /**
+   * Selects a separate, initially empty Firestore database under the same rules. Auth always uses
+   * `PROJECT_ID`, because its emulator maps every API key to that project.
+   */
+  firestoreProjectId?: string;
 }
 
 export interface Emulators extends EmulatorHosts {

@@ -1,8 +1,7 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel, Timestamp } from 'firebase/firestore';
-import { inject } from 'vitest';
 
-import { PROJECT_ID } from '../backend/loopbackEnvironment';
+import { getTestEmulators } from './testEmulators';
 
 export const ORG = 'organizations/rules-test';
 const ROLES = ['owner', 'staff', 'invited', 'outsider', 'signedOut'];
@@ -42,9 +41,10 @@ export const isAllowedForOwner = async (operation) =>
 /** Connects a client for each role, and seeds the organization. Returns the teardown. */
 export async function startRulesEnvironment() {
   setLogLevel('silent');
-  const [host, port] = inject('emulators').firestoreHost.split(':');
+  const { firestoreHost, firestoreProjectId } = getTestEmulators();
+  const [host, port] = firestoreHost.split(':');
   environment = await initializeTestEnvironment({
-    projectId: PROJECT_ID,
+    projectId: firestoreProjectId,
     firestore: { host, port: Number(port) },
   });
   for (const role of ROLES) {

@@ -1,6 +1,7 @@
 import type { TestProject } from 'vitest/node';
 
 import { type EmulatorHosts, startEmulators } from '../backend/emulators';
+import { configureTestJvm } from './configureTestJvm';
 
 declare module 'vitest' {
   export interface ProvidedContext {
@@ -8,8 +9,9 @@ declare module 'vitest' {
   }
 }
 
-/** The Vitest global setup of `*.emulator.test.ts` files, which call `inject('emulators')`. */
+/** The Vitest global setup of `*.emulator.test.ts` files, which call `getTestEmulators`. */
 export default async function startTestEmulators(project: TestProject) {
+  configureTestJvm();
   const { authHost, firestoreHost, stop } = await startEmulators();
   project.provide('emulators', { authHost, firestoreHost });
   return stop;

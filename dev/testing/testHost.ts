@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { inject } from 'vitest';
-
 import { type DevelopmentHostOptions, startDevelopmentHost } from '../backend/developmentHost';
 import { type OperatorClient, signInOperator } from '../backend/operatorClient';
+import { getTestEmulators } from './testEmulators';
 
 export type TestHost = Awaited<ReturnType<typeof startTestHost>>;
 
@@ -11,14 +10,11 @@ export function createTestEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/**
- * Starts a development host on the run's emulators. Schedules sweep every organization, so
- * vitest.config.mts runs these test files one at a time.
- */
+/** Starts a development host on the test file's Firestore database. */
 export async function startTestHost(
   options: Pick<DevelopmentHostOptions, 'clock' | 'runSchedules'> = {},
 ) {
-  const emulators = inject('emulators');
+  const emulators = getTestEmulators();
   const host = await startDevelopmentHost({ ...options, emulators });
   const operators: OperatorClient[] = [];
 

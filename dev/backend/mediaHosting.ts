@@ -14,6 +14,8 @@ export interface MediaHosting {
   mediaStore: FakeMediaStore;
   /** Mount it at the root, before every other route. */
   router: Router;
+  /** Returns the origin at which the current requester reached the server. */
+  getOrigin(): string;
   /** Removes the objects, unless `directory` was given. */
   close(): Promise<void>;
 }
@@ -25,12 +27,14 @@ export interface MediaHosting {
 export function createMediaHosting(getHostUrl: () => string, directory?: string): MediaHosting {
   const temporaryDirectory = path.join(tmpdir(), `boothline-media-${randomUUID()}`);
   const requestOrigin = new AsyncLocalStorage<string>();
+  const getOrigin = (): string => requestOrigin.getStore() ?? getHostUrl();
   const mediaStore = new FakeMediaStore({
     directory: directory ?? temporaryDirectory,
-    getBaseUrl: () => (requestOrigin.getStore() ?? getHostUrl()) + MEDIA_PATH,
+    getBaseUrl: () => getOrigin() + MEDIA_PATH,
   });
   return {
     mediaStore,
+    getOrigin,
     router: Router()
       .use(MEDIA_PATH, mediaStore.router)
       .use(({ host }, _response, next) => requestOrigin.run(`http://${host}`, next)),

@@ -1,7 +1,9 @@
 import { randomBytes, randomUUID } from 'node:crypto';
+import { buffer } from 'node:stream/consumers';
 
-import { SECOND_MS, type SignedUpload } from '@boothline/domain';
-import type { MediaStore } from '@boothline/functions';
+import { SECOND_MS, type SignedUpload, UPLOAD_PART_BYTES } from '@boothline/domain';
+import type { MediaStore, MultipartUpload } from '@boothline/functions';
+import * as contentDisposition from 'content-disposition';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 const TTL_SEC = 60;
@@ -110,6 +112,104 @@ export function describeMediaStoreContract(getStore: () => MediaStore): void {
       const url = await store.getUrl(otherKey, TTL_SEC);
       expect(await sendUpload({ url, headers: { 'Content-Type': CONTENT_TYPE } })).toBe(403);
       expect(await downloadObject(otherKey)).toBeNull();
+    });
+  });
+
+  test.each(['IMG 0001.JPG', '結婚式 "é".jpg'])(
+    'getUrl serves an attachment named %s',
+    async (downloadName) => {
+      await store.put(key, BYTES, CONTENT_TYPE);
+      const { headers } = await fetch(await store.getUrl(key, TTL_SEC, { downloadName }));
+      expect(contentDisposition.parse(headers.get('Content-Disposition')!)).toEqual({
+        type: 'attachment',
+        parameters: { filename: downloadName },
+      });
+      expect(headers.get('Content-Type')).toBe(CONTENT_TYPE);
+    },
+  );
+
+  describe('get and getStream', () => {
+    test('return the bytes', async () => {
+      await store.put(key, BYTES, CONTENT_TYPE);
+      expect(new Uint8Array((await store.get(key))!)).toEqual(BYTES);
+      expect(new Uint8Array(await buffer((await store.getStream(key))!))).toEqual(BYTES);
+    });
+
+    test('return null for a key without an object', async () => {
+      expect([await store.get(key), await store.getStream(key)]).toEqual([null, null]);
+    });
+  });
+
+  test('has is true only for a key with an object', async () => {
+    await store.put(key, BYTES, CONTENT_TYPE);
+    expect([await store.has(key), await store.has(otherKey)]).toEqual([true, false]);
+  });
+
+  describe('deletePrefix', () => {
+    test('removes more than one page of objects, and none outside the prefix', async () => {
+      const keys = Array.from({ length: 60 }, (_, index) => `${key}/${index % 2}/${index}.jpg`);
+      const siblingKey = `${key}0/0.jpg`;
+      await Promise.all([...keys, siblingKey].map((item) => store.put(item, BYTES, CONTENT_TYPE)));
+      await store.deletePrefix(`${key}/`);
+      expect((await Promise.all(keys.map((item) => store.get(item)))).filter(Boolean)).toEqual([]);
+      expect(await store.get(siblingKey)).not.toBeNull();
+    });
+
+    test('refuses an empty prefix', async () => {
+      await expect(store.deletePrefix('')).rejects.toThrow('prefix must not be empty');
+    });
+  });
+
+  describe('multipart upload', () => {
+    let upload: MultipartUpload;
+
+    beforeEach(async () => {
+      upload = { key, multipartId: await store.beginMultipartUpload(key, 'video/mp4') };
+    });
+
+    function signPart(partNumber: number, byteCount = BYTES.length): Promise<SignedUpload> {
+      return store.getPartUploadUrl(upload, { partNumber, byteCount, ttlSec: TTL_SEC });
+    }
+
+    async function completeUpload(): Promise<void> {
+      await store.completeMultipartUpload(upload, (await store.listParts(upload))!);
+    }
+
+    test('lists only the parts that arrived', async () => {
+      expect(await store.listParts(upload)).toEqual([]);
+      await sendUpload(await signPart(2));
+      expect(await store.listParts(upload)).toMatchObject([{ partNumber: 2, byteCount: 1000 }]);
+    });
+
+    test('joins parts that arrived out of order', async () => {
+      const firstPart = new Uint8Array(randomBytes(UPLOAD_PART_BYTES));
+      await sendUpload(await signPart(2));
+      await sendUpload(await signPart(1, firstPart.length), firstPart);
+      await completeUpload();
+      expect(Buffer.concat([firstPart, BYTES]).equals((await store.get(key))!)).toBe(true);
+    });
+
+    test('refuses a part of another size', async () => {
+      expect(await sendUpload(await signPart(1, BYTES.length - 1))).toBe(403);
+    });
+
+    test('keeps the completed object when a part URL is used again', async () => {
+      const part = await signPart(1);
+      await sendUpload(part);
+      await completeUpload();
+      await sendUpload(part, new Uint8Array(BYTES.length));
+      await store.abortMultipartUpload(upload);
+      expect(await downloadObject()).toEqual({ bytes: BYTES, contentType: 'video/mp4' });
+    });
+
+    test.each([
+      ['completion', completeUpload],
+      ['abortMultipartUpload', () => store.abortMultipartUpload(upload)],
+      ['deletePrefix', () => store.deletePrefix(key.slice(0, -4))],
+    ])('has no parts after %s', async (_name, endUpload) => {
+      await sendUpload(await signPart(1));
+      await endUpload();
+      expect((await store.listParts(upload)) ?? []).toEqual([]);
     });
   });
 

@@ -1,17 +1,33 @@
+import type { Readable } from 'node:stream';
+
 import {
+  AbortMultipartUploadCommand,
+  CompleteMultipartUploadCommand,
+  CreateMultipartUploadCommand,
   DeleteObjectCommand,
   GetObjectCommand,
+  type GetObjectCommandOutput,
+  HeadObjectCommand,
+  ListMultipartUploadsCommand,
+  ListObjectsV2Command,
+  ListPartsCommand,
   PutObjectCommand,
   S3Client,
+  UploadPartCommand,
 } from '@aws-sdk/client-s3';
 import { getSignedUrl } from '@aws-sdk/s3-request-presigner';
-import { SECOND_MS } from '@boothline/domain';
+import { MINUTE_MS, SECOND_MS } from '@boothline/domain';
 
+import { formatAttachmentHeader } from './formatAttachmentHeader';
 import { isLoopbackHost } from './loopback';
-import type { MediaStore } from './mediaStore';
+import type { MediaStore, MultipartUpload } from './mediaStore';
 
 /** Shorter than the 15 s for which the app waits, so that it can show the failure. */
 const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
+/** For the requests whose duration grows with the size of the object. */
+const TRANSFER_TIMEOUT_MS = 4 * MINUTE_MS;
+/** The number of concurrent requests of `deletePrefix`. */
+const DELETE_PAGE_SIZE = 50;
 
 export interface S3MediaStoreOptions {
   /** The server's URL, without the bucket. Phones and booths must be able to reach it too. */
@@ -22,7 +38,7 @@ export interface S3MediaStoreOptions {
   secretAccessKey: string;
   /** Defaults to true: `endpoint/bucket/key`. With false, the bucket is a subdomain. */
   forcePathStyle?: boolean;
-  /** The limit for one `put` or `delete`, including its retries. */
+  /** The limit for one request and its retries, except a download or a multipart completion. */
   timeoutMs?: number;
 }
 
@@ -45,41 +61,130 @@ export function createS3Client(options: S3MediaStoreOptions): S3Client {
   });
 }
 
+/** Returns null if `request` fails with the S3 error `errorName`. */
+async function ignoreError<T>(errorName: string, request: Promise<T>): Promise<T | null> {
+  try {
+    return await request;
+  } catch (error) {
+    if (error instanceof Error && error.name === errorName) return null;
+    throw error;
+  }
+}
+
 export function createS3MediaStore(options: S3MediaStoreOptions): MediaStore {
-  const { bucket, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
+  const { bucket: Bucket, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   const client = createS3Client(options);
+  const limitTime = (limitMs = timeoutMs) => ({ abortSignal: AbortSignal.timeout(limitMs) });
+  const toUploadInput = ({ key, multipartId }: MultipartUpload) => ({
+    Bucket,
+    Key: key,
+    UploadId: multipartId,
+  });
+
+  async function getBody(key: string): Promise<GetObjectCommandOutput['Body']> {
+    const command = new GetObjectCommand({ Bucket, Key: key });
+    const request = client.send(command, limitTime(TRANSFER_TIMEOUT_MS));
+    return (await ignoreError('NoSuchKey', request))?.Body;
+  }
+
+  async function deleteObject(key: string): Promise<void> {
+    await client.send(new DeleteObjectCommand({ Bucket, Key: key }), limitTime());
+  }
+
+  async function abortMultipartUpload(upload: MultipartUpload): Promise<void> {
+    const command = new AbortMultipartUploadCommand(toUploadInput(upload));
+    await ignoreError('NoSuchUpload', client.send(command, limitTime()));
+  }
+
+  async function abortUploadsWithPrefix(prefix: string): Promise<void> {
+    const command = new ListMultipartUploadsCommand({ Bucket, Prefix: prefix });
+    const { Uploads = [], IsTruncated } = await client.send(command, limitTime());
+    for (const { Key, UploadId } of Uploads) {
+      await abortMultipartUpload({ key: Key!, multipartId: UploadId! });
+    }
+    if (IsTruncated && Uploads.length > 0) await abortUploadsWithPrefix(prefix);
+  }
+
+  /** DeleteObjects is not used, because servers disagree on the checksum that it requires. */
+  async function deleteObjectsWithPrefix(prefix: string): Promise<void> {
+    const command = new ListObjectsV2Command({ Bucket, Prefix: prefix, MaxKeys: DELETE_PAGE_SIZE });
+    const { Contents = [], IsTruncated } = await client.send(command, limitTime());
+    await Promise.all(Contents.map(({ Key }) => deleteObject(Key!)));
+    if (IsTruncated && Contents.length > 0) await deleteObjectsWithPrefix(prefix);
+  }
+
   return {
     async put(key, bytes, contentType) {
-      await client.send(
-        new PutObjectCommand({ Bucket: bucket, Key: key, Body: bytes, ContentType: contentType }),
-        { abortSignal: AbortSignal.timeout(timeoutMs) },
-      );
+      const input = { Bucket, Key: key, Body: bytes, ContentType: contentType };
+      await client.send(new PutObjectCommand(input), limitTime());
     },
 
-    getUrl(key, ttlSec) {
-      const command = new GetObjectCommand({ Bucket: bucket, Key: key });
+    getUrl(key, ttlSec, { downloadName } = {}) {
+      const command = new GetObjectCommand({
+        Bucket,
+        Key: key,
+        ResponseContentDisposition: downloadName && formatAttachmentHeader(downloadName),
+      });
       return getSignedUrl(client, command, { expiresIn: ttlSec });
     },
 
-    async delete(key) {
-      await client.send(new DeleteObjectCommand({ Bucket: bucket, Key: key }), {
-        abortSignal: AbortSignal.timeout(timeoutMs),
-      });
+    async has(key) {
+      const request = client.send(new HeadObjectCommand({ Bucket, Key: key }), limitTime());
+      return (await ignoreError('NotFound', request)) !== null;
+    },
+
+    get: async (key) => (await (await getBody(key))?.transformToByteArray()) ?? null,
+    // In Node.js the body is a Readable.
+    getStream: async (key) => ((await getBody(key)) as Readable | undefined) ?? null,
+    delete: deleteObject,
+
+    async deletePrefix(prefix) {
+      if (prefix === '') throw new Error('prefix must not be empty');
+      await abortUploadsWithPrefix(prefix);
+      await deleteObjectsWithPrefix(prefix);
     },
 
     async getUploadUrl({ key, contentType, byteCount, ttlSec }) {
-      const command = new PutObjectCommand({
-        Bucket: bucket,
-        Key: key,
-        ContentType: contentType,
-        ContentLength: byteCount,
-      });
-      const url = await getSignedUrl(client, command, {
+      const input = { Bucket, Key: key, ContentType: contentType, ContentLength: byteCount };
+      const url = await getSignedUrl(client, new PutObjectCommand(input), {
         expiresIn: ttlSec,
         // By default the signature does not cover Content-Type.
         signableHeaders: new Set(['content-type', 'content-length']),
       });
       return { url, headers: { 'Content-Type': contentType } };
     },
+
+    async beginMultipartUpload(key, contentType) {
+      const input = { Bucket, Key: key, ContentType: contentType };
+      return (await client.send(new CreateMultipartUploadCommand(input), limitTime())).UploadId!;
+    },
+
+    async getPartUploadUrl(upload, { partNumber, byteCount, ttlSec }) {
+      const input = { ...toUploadInput(upload), PartNumber: partNumber, ContentLength: byteCount };
+      const url = await getSignedUrl(client, new UploadPartCommand(input), {
+        expiresIn: ttlSec,
+        signableHeaders: new Set(['content-length']),
+      });
+      return { url, headers: {} };
+    },
+
+    async listParts(upload) {
+      const request = client.send(new ListPartsCommand(toUploadInput(upload)), limitTime());
+      const response = await ignoreError('NoSuchUpload', request);
+      if (!response) return null;
+      return (response.Parts ?? []).map(({ PartNumber, Size, ETag }) => ({
+        partNumber: PartNumber!,
+        byteCount: Size!,
+        etag: ETag!,
+      }));
+    },
+
+    async completeMultipartUpload(upload, parts) {
+      const Parts = parts.map(({ partNumber, etag }) => ({ PartNumber: partNumber, ETag: etag }));
+      const input = { ...toUploadInput(upload), MultipartUpload: { Parts } };
+      await client.send(new CompleteMultipartUploadCommand(input), limitTime(TRANSFER_TIMEOUT_MS));
+    },
+
+    abortMultipartUpload,
   };
 }

@@ -1,0 +1,11 @@
+export * from './artwork';
+export * from './boothTemplates';
+export * from './layout';
+export * from './ornaments';
+export * from './pathData';
+export * from './scene';
+export * from './slots';
+export * from './template';
+export * from './templateKeys';
+export * from './textOutline';
+export type { Typeface } from './typeface';

@@ -27,6 +27,7 @@ import {
 } from './loopbackEnvironment';
 import { createMediaHosting } from './mediaHosting';
 import { OffsetClock } from './offsetClock';
+import { createPublicPagesRouter, loadGalleryFiles } from './publicPagesHosting';
 
 const SCHEDULE_INTERVAL_MS = 3 * SECOND_MS;
 /** Longer than clients keep an idle connection, so that none is closed while being reused. */
@@ -99,11 +100,20 @@ export async function startDevelopmentHost(
   const mailer = createSmtpMailer({ url: inbox.smtpUrl, from: MAIL_FROM });
   const media = createMediaHosting(() => url, options.mediaDirectory);
   const { mediaStore } = media;
-  const functions = createFunctions({ firestore, auth, mailer, push, mediaStore, clock });
+  const functions = createFunctions({
+    firestore,
+    auth,
+    loadGalleryFiles,
+    mailer,
+    push,
+    mediaStore,
+    clock,
+  });
 
   const app = express()
     .use(media.router)
     .use(FUNCTIONS_PATH, createFunctionsRouter(functions))
+    .use(createPublicPagesRouter(functions.servePublicPages))
     .use('/dev', createDevRoutes(inbox, push, clock));
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   await once(server.listen(port, host), 'listening').catch(async (error: unknown) => {

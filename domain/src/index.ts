@@ -22,6 +22,7 @@ export * from './paths';
 export * from './pin';
 export * from './printer';
 export * from './printerErrors';
+export * from './publicAlbum';
 export * from './stats';
 export * from './time';
 export * from './uploadProtocol';

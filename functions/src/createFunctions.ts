@@ -16,6 +16,7 @@ import { deleteEvent } from './events/deleteEvent';
 import { saveEvent } from './events/saveEvent';
 import { deleteUnusedImages } from './images/deleteUnusedImages';
 import { createImageUpload, getImageUrl } from './images/imageCallables';
+import { createPublicPages, PUBLIC_PAGES_OPTIONS } from './publicPages/createPublicPages';
 import { registerPushToken, unregisterPushToken } from './push/pushTokenCallables';
 import { defineCallable } from './requests/defineCallable';
 
@@ -38,7 +39,10 @@ type ScheduleName =
   | 'checkPushReceipts'
   | 'deleteUnusedImages';
 
-export type Functions = Record<CallableName | 'handleAgentRequest', HttpsFunction> &
+export type Functions = Record<
+  CallableName | 'handleAgentRequest' | 'servePublicPages',
+  HttpsFunction
+> &
   Record<ScheduleName, ScheduleFunction>;
 
 /** Returns every Cloud Function, keyed by its deployed name. */
@@ -60,6 +64,7 @@ export function createFunctions(dependencies: Dependencies): Functions {
     getImageUrl: defineCallable(dependencies, 'getImageUrl', getImageUrl),
 
     handleAgentRequest: onRequest(AGENT_API_OPTIONS, createAgentApi(dependencies)),
+    servePublicPages: onRequest(PUBLIC_PAGES_OPTIONS, createPublicPages(dependencies)),
 
     expireCommands: onSchedule(EVERY_MINUTE, () => expireCommands(dependencies)),
     supersedeRefreshes: onSchedule(EVERY_MINUTE, () => supersedeRefreshes(dependencies)),

@@ -5,11 +5,13 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/mediaStore';
 import type { PushService } from './adapters/pushService';
+import type { GalleryFiles } from './publicPages/galleryFiles';
 
 /** Everything that the functions use outside their own process. */
 export interface Dependencies {
   firestore: Firestore;
   auth: Auth;
+  loadGalleryFiles(): Promise<GalleryFiles>;
   mailer: Mailer;
   push: PushService;
   mediaStore: MediaStore;

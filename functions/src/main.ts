@@ -12,6 +12,7 @@ import { createS3MediaStore } from './adapters/s3MediaStore';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { readConfiguration, SECRET_NAMES } from './configuration';
 import { createFunctions } from './createFunctions';
+import { readGalleryFiles } from './publicPages/galleryFiles';
 
 setGlobalOptions({ secrets: SECRET_NAMES });
 
@@ -40,6 +41,7 @@ const firestore = getFirestore(app);
 export = createFunctions({
   firestore,
   auth: getAuth(app),
+  loadGalleryFiles: () => readGalleryFiles(__dirname),
   mailer: { send: (mail) => mailer.send(mail) },
   push: createExpoPushService(
     { firestore, clock: systemClock },

@@ -35,8 +35,6 @@ export default defineConfig({
           name: 'emulator',
           include: EMULATOR_TESTS,
           exclude: EXCLUDED,
-          fileParallelism: false,
-          sequence: { groupOrder: 1 },
           globalSetup: ['dev/testing/startTestEmulators.ts'],
           testTimeout: 30_000,
           hookTimeout: 120_000,

@@ -93,7 +93,9 @@ export async function startDevelopmentHost(
 ): Promise<DevelopmentHost> {
   const { emulators, host = LOOPBACK_HOST, port = 0, clock = new OffsetClock() } = options;
   const adminApp = await connectAdminApp(emulators);
-  const firestore = getFirestore(adminApp);
+  const { firestoreProjectId = PROJECT_ID } = emulators;
+  const firestoreApp = initializeApp({ projectId: firestoreProjectId }, randomUUID());
+  const firestore = getFirestore(firestoreApp);
   const auth = getAuth(adminApp);
   const inbox = await startInbox();
   const push = new FakePush({ firestore, clock });
@@ -129,7 +131,7 @@ export async function startDevelopmentHost(
     const closed = new Promise((resolve) => server.close(resolve));
     server.closeAllConnections();
     await Promise.all([closed, stopSchedules?.(), inbox.stop()]);
-    await Promise.all([deleteApp(adminApp), media.close()]);
+    await Promise.all([deleteApp(adminApp), deleteApp(firestoreApp), media.close()]);
   }
 
   const url: string = `http://${getConnectableHost(host)}:${(server.address() as AddressInfo).port}`;

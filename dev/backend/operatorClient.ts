@@ -26,9 +26,10 @@ import {
   serverTimestamp,
   Timestamp,
 } from 'firebase/firestore';
-import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
+import { getFunctions, httpsCallable } from 'firebase/functions';
 
 import type { EmulatorHosts } from './emulators';
+import { FUNCTIONS_PATH } from './functionsRuntime';
 import { PROJECT_ID } from './loopbackEnvironment';
 import { callSignedOut, obtainSignInCode } from './signInClient';
 
@@ -61,16 +62,15 @@ function splitAddress(url: string): [host: string, port: number] {
 }
 
 export async function connectOperator(
-  { hostUrl, authHost, firestoreHost }: BackendAddresses,
+  { hostUrl, authHost, firestoreHost, firestoreProjectId = PROJECT_ID }: BackendAddresses,
   customToken: string,
 ): Promise<OperatorClient> {
-  const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, randomUUID());
+  const app = initializeApp({ projectId: firestoreProjectId, apiKey: 'emulator' }, randomUUID());
   const auth = getAuth(app);
   const firestore = getFirestore(app);
-  const functions = getFunctions(app);
+  const functions = getFunctions(app, hostUrl + FUNCTIONS_PATH);
   connectAuthEmulator(auth, `http://${authHost}`, { disableWarnings: true });
   connectFirestoreEmulator(firestore, ...splitAddress(`http://${firestoreHost}`));
-  connectFunctionsEmulator(functions, ...splitAddress(hostUrl));
 
   const userId = (await signInWithCustomToken(auth, customToken)).user.uid;
   const { orgId } = (await getDoc(doc(firestore, getUserPath(userId)))).data() as User;

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import type { BoothTemplates } from './templates/boothTemplates';
 import { createLineSchema } from './text';
 import { SECOND_MS } from './time';
 import type { UploadStatus } from './uploadProtocol';
@@ -52,6 +53,8 @@ export interface Booth<Time = number> {
   isDisplayDown: boolean;
   /** Absent until an agent that uploads has reported it. */
   uploads?: UploadStatus;
+  /** Absent until the agent has reported it. */
+  templates?: BoothTemplates;
   pairedAt: Time;
   /** Identifies the `createPairingCode` call whose code paired this booth last. */
   pairingId: string;

@@ -7,6 +7,11 @@ import { saveEventRequestSchema } from './event';
 import { IMAGE_MAX_BYTES, imageKeySchema, imagePurposeSchema, type SignedUpload } from './image';
 import { MEDIA_BATCH_SIZE, mediaKeySchema } from './media';
 import { pinKindSchema, pinSchema } from './pin';
+import {
+  TEMPLATE_ERROR_CODES,
+  TEMPLATE_REQUEST_SCHEMAS,
+  type TemplateResponses,
+} from './templates/template';
 import { isoTimeSchema } from './time';
 
 export const CALLABLE_REQUEST_SCHEMAS = {
@@ -20,6 +25,7 @@ export const CALLABLE_REQUEST_SCHEMAS = {
   unregisterPushToken: z.object({ token: pushTokenSchema }),
   saveEvent: saveEventRequestSchema,
   deleteEvent: z.object({ eventId: documentIdSchema }),
+  ...TEMPLATE_REQUEST_SCHEMAS,
   /** A null `pin` turns that PIN off. */
   setBoothPin: z.object({
     boothId: documentIdSchema,
@@ -78,7 +84,8 @@ interface CallableResponses {
   setAlbumSharing: { shareUrl: string | null };
 }
 
-export type CallableResponse<Name extends CallableName> = CallableResponses[Name];
+export type CallableResponse<Name extends CallableName> = (CallableResponses &
+  TemplateResponses)[Name];
 
 /** The `details` of a callable's error. The app words its message from `code`. */
 export const callableErrorDetailsSchema = z.object({
@@ -94,12 +101,15 @@ export const callableErrorDetailsSchema = z.object({
     'boothLimitReached',
     'eventNotFound',
     'eventOverlap',
+    ...TEMPLATE_ERROR_CODES,
     /** The booth's other PIN has the same digits. */
     'pinInUse',
     /** The event's album is switched off. */
     'albumDisabled',
     'expiryInPast',
   ]),
+  /** The path of the refused field in the request, such as `layout.layers.2.text`. */
+  field: z.string().optional(),
   /** With `rateLimited`: the seconds until the limit lifts. */
   retryAfterSec: z.number().optional(),
   /** With `eventOverlap`: the event that already has the booth. */

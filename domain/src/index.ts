@@ -24,5 +24,6 @@ export * from './printer';
 export * from './printerErrors';
 export * from './publicAlbum';
 export * from './stats';
+export * from './templates';
 export * from './time';
 export * from './uploadProtocol';

@@ -6,6 +6,8 @@ export type OrganizationCollection =
   | 'alerts'
   | 'events'
   | 'messages'
+  | 'templates'
+  | 'templateDeliveries'
   | 'albums'
   | 'photos'
   | 'guestbookClips'

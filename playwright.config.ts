@@ -5,9 +5,9 @@ const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { not
 if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to its executable.');
 
 export default defineConfig({
-  globalSetup: './e2e/support/exportPreview.ts',
+  globalSetup: './e2e/support/setUpBrowserTests.ts',
   // Each worker runs its own emulators.
-  workers: 1,
+  workers: 2,
   timeout: 60_000,
   expect: { timeout: 10_000 },
   forbidOnly: true,

@@ -1,4 +1,5 @@
 import { execFileSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { getFreePort } from '../../dev/backend/emulatorWorkspace';
@@ -6,11 +7,15 @@ import { getLoopbackEnvironment } from '../../dev/backend/loopbackEnvironment';
 
 const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
 export const PREVIEW_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
+/** Metro's default leaves one of two cores idle. */
+const WORKER_COUNT = Math.min(availableParallelism(), 3);
 
 /** Bundles the dev entry for the browser. `REUSE_PREVIEW=1` keeps the previous bundle. */
-export default async function exportPreview() {
+export default async function exportPreview({ minify = true } = {}) {
   if (process.env.REUSE_PREVIEW) return;
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
+  const cliArguments = ['export', '--platform', 'web', '--max-workers', String(WORKER_COUNT)];
+  if (!minify) cliArguments.push('--no-minify');
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...cliArguments], {
     cwd: DEV_DIRECTORY,
     env: {
       ...process.env,

@@ -34,6 +34,8 @@ async function buildApp(): Promise<void> {
       require.resolve('expo/bin/cli'),
       'export',
       ...platformArguments,
+      // Hermes then writes its debug information to a `.map` file instead of into the bundle.
+      '--source-maps',
       '--output-dir',
       OUTPUT_DIRECTORY,
     ],

@@ -30,6 +30,9 @@ jest.mock('expo-constants', () => ({
   default: { expoConfig: { scheme: 'boothline', version: '1.2.3' }, executionEnvironment: 'bare' },
 }));
 
+// React's development build captures a stack trace per element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
+
 fc.configureGlobal({ seed: 20270110 });
 
 beforeEach(async () => {

@@ -3,11 +3,19 @@ import {
   getCollectionPath,
   type OrganizationCollection,
   type PairResponse,
+  type StatCounts,
 } from '@boothline/domain';
 import { expect } from 'vitest';
 
 import type { OperatorClient } from '../backend/operatorClient';
 import { createCallerAddress } from '../backend/signInClient';
+import {
+  type ClipFields,
+  createClipRequest,
+  createPhotoRequest,
+  type PhotoFields,
+  uploadFile,
+} from '../backend/uploadClient';
 import type { TestHost } from './testHost';
 
 export const TEST_PRINTER = {
@@ -68,10 +76,26 @@ export async function pairTestAgent(
   const sendHeartbeat = (fields = {}) =>
     post('heartbeat', { boothId, state: 'idle', ts: new Date().toISOString(), ...fields });
   const poll = (fields = {}) => post('poll', { timeoutSec: 0, ...fields });
+  const address = { agentUrl: host.agentUrl, agentToken };
 
   return {
     boothId,
-    agentToken,
+    ...address,
+    /** Defaults to a JPEG captured at system time. Resolves with the server's last answer. */
+    uploadPhoto: (bytes: Uint8Array, fields?: PhotoFields) =>
+      uploadFile(address, createPhotoRequest(bytes, fields), bytes),
+    /** Defaults to an MP4 video captured at system time. */
+    uploadClip: (bytes: Uint8Array, fields?: ClipFields) =>
+      uploadFile(address, createClipRequest(bytes, fields), bytes),
+    /** An omitted count is 0. */
+    sendStats: (
+      minutes: ({ minuteStart: string } & Partial<StatCounts>)[],
+      installationId = 'installation',
+    ) =>
+      post('stats', {
+        installationId,
+        minutes: minutes.map((minute) => ({ views: 0, sessions: 0, prints: 0, ...minute })),
+      }),
     post,
     poll,
     boothRef: getRef('booths', boothId),

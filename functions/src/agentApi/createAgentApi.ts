@@ -1,41 +1,32 @@
 import {
-  AGENT_REQUEST_MAX_BYTES,
   commandResultRequestSchema,
   documentIdSchema,
   heartbeatRequestSchema,
   messageReceiptRequestSchema,
   pairRequestSchema,
   pollRequestSchema,
+  statsRequestSchema,
+  uploadRequestSchema,
 } from '@boothline/domain';
-import express, { type Express, type RequestHandler } from 'express';
-import type { Request as FunctionRequest } from 'firebase-functions/https';
+import { type Express, Router } from 'express';
 
 import { getBoothConfig } from '../booths/getBoothConfig';
 import { pairBooth } from '../booths/pairBooth';
 import { recordHeartbeat } from '../booths/recordHeartbeat';
 import { recordCommandResult } from '../commands/recordCommandResult';
 import type { Dependencies } from '../dependencies';
+import { beginUpload } from '../media/beginUpload';
 import { recordMessageReceipt } from '../messages/recordMessageReceipt';
-import { AgentError } from '../requests/errors';
 import { getCallerAddress } from '../requests/getCallerAddress';
-import { parseCredentials } from './agentToken';
+import { recordStats } from '../stats/recordStats';
+import { parseCredentials, readAsAgent } from './agentToken';
+import { createJsonApi } from './createJsonApi';
 import { pollWork } from './pollWork';
-import { sendAgentError } from './sendAgentError';
 import { WorkListeners } from './workListeners';
-
-/** Cloud Functions reads and parses the body before any handler runs, and keeps it as `rawBody`. */
-const limitBodySize: RequestHandler = (request, _response, next) => {
-  const byteCount = (request as Partial<FunctionRequest>).rawBody?.length ?? 0;
-  if (byteCount > AGENT_REQUEST_MAX_BYTES) {
-    const message = `The body must be at most ${AGENT_REQUEST_MAX_BYTES} bytes, received ${byteCount}`;
-    throw new AgentError('payloadTooLarge', message);
-  }
-  next();
-};
 
 /** The routes of the agent protocol, described in docs/agent-protocol.md. */
 export function createAgentApi(dependencies: Dependencies): Express {
-  const api = express().disable('x-powered-by').disable('etag').use(limitBodySize);
+  const api = Router();
   const listeners = new WorkListeners(dependencies);
 
   api.post('/v1/pair', async (request, response) => {
@@ -79,8 +70,18 @@ export function createAgentApi(dependencies: Dependencies): Express {
     response.json({});
   });
 
-  api.use(({ method, path }) => {
-    throw new AgentError('routeNotFound', `${method} ${path} is not a route`);
+  api.post('/v1/uploads', async ({ headers, body }, response) => {
+    const credentials = parseCredentials(headers.authorization);
+    const upload = uploadRequestSchema.parse(body);
+    await readAsAgent(dependencies.firestore, credentials, []);
+    response.json(await beginUpload(dependencies, credentials, upload));
   });
-  return api.use(sendAgentError);
+
+  api.post('/v1/stats', async ({ headers, body }, response) => {
+    const credentials = parseCredentials(headers.authorization);
+    await recordStats(dependencies, statsRequestSchema.parse(body), credentials);
+    response.json({});
+  });
+
+  return createJsonApi(api);
 }

@@ -1,4 +1,4 @@
-import type { BoothConfig } from '@boothline/domain';
+import type { BoothConfig, Interval } from '@boothline/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
@@ -8,6 +8,10 @@ import { getRemoteImage } from '../images/getRemoteImage';
 import { AgentError } from '../requests/errors';
 
 export const CONFIG_MAX_EVENT_COUNT = 500;
+
+function formatInterval({ startsAt, endsAt }: Interval<Timestamp>): Interval<string> {
+  return { startsAt: startsAt.toDate().toISOString(), endsAt: endsAt.toDate().toISOString() };
+}
 
 /** Keeps `key` if signing fails, because a null image makes the booth delete its copy. */
 async function getLockImage(
@@ -32,11 +36,12 @@ export async function getBoothConfig(
   if (!booth) throw new AgentError('invalidToken', 'agentToken belongs to a deleted booth');
 
   // A booth's events never overlap, so the order of their ends is the order of their starts.
-  const { docs } = await refs.events
-    .where('endsAt', '>', Timestamp.fromMillis(clock.now()))
-    .orderBy('endsAt')
-    .limit(CONFIG_MAX_EVENT_COUNT)
-    .get();
+  const now = Timestamp.fromMillis(clock.now());
+  const events = refs.events.limit(CONFIG_MAX_EVENT_COUNT);
+  const [{ docs }, ended] = await Promise.all([
+    events.where('endsAt', '>', now).orderBy('endsAt').get(),
+    events.where('endsAt', '<=', now).orderBy('endsAt', 'desc').get(),
+  ]);
 
   return {
     name: booth.name,
@@ -48,15 +53,21 @@ export async function getBoothConfig(
     shutdownPinHash: secrets.data()?.shutdownPinHash ?? null,
     staffPinHash: secrets.data()?.staffPinHash ?? null,
     events: docs.map((snapshot) => {
-      const { name, startsAt, endsAt, timeZone } = snapshot.data();
+      const event = snapshot.data();
       return {
         id: snapshot.id,
-        name,
-        startsAt: startsAt.toDate().toISOString(),
-        endsAt: endsAt.toDate().toISOString(),
-        timeZone,
+        name: event.name,
+        ...formatInterval(event),
+        timeZone: event.timeZone,
       };
     }),
+    albumEvents: [...ended.docs]
+      .reverse()
+      .concat(docs)
+      .map((snapshot) => {
+        const event = snapshot.data();
+        return { ...formatInterval(event), albumEnabled: event.albumEnabled };
+      }),
     serverTime: new Date(clock.now()).toISOString(),
   };
 }

@@ -7,6 +7,7 @@ import {
 } from 'firebase-admin/firestore';
 
 import { requireOwner } from '../accounts/membership';
+import { disableSharing } from '../albums/albumWrites';
 import { queueLockRefresh } from '../commands/lockRefresh';
 import { requireUnchanged, retryOnConflict } from '../database/conflicts';
 import { parseTimestamp } from '../database/parseTimestamp';
@@ -15,6 +16,7 @@ import type { Dependencies } from '../dependencies';
 import type { Caller } from '../requests/defineCallable';
 import { CallableError } from '../requests/errors';
 import { computeHash } from '../security/secrets';
+import { queueStatRebuilds } from '../stats/statRebuilds';
 
 interface EventWrite {
   eventId: string;
@@ -57,10 +59,11 @@ async function reserveBooth(
 }
 
 async function writeEvent(
-  firestore: Firestore,
+  dependencies: Dependencies,
   { orgId, userId }: Member,
   write: EventWrite,
 ): Promise<void> {
+  const { firestore } = dependencies;
   const { eventId, event, mustExist } = write;
   const snapshot = await getCollection(firestore, orgId, 'events').doc(eventId).get();
   const previous = snapshot.data();
@@ -77,14 +80,19 @@ async function writeEvent(
   for (const boothId of new Set([...event.boothIds, ...(previous?.boothIds ?? [])])) {
     queueLockRefresh(firestore, batch, { orgId, boothId }, userId);
   }
+  if (previous?.albumEnabled && !event.albumEnabled)
+    disableSharing(firestore, batch, orgId, eventId);
+  const rebuildStats = queueStatRebuilds(dependencies, batch, { previous, current: event });
   await batch.commit();
+  await rebuildStats();
 }
 
 export async function saveEvent(
-  { firestore }: Dependencies,
+  dependencies: Dependencies,
   { id, idempotencyKey, ...fields }: CallableRequest<'saveEvent'>,
   caller: Caller,
 ): Promise<CallableResponse<'saveEvent'>> {
+  const { firestore } = dependencies;
   const owner = await requireOwner(firestore, caller);
   const { orgId } = owner;
   const newId = idempotencyKey
@@ -100,6 +108,6 @@ export async function saveEvent(
   };
 
   const mustExist = id !== undefined;
-  await retryOnConflict(() => writeEvent(firestore, owner, { eventId, event, mustExist }));
+  await retryOnConflict(() => writeEvent(dependencies, owner, { eventId, event, mustExist }));
   return { eventId };
 }

@@ -4,6 +4,27 @@ import which from 'which';
 const executablePath = process.env.CHROMIUM_PATH ?? which.sync('chromium', { nothrow: true });
 if (!executablePath) throw new Error('Install Chromium, or set CHROMIUM_PATH to its executable.');
 
+const DISABLED_FEATURES = [
+  // The address bar's hidden popups cost about one CPU second for each browser context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Playwright's own list, repeated because Chromium reads only the last `--disable-features`.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'SuppressFullscreenFromUnfocusedView',
+  'ThirdPartyStoragePartitioning',
+];
+
 export default defineConfig({
   globalSetup: './e2e/support/setUpBrowserTests.ts',
   // Each worker runs its own emulators.
@@ -23,6 +44,7 @@ export default defineConfig({
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
         // After a transport error, the Firestore SDK probes an outside host.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ],

@@ -190,6 +190,26 @@ service cloud.firestore {
         allow read: if isMember();
       }
 
+      match /albums/{eventId} {
+        allow read: if isMember();
+      }
+
+      match /photos/{photoId} {
+        allow read: if isMember();
+      }
+
+      match /guestbookClips/{clipId} {
+        allow read: if isMember();
+      }
+
+      match /statBuckets/{bucketId} {
+        allow read: if isMember();
+      }
+
+      match /fleetStatBuckets/{bucketId} {
+        allow read: if isMember();
+      }
+
       match /messages/{messageId} {
         allow read: if isMember();
         allow create: if isMember() && isNewMessage(request.resource.data);

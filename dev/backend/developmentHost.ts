@@ -110,6 +110,12 @@ export async function startDevelopmentHost(
     push,
     mediaStore,
     clock,
+    get publicOrigin() {
+      return media.getOrigin();
+    },
+    get uploadCompletionUrl() {
+      return `${media.getOrigin()}${FUNCTIONS_PATH}/completeUpload`;
+    },
   });
 
   const app = express()

@@ -121,6 +121,7 @@ export const AGENT_ERROR_STATUSES = {
   pairingCodeNotFound: 404,
   commandNotFound: 404,
   messageNotFound: 404,
+  uploadNotFound: 404,
   routeNotFound: 404,
   payloadTooLarge: 413,
   rateLimited: 429,

@@ -12,6 +12,8 @@ const VALID = {
   S3_BUCKET: 'media',
   S3_ACCESS_KEY_ID: 'id',
   S3_SECRET_ACCESS_KEY: 'secret',
+  PUBLIC_ORIGIN: 'https://albums.example.com',
+  UPLOAD_COMPLETION_URL: 'https://functions.example.com/completeUpload',
 };
 
 test('returns only the configuration variables', () => {

@@ -2,11 +2,14 @@ import { z } from 'zod';
 
 import { isLoopbackHost } from './adapters/loopback';
 
-function isSecureOrigin(text: string): boolean {
+function isSecureUrl(text: string): boolean {
   if (!URL.canParse(text)) return false;
-  const { protocol, hostname, pathname } = new URL(text);
-  const isSecure = protocol === 'https:' || (protocol === 'http:' && isLoopbackHost(hostname));
-  return isSecure && pathname === '/';
+  const { protocol, hostname } = new URL(text);
+  return protocol === 'https:' || (protocol === 'http:' && isLoopbackHost(hostname));
+}
+
+function isSecureOrigin(text: string): boolean {
+  return isSecureUrl(text) && new URL(text).pathname === '/';
 }
 
 const secureOriginSchema = z.custom<string>(
@@ -29,6 +32,11 @@ const configurationSchema = z.object({
   S3_ACCESS_KEY_ID: z.string({ error: 'must be set to an access key ID' }).min(1),
   S3_SECRET_ACCESS_KEY: z.string({ error: 'must be set to a secret access key' }).min(1),
   S3_FORCE_PATH_STYLE: z.stringbool({ error: 'must be true or false' }).optional(),
+  PUBLIC_ORIGIN: secureOriginSchema.transform((url) => new URL(url).origin),
+  UPLOAD_COMPLETION_URL: z.custom<string>(
+    (value) => isSecureUrl(String(value)),
+    'must be set to the https:// URL of the completeUpload function',
+  ),
 });
 export type Configuration = z.infer<typeof configurationSchema>;
 

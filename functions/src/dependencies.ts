@@ -16,4 +16,8 @@ export interface Dependencies {
   push: PushService;
   mediaStore: MediaStore;
   clock: Clock;
+  /** The origin of album links, without a trailing slash. Read it only while handling a request. */
+  readonly publicOrigin: string;
+  /** The URL of the `completeUpload` function. Read it only while handling a request. */
+  readonly uploadCompletionUrl: string;
 }

@@ -1,6 +1,13 @@
 // The workspace's exports, for hosts that supply their own dependencies. `main.ts` is deployed.
 export type { Mail, Mailer } from './adapters/mailer';
-export type { MediaStore, UploadOptions } from './adapters/mediaStore';
+export type {
+  DownloadOptions,
+  MediaStore,
+  MultipartUpload,
+  PartOptions,
+  StoredPart,
+  UploadOptions,
+} from './adapters/mediaStore';
 export type { PushService } from './adapters/pushService';
 export {
   createS3Client,

@@ -10,18 +10,19 @@ import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/mediaStore';
 import { createS3MediaStore } from './adapters/s3MediaStore';
 import { createSmtpMailer } from './adapters/smtpMailer';
-import { readConfiguration, SECRET_NAMES } from './configuration';
+import { type Configuration, readConfiguration, SECRET_NAMES } from './configuration';
 import { createFunctions } from './createFunctions';
 import { readGalleryFiles } from './publicPages/galleryFiles';
 
 setGlobalOptions({ secrets: SECRET_NAMES });
 
 // Secrets are unavailable while a deployment loads this module. `onInit` precedes every handler.
+let configuration: Configuration;
 let mailer: Mailer;
 let pushClient: ExpoPushClient;
 let mediaStore: MediaStore;
 onInit(() => {
-  const configuration = readConfiguration(process.env);
+  configuration = readConfiguration(process.env);
   const { SMTP_URL, MAIL_FROM, EXPO_PUSH_URL, EXPO_ACCESS_TOKEN } = configuration;
   mailer = createSmtpMailer({ url: SMTP_URL, from: MAIL_FROM });
   pushClient = createExpoPushClient({ url: EXPO_PUSH_URL, accessToken: EXPO_ACCESS_TOKEN });
@@ -52,9 +53,24 @@ export = createFunctions({
   ),
   mediaStore: {
     put: (key, bytes, contentType) => mediaStore.put(key, bytes, contentType),
-    getUrl: (key, ttlSec) => mediaStore.getUrl(key, ttlSec),
+    getUrl: (key, ttlSec, options) => mediaStore.getUrl(key, ttlSec, options),
+    has: (key) => mediaStore.has(key),
+    get: (key) => mediaStore.get(key),
+    getStream: (key) => mediaStore.getStream(key),
     delete: (key) => mediaStore.delete(key),
+    deletePrefix: (prefix) => mediaStore.deletePrefix(prefix),
     getUploadUrl: (options) => mediaStore.getUploadUrl(options),
+    beginMultipartUpload: (key, contentType) => mediaStore.beginMultipartUpload(key, contentType),
+    getPartUploadUrl: (upload, options) => mediaStore.getPartUploadUrl(upload, options),
+    listParts: (upload) => mediaStore.listParts(upload),
+    completeMultipartUpload: (upload, parts) => mediaStore.completeMultipartUpload(upload, parts),
+    abortMultipartUpload: (upload) => mediaStore.abortMultipartUpload(upload),
+  },
+  get publicOrigin() {
+    return configuration.PUBLIC_ORIGIN;
+  },
+  get uploadCompletionUrl() {
+    return configuration.UPLOAD_COMPLETION_URL;
   },
   clock: systemClock,
 });

@@ -11,6 +11,9 @@ import type {
 } from '@boothline/domain';
 import type { Timestamp } from 'firebase-admin/firestore';
 
+import type { MediaDocuments } from '../media/mediaDocuments';
+import type { StatDocuments } from '../stats/statDocuments';
+
 export interface StoredBooth extends Booth<Timestamp> {
   /** The highest `sequence` that the paired agent has reported. */
   stateSequence: number | null;
@@ -100,7 +103,7 @@ export interface ServerDocuments {
 }
 
 /** The document type of each collection under `organizations/{orgId}`. */
-export interface OrganizationDocuments {
+export interface OrganizationDocuments extends MediaDocuments, StatDocuments {
   members: Member;
   booths: StoredBooth;
   boothSecrets: BoothSecrets;

@@ -16,6 +16,7 @@ import { deleteEvent } from './events/deleteEvent';
 import { saveEvent } from './events/saveEvent';
 import { deleteUnusedImages } from './images/deleteUnusedImages';
 import { createImageUpload, getImageUrl } from './images/imageCallables';
+import { createMediaFunctions, type MediaFunctions } from './media/createMediaFunctions';
 import { createPublicPages, PUBLIC_PAGES_OPTIONS } from './publicPages/createPublicPages';
 import { registerPushToken, unregisterPushToken } from './push/pushTokenCallables';
 import { defineCallable } from './requests/defineCallable';
@@ -43,7 +44,8 @@ export type Functions = Record<
   CallableName | 'handleAgentRequest' | 'servePublicPages',
   HttpsFunction
 > &
-  Record<ScheduleName, ScheduleFunction>;
+  Record<ScheduleName, ScheduleFunction> &
+  MediaFunctions;
 
 /** Returns every Cloud Function, keyed by its deployed name. */
 export function createFunctions(dependencies: Dependencies): Functions {
@@ -62,6 +64,7 @@ export function createFunctions(dependencies: Dependencies): Functions {
     setBoothPin: defineCallable(dependencies, 'setBoothPin', setBoothPin),
     createImageUpload: defineCallable(dependencies, 'createImageUpload', createImageUpload),
     getImageUrl: defineCallable(dependencies, 'getImageUrl', getImageUrl),
+    ...createMediaFunctions(dependencies),
 
     handleAgentRequest: onRequest(AGENT_API_OPTIONS, createAgentApi(dependencies)),
     servePublicPages: onRequest(PUBLIC_PAGES_OPTIONS, createPublicPages(dependencies)),

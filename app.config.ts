@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const applicationId = process.env.BOOTHLINE_APPLICATION_ID ?? 'app.boothline';
 const photosPermission = 'Boothline uses the photos you choose as lock screens and in messages.';
+const savePhotosPermission = 'Boothline saves the event photos and videos that you choose.';
 
 /** `assetDirectory` is relative to the Expo project root, which differs for the dev entry. */
 export function createAppConfig(assetDirectory: string): ExpoConfig {
@@ -36,10 +37,7 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
         'expo-image-picker',
         { photosPermission, cameraPermission: false, microphonePermission: false },
       ],
-      [
-        'expo-media-library',
-        { photosPermission, savePhotosPermission: false, granularPermissions: [] },
-      ],
+      ['expo-media-library', { photosPermission, savePhotosPermission, granularPermissions: [] }],
       ['expo-notifications', { icon: `${assetDirectory}/notification-icon.png`, color: '#2563eb' }],
       ['react-native-maps', { androidGoogleMapsApiKey: process.env.BOOTHLINE_GOOGLE_MAPS_API_KEY }],
       [

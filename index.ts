@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 import { NativeDateTimeInput } from './src/components/events/NativeDateTimeInput';
 import { NativeMapSurface } from './src/components/map/NativeMapSurface';
 import { createApp } from './src/createApp';
+import { phoneMediaSharing } from './src/services/albums/phoneMediaSharing';
 import { createServices } from './src/services/createServices';
 import { createFirebaseClient } from './src/services/firebase/firebaseClient';
 import { parseFirebaseSettings } from './src/services/firebase/firebaseSettings';
@@ -20,6 +21,7 @@ const firebase = createFirebaseClient(settings, createPhonePersistence());
 const services = createServices(firebase, {
   pushDevice: createExpoPushDevice(),
   photoLibrary: createPhotoLibrary(phonePhotoAccess),
+  mediaSharing: phoneMediaSharing,
   DateTimeInput: NativeDateTimeInput,
   MapSurface: NativeMapSurface,
 });

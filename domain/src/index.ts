@@ -13,6 +13,7 @@ export * from './command';
 export * from './counterContinuity';
 export * from './documentId';
 export * from './event';
+export * from './hourlyActivity';
 export * from './image';
 export * from './lock';
 export * from './media';

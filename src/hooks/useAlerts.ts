@@ -1,5 +1,4 @@
 import type { Alert } from '@boothline/domain';
-import { useMemo, useState } from 'react';
 
 import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
@@ -7,31 +6,11 @@ import { ALERT_PAGE_SIZE } from '../services/session/sessionQueries';
 import type { WithId } from '../services/subscription';
 import { type Action, useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';
+import { type PagedList, usePagedQuery } from './usePagedQuery';
 
-export interface AlertList {
-  /** Newest first. Undefined until the first page has loaded. */
-  alerts: WithId<Alert>[] | undefined;
-  error: Error | null;
-  isLoadingMore: boolean;
-  loadMore(): void;
-}
-
-export function useAlerts(): AlertList {
-  const { queries } = useSessionScope();
-  const [count, setCount] = useState(ALERT_PAGE_SIZE);
-  const query = useMemo(() => queries.getAlerts(count), [queries, count]);
-  const { data, error, isPlaceholderData } = useLiveQuery(query, undefined, {
-    keepsPreviousData: true,
-  });
-
-  return {
-    alerts: data,
-    error,
-    isLoadingMore: isPlaceholderData,
-    loadMore() {
-      if (data?.length === count) setCount(count + ALERT_PAGE_SIZE);
-    },
-  };
+/** Newest first. */
+export function useAlerts(): PagedList<WithId<Alert>> {
+  return usePagedQuery(useSessionScope().queries.getAlerts, ALERT_PAGE_SIZE);
 }
 
 /** Counts up to `UNREAD_ALERT_LIMIT`. */

@@ -1,4 +1,4 @@
-import type { Booth, Command, PinKind, PrinterStatus } from '@boothline/domain';
+import type { Booth, Command, PinKind, PrinterStatus, UploadStatus } from '@boothline/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
@@ -44,4 +44,23 @@ export function useSavePin(boothId: string, kind: PinKind): (pin: string | null)
 export function useDeleteBooth(boothId: string): Action<void> {
   const { booths } = useServices();
   return useAction(() => booths.deleteBooth(boothId));
+}
+
+const NO_UPLOADS: UploadStatus = { waitingCount: 0, refusedCount: 0, refusedFiles: [] };
+
+/** Returns the upload queues of `boothIds`, added together. */
+export function useUploadStatus(boothIds: string[]): UploadStatus {
+  const { data } = useLiveQuery(useSessionScope().queries.booths, (booths) =>
+    boothIds
+      .map((boothId) => booths[boothId]?.uploads ?? NO_UPLOADS)
+      .reduce(
+        (total, uploads) => ({
+          waitingCount: total.waitingCount + uploads.waitingCount,
+          refusedCount: total.refusedCount + uploads.refusedCount,
+          refusedFiles: [...total.refusedFiles, ...uploads.refusedFiles],
+        }),
+        NO_UPLOADS,
+      ),
+  );
+  return data ?? NO_UPLOADS;
 }

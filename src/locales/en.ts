@@ -12,9 +12,12 @@ import type { AppErrorCode } from '../services/appError';
 import type { FleetFilter } from '../services/booths/fleetFilter';
 import type { TimeProblem } from '../services/events/eventForm';
 import type { MessageColor } from '../theme/palette';
+import { albumErrorStrings, albumStrings } from './albums';
 
 /** Every text that the app shows, grouped by screen. */
 export const strings = {
+  ...albumStrings,
+
   common: {
     appName: 'Boothline',
     cancel: 'Cancel',
@@ -37,6 +40,12 @@ export const strings = {
     discardMessage: 'They haven’t been saved.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
+  },
+
+  selection: {
+    start: 'Select',
+    end: 'End selection',
+    count: (count: number): string => `${count} selected`,
   },
 
   time: {
@@ -72,6 +81,7 @@ export const strings = {
     boothBooked: (boothName: string, eventName: string): string =>
       `${boothName} is already booked for “${eventName}” at that time.`,
     byCode: {
+      ...albumErrorStrings,
       photoAccessDenied: 'Boothline can’t see your photos',
       notAnImage: 'That file isn’t an image we can read. Choose a photo.',
       eventNotFound: 'This event has been deleted.',
@@ -332,7 +342,8 @@ export const strings = {
     delete: 'Delete booth',
     deleteDetail: 'Removes it from your fleet',
     deleteTitle: (boothName: string): string => `Delete ${boothName}?`,
-    deleteMessage: 'Its PC is disconnected and its history is removed. This can’t be undone.',
+    deleteMessage:
+      'Its PC is disconnected and its history is removed. Albums and stats stay. This can’t be undone.',
   },
 
   delivery: {
@@ -457,7 +468,8 @@ export const strings = {
     noBooth: 'No booth',
     noBoothDetail: 'Its booth was deleted from the fleet',
     scheduleQueued: 'Hasn’t received its latest schedule yet',
-    details: 'Details',
+    details: 'Customer and venue',
+    sections: { gallery: 'Gallery', guestbook: 'Guestbook', stats: 'Stats', details: 'Details' },
     customer: 'Customer',
     call: 'Call the customer',
     openMaps: 'Open in Maps',
@@ -465,8 +477,9 @@ export const strings = {
     duplicate: 'Duplicate event',
     delete: 'Delete event',
     deleteTitle: (name: string): string => `Delete ${name}?`,
-    deleteMessage: 'It leaves the calendar and its booths’ schedules. This can’t be undone.',
-    deleteLiveMessage: 'It is on right now. Booths that lock outside events will lock at once.',
+    deleteMessage: 'Its photos, guestbook and album link are deleted too. This can’t be undone.',
+    deleteLiveMessage:
+      'It is on right now, so booths that lock outside events lock at once. Its photos, guestbook and album link are deleted too.',
     deletedTitle: 'This event is gone',
     deletedMessage: 'It was deleted from the calendar.',
   },

@@ -2,12 +2,14 @@ import {
   type Booth,
   type BoothMessage,
   DAY_MS,
+  getConversionPct,
   getCounterValue,
   getMessageStatus,
   HOUR_MS,
   MINUTE_MS,
   type PrinterReport,
   SECOND_MS,
+  type StatCounts,
 } from '@boothline/domain';
 import { differenceInCalendarDays, format, isSameDay } from 'date-fns';
 
@@ -19,6 +21,11 @@ const countFormat = new Intl.NumberFormat('en');
 
 export function formatCount(count: number | null): string {
   return count === null ? strings.common.unknownValue : countFormat.format(count);
+}
+
+export function formatConversion(counts: StatCounts): string {
+  const conversionPct = getConversionPct(counts);
+  return conversionPct === null ? strings.common.unknownValue : `${conversionPct.toFixed(1)}%`;
 }
 
 export function formatCounter(booth: Booth, totalPrints: number | null): string {

@@ -53,6 +53,12 @@ export function formatEventTime(event: Event, time: number, now: number): string
   return appendZoneNote(isToday ? clockTime : `${day} ${clockTime}`, event);
 }
 
+/** Returns "Sat 12 Jun, 20:41" in `timeZone`. */
+export function formatVenueTime(time: number, timeZone: string): string {
+  const wallTime = toWallTime(time, timeZone);
+  return `${formatWallDate(wallTime.date, 'EEE d MMM')}, ${wallTime.time}`;
+}
+
 /** Returns "5 h", "4 h 30 min" or "2 days 3 h". */
 export function formatDuration({ startsAt, endsAt }: Interval): string {
   const durationMs = endsAt - startsAt;

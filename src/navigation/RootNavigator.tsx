@@ -11,6 +11,7 @@ import { usePushHandling } from '../hooks/usePush';
 import { useIsOwner } from '../hooks/useSession';
 import { strings } from '../locales/en';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { AlbumLinkScreen } from '../screens/albums/AlbumLinkScreen';
 import { AlertSettingsScreen } from '../screens/alerts/AlertSettingsScreen';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { MutedBoothsScreen } from '../screens/alerts/MutedBoothsScreen';
@@ -28,6 +29,7 @@ import {
   EditEventScreen,
 } from '../screens/events/EventFormScreens';
 import { BoothGroupScreen } from '../screens/map/BoothGroupScreen';
+import { StatsScreen } from '../screens/stats/StatsScreen';
 import { FONT_FAMILIES } from '../theme/fonts';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -115,6 +117,16 @@ export function RootNavigator(): ReactElement {
           options={{ title: strings.messages.title }}
         />
         <Stack.Screen name="EventDetail" component={EventDetailScreen} options={{ title: '' }} />
+        <Stack.Screen
+          name="AlbumLink"
+          component={AlbumLinkScreen}
+          options={{ title: strings.albumLink.title }}
+        />
+        <Stack.Screen
+          name="Stats"
+          component={StatsScreen}
+          options={{ title: strings.stats.title }}
+        />
         {isOwner && (
           <Stack.Group>
             <Stack.Screen

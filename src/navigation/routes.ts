@@ -18,6 +18,9 @@ export type RootStackParamList = {
   Pin: { boothId: string };
   Messages: { boothId: string };
   EventDetail: { eventId: string };
+  AlbumLink: { eventId: string };
+  /** Without `boothId`, opens on all booths. */
+  Stats: { boothId?: string };
   /** `day` is `yyyy-MM-dd`. */
   AddEvent: { day: string };
   EditEvent: { eventId: string };

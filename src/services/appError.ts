@@ -1,7 +1,13 @@
 import type { CallableErrorCode, CallableErrorDetails } from '@boothline/domain';
 
 export type AppErrorCode =
-  CallableErrorCode | 'timeout' | 'unreachable' | 'refused' | 'photoAccessDenied' | 'notAnImage';
+  | CallableErrorCode
+  | 'timeout'
+  | 'unreachable'
+  | 'refused'
+  | 'photoAccessDenied'
+  | 'notAnImage'
+  | 'downloadFailed';
 
 /** A failure that the app has words for. `formatError` turns it into the user's text. */
 export class AppError extends Error {

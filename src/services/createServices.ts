@@ -1,6 +1,8 @@
 import { type Clock, systemClock } from '@boothline/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { type AlbumService, createAlbumService } from './albums/albumService';
+import type { MediaSharing } from './albums/mediaSharing';
 import { type AlertService, createAlertService } from './alerts/alertService';
 import { type AuthService, createAuthService } from './auth/authService';
 import { type BoothService, createBoothService } from './booths/boothService';
@@ -20,6 +22,7 @@ import {
 } from './organization/organizationService';
 import type { PushDevice } from './push/pushDevice';
 import { createPushRegistration, type PushRegistration } from './push/pushRegistration';
+import { createStatsService, type StatsService } from './stats/statsService';
 
 export type KeyValueStorage = Pick<
   typeof AsyncStorage,
@@ -30,12 +33,14 @@ export type KeyValueStorage = Pick<
 export interface PhoneAdapters {
   pushDevice: PushDevice;
   photoLibrary: PhotoLibrary;
+  mediaSharing: MediaSharing;
   DateTimeInput: DateTimeInput;
   MapSurface: MapSurface;
 }
 
 /** Everything that the app needs from outside: the backend and the phone. */
 export interface Services extends PhoneAdapters {
+  albums: AlbumService;
   alerts: AlertService;
   auth: AuthService;
   booths: BoothService;
@@ -46,6 +51,7 @@ export interface Services extends PhoneAdapters {
   messages: MessageService;
   organization: OrganizationService;
   pushRegistration: PushRegistration;
+  stats: StatsService;
   device: DeviceMonitor;
   deviceClock: Clock;
   storage: KeyValueStorage;
@@ -54,6 +60,7 @@ export interface Services extends PhoneAdapters {
 export function createServices(firebase: FirebaseClient, adapters: PhoneAdapters): Services {
   return {
     ...adapters,
+    albums: createAlbumService(firebase),
     alerts: createAlertService(firebase),
     auth: createAuthService(firebase),
     booths: createBoothService(firebase),
@@ -64,6 +71,7 @@ export function createServices(firebase: FirebaseClient, adapters: PhoneAdapters
     messages: createMessageService(firebase),
     organization: createOrganizationService(firebase),
     pushRegistration: createPushRegistration(firebase, adapters.pushDevice),
+    stats: createStatsService(firebase),
     device: createDeviceMonitor(),
     deviceClock: systemClock,
     storage: AsyncStorage,

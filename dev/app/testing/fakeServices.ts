@@ -19,13 +19,14 @@ import type { DocumentMap, WithId } from '../../../src/services/subscription';
 import { FakeDateTimeInput } from '../FakeDateTimeInput';
 import { FakeMapSurface } from '../FakeMapSurface';
 import { FakePushDevice } from '../fakePushDevice';
+import { createFakeAlbumServices, type FakeAlbumOptions } from './fakeAlbumServices';
 import { FakeSource } from './fakeSource';
 
 function toDocumentMap<Data>(documents: WithId<Data>[]): DocumentMap<Data> {
   return Object.fromEntries(documents.map((document) => [document.id, document]));
 }
 
-export interface FakeServicesOptions {
+export interface FakeServicesOptions extends FakeAlbumOptions {
   role?: Role;
   isSignedIn?: boolean;
   booths?: WithId<Booth>[];
@@ -71,8 +72,10 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     );
   }
 
+  const albumFakes = createFakeAlbumServices(options, sources.events);
   const pushDevice = new FakePushDevice();
   const services: Services = {
+    ...albumFakes.services,
     pushDevice,
     pushRegistration: { register: jest.fn(async () => {}), unregister: jest.fn(async () => {}) },
     MapSurface: FakeMapSurface,
@@ -199,6 +202,7 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
   return {
     services: jest.mocked(services),
     sources,
+    albumSources: albumFakes.sources,
     pushDevice,
     putBooth,
     setNetworkConnected(isConnected: boolean) {

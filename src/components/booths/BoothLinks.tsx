@@ -48,6 +48,12 @@ export function BoothLinks({ booth, now }: { booth: WithId<Booth>; now: number }
         value={booth.counterVisible ? formatCounter(booth, totalPrints) : strings.counter.hidden}
         onPress={() => navigation.navigate('Counter', params)}
       />
+      <ListRow
+        icon="stats-chart"
+        tone="primary"
+        title={strings.stats.title}
+        onPress={() => navigation.navigate('Stats', params)}
+      />
       <MuteBoothSwitch boothId={booth.id} icon="notifications-off" {...strings.booth.mute} />
     </ListGroup>
   );

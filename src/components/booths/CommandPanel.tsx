@@ -16,6 +16,7 @@ import { strings } from '../../locales/en';
 import { formatError } from '../../locales/format';
 import { playErrorHaptic, playTapHaptic } from '../../services/haptics';
 import type { WithId } from '../../services/subscription';
+import { UploadShutdownWarning } from '../albums/UploadNotices';
 import { UnlockNotice } from '../lock/TimedUnlock';
 import { UnlockSheet } from '../lock/UnlockSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -137,7 +138,9 @@ export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement
           isDestructive={type === 'shutdown'}
           onConfirm={() => submitCommand(type)}
           onClose={() => setTypeToConfirm(null)}
-        />
+        >
+          {type === 'shutdown' && <UploadShutdownWarning boothIds={[booth.id]} />}
+        </ConfirmSheet>
       ))}
     </View>
   );

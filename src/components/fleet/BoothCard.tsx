@@ -64,6 +64,7 @@ export const BoothCard = memo(function BoothCard({
   const isAppOffline = useIsOffline();
   if (!booth) return null;
   const isOnline = isOnlineStatus(status);
+  const waitingCount = booth.uploads?.waitingCount ?? 0;
 
   return (
     <Pressable
@@ -97,6 +98,14 @@ export const BoothCard = memo(function BoothCard({
               >{`${formatRemainingPrints(printer)} ${strings.printer.printsLeft(printer.remainingPrints)}`}</Text>
             )}
           </View>
+        </View>
+      )}
+      {waitingCount > 0 && (
+        <View className="flex-row items-center gap-2">
+          <Icon name="cloud-upload-outline" size={16} />
+          <Text variant="caption" color="secondary" className="flex-1">
+            {strings.uploads.waiting(waitingCount)}
+          </Text>
         </View>
       )}
       {isOnline && printer?.error && !printer.isUnreadable ? (

@@ -7,6 +7,7 @@ import { strings } from '../../locales/en';
 import { hasErrorCode } from '../../services/appError';
 import { Button } from '../ui/Button';
 import { ErrorNotice, Notice } from '../ui/Notice';
+import { PhotoAccessNotice } from './PhotoAccessNotice';
 
 /** Says why an image is missing, and offers the way forward. */
 export function ImageUploadStatus({ upload }: { upload: ImageUpload }): ReactElement | null {
@@ -14,21 +15,7 @@ export function ImageUploadStatus({ upload }: { upload: ImageUpload }): ReactEle
   if (upload.isBusy) return null;
 
   if (hasErrorCode(upload.pickError, 'photoAccessDenied')) {
-    return (
-      <View className="gap-2">
-        <Notice
-          tone="warning"
-          icon="images"
-          title={strings.errors.byCode.photoAccessDenied}
-          message={strings.images.deniedMessage}
-        />
-        <Button
-          variant="secondary"
-          label={strings.images.openSettings}
-          onPress={upload.openSettings}
-        />
-      </View>
-    );
+    return <PhotoAccessNotice message={strings.images.deniedMessage} />;
   }
   if (upload.pickError || !upload.hasUploadFailed) return <ErrorNotice error={upload.pickError} />;
   return (

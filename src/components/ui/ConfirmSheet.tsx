@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '../../locales/en';
@@ -20,6 +20,8 @@ interface ConfirmSheetProps {
   error?: Error | null;
   onConfirm(): void;
   onClose(): void;
+  /** Drawn below the message. */
+  children?: ReactNode;
 }
 
 export function ConfirmSheet({
@@ -34,6 +36,7 @@ export function ConfirmSheet({
   error = null,
   onConfirm,
   onClose,
+  children,
 }: ConfirmSheetProps): ReactElement {
   return (
     <Sheet isOpen={isOpen} onClose={onClose}>
@@ -44,6 +47,7 @@ export function ConfirmSheet({
         </Text>
         <Text color="secondary">{message}</Text>
       </View>
+      {children}
       <ErrorNotice error={error} />
       <Button
         label={confirmLabel}

@@ -14,6 +14,12 @@ const VARIANTS = {
     color: 'content',
     iconSize: 21,
   },
+  raisedLarge: {
+    className: 'min-h-[52px] w-[52px] rounded-xl border border-border bg-surface',
+    color: 'content',
+    iconSize: 22,
+  },
+  onDark: { className: 'h-11 w-11', color: 'onAction', iconSize: 24 },
   floating: {
     className: 'h-14 w-14 rounded-full bg-action shadow-lg',
     color: 'onAction',

@@ -15,7 +15,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <View role="radiogroup" className="flex-row rounded-xl bg-muted">
+    <View role="radiogroup" className="flex-row flex-wrap rounded-xl bg-muted">
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -24,12 +24,15 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 flex-1 p-1 active:opacity-70"
+            className="min-h-11 grow p-1 active:opacity-70"
           >
             <View
-              className={`grow items-center justify-center rounded-lg ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
+              className={`grow items-center justify-center rounded-lg px-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
             >
-              <Text variant="bodyStrong" color={isSelected ? 'content' : 'onMuted'}>
+              <Text
+                variant={options.length > 3 ? 'captionStrong' : 'bodyStrong'}
+                color={isSelected ? 'content' : 'onMuted'}
+              >
                 {option.label}
               </Text>
             </View>

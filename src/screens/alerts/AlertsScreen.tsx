@@ -51,7 +51,7 @@ function AlertsHeader(): ReactElement {
 }
 
 function AlertsContent(): ReactElement {
-  const { alerts, error, isLoadingMore, loadMore } = useAlerts();
+  const { items: alerts, error, isLoadingMore, loadMore } = useAlerts();
   const isOffline = useIsOffline();
   const now = useServerNow(MINUTE_MS);
   const refreshControl = useRefreshControl();

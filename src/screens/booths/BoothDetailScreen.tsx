@@ -1,6 +1,7 @@
 import { type Booth, getBoothStatus, isOnlineStatus, MINUTE_MS } from '@boothline/domain';
 import { type ReactElement, useLayoutEffect } from 'react';
 
+import { RefusedUploads, WaitingUploads } from '../../components/albums/UploadNotices';
 import { PushPrompt } from '../../components/alerts/PushPrompt';
 import { BoothLinks } from '../../components/booths/BoothLinks';
 import { BoothLoader } from '../../components/booths/BoothLoader';
@@ -32,6 +33,8 @@ function BoothDetail({ booth }: { booth: WithId<Booth> }): ReactElement {
       <BoothPresence booth={booth} status={status} />
       <CommandPanel booth={booth} status={status} />
       {(booth.lockEnforced || booth.pinEnabled) && <DisplayDownNotice booth={booth} />}
+      <WaitingUploads boothIds={[booth.id]} />
+      <RefusedUploads boothId={booth.id} />
       <PrinterCard boothId={booth.id} isStale={!isOnlineStatus(status) || isAppOffline} />
       <BoothEventCards boothId={booth.id} now={now} />
       <PushPrompt isHiddenWhenDenied />

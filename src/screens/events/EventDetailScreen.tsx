@@ -1,107 +1,69 @@
-import { type Event, getBoothStatus, MINUTE_MS } from '@boothline/domain';
-import { useNavigation } from '@react-navigation/native';
-import { openURL } from 'expo-linking';
-import { type ReactElement, useLayoutEffect } from 'react';
-import { Platform, View } from 'react-native';
+import { type Event, MINUTE_MS } from '@boothline/domain';
+import { type ReactElement, useLayoutEffect, useState } from 'react';
+import { View } from 'react-native';
 
-import { STATUS_TONES, StatusBadge } from '../../components/booths/BoothStatus';
+import { ClipList } from '../../components/albums/ClipList';
+import { PhotoGrid } from '../../components/albums/PhotoGrid';
 import { EventActions } from '../../components/events/EventActions';
-import { EventBadge } from '../../components/events/EventBadge';
+import { EventDetails } from '../../components/events/EventDetails';
+import { EventHeader } from '../../components/events/EventHeader';
 import { EventLoader } from '../../components/events/EventLoader';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
+import { StatsPanel } from '../../components/stats/StatsPanel';
 import { Button } from '../../components/ui/Button';
-import { ListGroup, ListRow } from '../../components/ui/List';
-import { Text } from '../../components/ui/Text';
-import { useBooth, useLatestRefresh } from '../../hooks/useBooth';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import type { Action } from '../../hooks/useAction';
+import { useAlbum } from '../../hooks/useAlbum';
 import { useDeleteEvent, useEvent } from '../../hooks/useEvents';
-import { useServerNow, useStatusTime } from '../../hooks/useNow';
+import { useServerNow } from '../../hooks/useNow';
 import { useIsOwner } from '../../hooks/useSession';
+import { useEventStats } from '../../hooks/useStats';
 import { strings } from '../../locales/en';
-import { formatDuration, formatEventDays, formatEventHours } from '../../locales/formatEvent';
 import type { RootScreenProps } from '../../navigation/routes';
+import type { WithId } from '../../services/subscription';
 
-const MAPS_URL_PREFIX = Platform.OS === 'ios' ? 'maps:?q=' : 'geo:0,0?q=';
+const SECTIONS = ['gallery', 'guestbook', 'stats', 'details'] as const;
 
-function openLink(url: string): void {
-  openURL(url).catch(console.warn);
+interface EventSectionsProps {
+  event: WithId<Event>;
+  deleteEvent: Action<void>;
 }
 
-function BoothRow({ boothId }: { boothId: string }): ReactElement | null {
-  const navigation = useNavigation();
-  const statusTime = useStatusTime();
-  const { data: booth } = useBooth(boothId);
-  const refresh = useLatestRefresh(boothId);
-  if (!booth) return null;
-
-  const status = getBoothStatus(booth, statusTime);
-  return (
-    <ListRow
-      icon="camera"
-      tone={STATUS_TONES[status]}
-      title={booth.name}
-      detail={refresh && refresh.status !== 'done' ? strings.events.scheduleQueued : undefined}
-      accessory={<StatusBadge status={status} />}
-      onPress={() => navigation.navigate('BoothDetail', { boothId })}
-    />
+/** Opens on the gallery once the event has started, and on its details before. */
+function EventSections({ event, deleteEvent }: EventSectionsProps): ReactElement {
+  const now = useServerNow(MINUTE_MS);
+  const isOwner = useIsOwner();
+  const stats = useEventStats(event.id);
+  const { data: album } = useAlbum(event.id);
+  const [section, setSection] = useState<(typeof SECTIONS)[number]>(
+    event.albumEnabled && event.startsAt <= now ? 'gallery' : 'details',
   );
-}
 
-function EventSummary({ event, now }: { event: Event; now: number }): ReactElement {
-  const { boothIds, customerPhone, address, notes } = event;
-  const text = strings.events;
+  const header = (
+    <View className="gap-3">
+      <EventHeader event={event} album={album} total={stats.activity?.total} now={now} />
+      <SegmentedControl
+        options={SECTIONS.map((value) => ({ value, label: strings.events.sections[value] }))}
+        value={section}
+        onChange={setSection}
+      />
+    </View>
+  );
+
+  if (section === 'gallery') return <PhotoGrid event={event} header={header} />;
+  if (section === 'guestbook') return <ClipList event={event} header={header} />;
   return (
-    <>
-      <View className="gap-1">
-        <View className="flex-row items-center gap-3">
-          <Text role="heading" variant="title" className="flex-1">
-            {event.name}
-          </Text>
-          <EventBadge event={event} now={now} />
-        </View>
-        <Text color="secondary">{`${formatEventDays(event)}, ${formatEventHours(event)} · ${formatDuration(event)}`}</Text>
-      </View>
-      <ListGroup title={text.booths}>
-        {boothIds.length === 0 && (
-          <ListRow icon="warning" tone="warning" title={text.noBooth} detail={text.noBoothDetail} />
-        )}
-        {boothIds.map((boothId) => (
-          <BoothRow key={boothId} boothId={boothId} />
-        ))}
-      </ListGroup>
-      <ListGroup title={text.details}>
-        <ListRow icon="person" title={event.customerName} detail={text.customer} />
-        {customerPhone !== null && (
-          <ListRow
-            icon="call"
-            tone="success"
-            title={customerPhone}
-            detail={text.call}
-            onPress={() => openLink(`tel:${customerPhone.replace(/[^+\d]/g, '')}`)}
-          />
-        )}
-        {address !== null && (
-          <ListRow
-            icon="location"
-            tone="primary"
-            title={address}
-            detail={text.openMaps}
-            onPress={() => openLink(MAPS_URL_PREFIX + encodeURIComponent(address))}
-          />
-        )}
-        <ListRow
-          icon="images"
-          title={strings.eventForm.album}
-          value={event.albumEnabled ? strings.common.on : strings.common.off}
-        />
-      </ListGroup>
-      {notes !== null && (
-        <ListGroup title={text.notes}>
-          <Text selectable className="p-4">
-            {notes}
-          </Text>
-        </ListGroup>
+    <ScreenContent>
+      {header}
+      {section === 'stats' ? (
+        <StatsPanel {...stats} />
+      ) : (
+        <>
+          <EventDetails event={event} />
+          {isOwner && <EventActions event={event} now={now} deleteEvent={deleteEvent} />}
+        </>
       )}
-    </>
+    </ScreenContent>
   );
 }
 
@@ -110,7 +72,6 @@ export function EventDetailScreen({
   route,
 }: RootScreenProps<'EventDetail'>): ReactElement {
   const { eventId } = route.params;
-  const now = useServerNow(MINUTE_MS);
   const deleteEvent = useDeleteEvent(eventId);
   const isOwner = useIsOwner();
   const canEdit = Boolean(useEvent(eventId).event) && isOwner;
@@ -129,12 +90,7 @@ export function EventDetailScreen({
   return (
     <Screen>
       <EventLoader eventId={eventId}>
-        {(event) => (
-          <ScreenContent>
-            <EventSummary event={event} now={now} />
-            {isOwner && <EventActions event={event} now={now} deleteEvent={deleteEvent} />}
-          </ScreenContent>
-        )}
+        {(event) => <EventSections key={event.id} event={event} deleteEvent={deleteEvent} />}
       </EventLoader>
     </Screen>
   );

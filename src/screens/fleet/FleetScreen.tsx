@@ -56,6 +56,11 @@ export function FleetScreen(): ReactElement {
   return (
     <Screen hasNativeHeader={false}>
       <TabHeader title={strings.fleet.title} overline={strings.fleet.greeting(hour)}>
+        <IconButton
+          icon="stats-chart"
+          label={strings.stats.title}
+          onPress={() => navigation.navigate('Stats', {})}
+        />
         <AlertsButton />
         <Pressable
           role="button"

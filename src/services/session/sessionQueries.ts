@@ -8,18 +8,20 @@ import type {
   PrinterStatus,
 } from '@boothline/domain';
 
+import { type AlbumQueries, createAlbumQueries } from '../albums/albumQueries';
 import type { Session } from '../auth/authService';
 import type { LiveQuery } from '../cache/liveQueries';
 import type { ControlCommand } from '../commands/commandService';
 import type { ConnectionMonitor } from '../connection/connectionMonitor';
 import type { Services } from '../createServices';
 import { createEventQueries, type EventQueries } from '../events/eventQueries';
+import { createStatsQueries, type StatsQueries } from '../stats/statsQueries';
 import type { DocumentMap, WithId } from '../subscription';
 
 export const ALERT_PAGE_SIZE = 50;
 
 /** Every live query of a signed-in user. */
-export interface SessionQueries extends EventQueries {
+export interface SessionQueries extends AlbumQueries, EventQueries, StatsQueries {
   organization: LiveQuery<Organization | null>;
   booths: LiveQuery<DocumentMap<Booth>>;
   printerStatuses: LiveQuery<DocumentMap<PrinterStatus>>;
@@ -38,7 +40,9 @@ export function createSessionQueries(
 ): SessionQueries {
   const { orgId } = session;
   return {
+    ...createAlbumQueries(services, orgId),
     ...createEventQueries(services, orgId),
+    ...createStatsQueries(services, orgId),
     organization: {
       queryKey: [orgId, 'organization'],
       subscribe: (observer) => services.organization.subscribeToOrganization(orgId, observer),

@@ -10,6 +10,7 @@ const TRANSPILED_PACKAGES = [
   'firebase',
   '@firebase',
   'nanoid',
+  'uqr',
   'kdbush',
   'supercluster',
   'p-timeout',

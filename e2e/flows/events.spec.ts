@@ -52,6 +52,7 @@ test('deleting an event removes it from the booth’s card', async ({
   await app.openBooth('Mirror 1');
   await app.tapButton(/^Current event/);
 
+  await app.chooseOption('Details');
   await app.tapButton('Delete event');
   await expect(app.getText('Delete <i>Gala</i>?')).toBeVisible();
   await app.tapButton('Delete event');

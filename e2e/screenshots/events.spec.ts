@@ -15,6 +15,7 @@ test('calendar', async ({ app, page, context, email, demoFleet }) => {
   await captureScreen(page, 'calendar-list');
 
   await app.tapButton(/Garden Wedding/);
+  await app.chooseOption('Details');
   await captureScreen(page, 'event');
   await app.tapButton('Delete event');
   await captureScreen(page, 'event-delete');
@@ -75,5 +76,6 @@ test('event as staff', async ({ app, page, backend, owner, email }) => {
   await app.tapButton(/^Lock & schedule/);
   await captureScreen(page, 'lock-staff');
   await app.tapButton(/^Garden Wedding/);
+  await app.chooseOption('Details');
   await captureScreen(page, 'event-staff');
 });

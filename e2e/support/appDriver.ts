@@ -41,6 +41,10 @@ export class AppDriver {
     await this.page.getByRole('tab', { name }).tap();
   }
 
+  async chooseOption(name: string) {
+    await this.page.getByRole('radio', { name, exact: true }).tap();
+  }
+
   async setSwitch(name: string, isOn: boolean) {
     const control = this.page.getByRole('switch', { name, exact: true });
     await control.tap();

@@ -47,12 +47,23 @@ export async function fillField(label: string, text: string) {
   await applyChange();
 }
 
+function pickValue(label: string, value: string) {
+  return applyChange(() =>
+    screen.getByLabelText(label).props.onChange({ target: { value, validity: { valid: true } } }),
+  );
+}
+
 export function createPendingPromise() {
   return new Promise<never>(() => {});
 }
 
 export async function toggleSwitch(name: string) {
   fireEvent.press(screen.getByRole('switch', { name }));
+  await applyChange();
+}
+
+export async function chooseOption(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('radio', { name }));
   await applyChange();
 }
 

@@ -96,7 +96,6 @@ export function PhotoGrid({ event, header }: PhotoGridProps): ReactElement {
         }
         ListFooterComponent={<View className="py-3">{isLoadingMore && <Spinner />}</View>}
         onEndReached={loadMore}
-        onEndReachedThreshold={1}
         refreshControl={useRefreshControl()}
         // Anchoring would hide a photo that is added at the top.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -6,7 +6,7 @@ import { Text } from './Text';
 interface SegmentedControlProps<Value extends string> {
   options: { value: Value; label: string }[];
   value: Value;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export function SegmentedControl<Value extends string>({

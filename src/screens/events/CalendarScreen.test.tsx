@@ -3,7 +3,14 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { FakeServicesOptions } from '../../../dev/app/testing/fakeServices';
 import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments';
-import { applyChange, getButton, openTab, pressButton, renderApp } from '../../testing/renderApp';
+import {
+  applyChange,
+  getButton,
+  chooseOption,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../testing/renderApp';
 
 async function openCalendar(options: FakeServicesOptions) {
   const fake = await renderApp({ booths: [createBooth()], ...options });
@@ -65,12 +72,14 @@ test('staff can neither add, edit nor delete an event', async () => {
   expect(screen.queryByRole('button', { name: 'Add Event' })).toBeNull();
 
   await pressButton(/Garden Wedding/);
+  await chooseOption('Details');
   expect(screen.queryByRole('button', { name: /Edit|Delete event/ })).toBeNull();
 });
 
 test('a confirmed deletion returns to the calendar', async () => {
   await openCalendar({ events: [createEvent()] });
   await pressButton(/Garden Wedding/);
+  await chooseOption('Details');
   await pressButton('Delete event');
   await pressButton('Delete event');
 
@@ -92,6 +101,7 @@ test('a Fleet card names the next event', async () => {
 test('Event Detail names a booth that has not received the schedule', async () => {
   const { sources } = await openCalendar({ events: [createEvent()] });
   await pressButton(/Garden Wedding/);
+  await chooseOption('Details');
   await applyChange(() => sources.latestRefresh.emit([{ status: 'pending' } as never]));
 
   expect(getButton(/Mirror 1/)).toHaveTextContent(/Hasn’t received its latest schedule/);

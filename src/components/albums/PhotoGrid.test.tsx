@@ -1,0 +1,114 @@
+import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { createPhotos } from '../../../dev/app/testing/fakeAlbumServices';
+import { createEvent } from '../../../dev/app/testing/testDocuments';
+import { MEDIA_PAGE_SIZE } from '../../hooks/useAlbum';
+import { AppError } from '../../services/appError';
+import { openEvent } from '../../testing/openEvent';
+import { applyChange, chooseOption, getButton, pressButton } from '../../testing/renderApp';
+
+async function selectPhotos(...times: string[]) {
+  await applyChange(() => fireEvent(getButton(new RegExp(`^Photo.*${times[0]}`)), 'longPress'));
+  for (const time of times.slice(1)) {
+    await applyChange(() => fireEvent.press(screen.getByRole('checkbox', { name: RegExp(time) })));
+  }
+}
+
+test('a photo appears in the empty gallery when it arrives', async () => {
+  const { albumSources } = await openEvent();
+  expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+  await applyChange(() => albumSources.photos.emit(createPhotos(1)));
+  expect(getButton('Photo, Sat 12 Jun, 20:30')).toBeOnTheScreen();
+});
+
+test('an event without an album says why it has no photos', async () => {
+  await openEvent({ events: [createEvent({ albumEnabled: false })] });
+  await chooseOption('Gallery');
+  expect(screen.getByText('The album is off')).toBeOnTheScreen();
+});
+
+test('the gallery reads one page, and more at its end', async () => {
+  const { services } = await openEvent({ photos: createPhotos(200) });
+  const getCounts = () =>
+    services.albums.subscribeToPhotos.mock.calls.map(([, page]) => page.count);
+  expect(getCounts()).toEqual([MEDIA_PAGE_SIZE]);
+  await applyChange(screen.UNSAFE_getAllByType(FlashList).at(-1)!.props.onEndReached);
+  expect(getCounts()).toEqual([MEDIA_PAGE_SIZE, 2 * MEDIA_PAGE_SIZE]);
+});
+
+test('the owner deletes the selected photos after confirming', async () => {
+  const { services } = await openEvent({ photos: createPhotos(3) });
+  await selectPhotos('20:30', '20:28');
+  await pressButton('Delete');
+  await pressButton('Delete 2 photos');
+  expect(services.albums.deleteMedia).toHaveBeenCalledWith('photos', ['photo0', 'photo2']);
+  expect(screen.getAllByRole('button', { name: /^Photo,/ })).toHaveLength(1);
+});
+
+test('a failed deletion keeps the selection', async () => {
+  const { services } = await openEvent({ photos: createPhotos(1) });
+  services.albums.deleteMedia.mockRejectedValue(new AppError('unreachable', ''));
+  await selectPhotos('20:30');
+  await pressButton('Delete');
+  await pressButton('Delete 1 photo');
+  expect(screen.getByText(/Can’t reach Boothline/)).toBeOnTheScreen();
+  expect(screen.getByText('1 selected')).toBeOnTheScreen();
+});
+
+test('staff can select but not delete', async () => {
+  await openEvent({ role: 'staff', photos: createPhotos(1) });
+  await selectPhotos('20:30');
+  expect(getButton('Save')).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
+});
+
+test('saving again after a failure skips the photos that were saved', async () => {
+  const { services } = await openEvent({ photos: createPhotos(2) });
+  const { saveToLibrary } = services.mediaSharing;
+  saveToLibrary.mockResolvedValueOnce().mockRejectedValueOnce(new AppError('downloadFailed', ''));
+  await selectPhotos('20:30', '20:29');
+  await pressButton('Save');
+  await pressButton('Save');
+  expect(saveToLibrary.mock.calls.map(([{ url }]) => url.at(-1))).toEqual(['0', '1', '1']);
+  expect(screen.getByText('2 saved to your photos')).toBeOnTheScreen();
+});
+
+test('the viewer shares the original', async () => {
+  const { services } = await openEvent({ photos: createPhotos(2) });
+  await pressButton(/20:29/);
+  await pressButton('Share');
+  expect(services.mediaSharing.shareFile).toHaveBeenCalledWith({
+    url: 'https://media.example/original1',
+    fileName: 'Photo-2027-06-12-202900.jpg',
+    contentType: 'image/jpeg',
+  });
+});
+
+test('a denied permission to save leads to Settings', async () => {
+  const { services } = await openEvent({ photos: createPhotos(1) });
+  services.mediaSharing.saveToLibrary.mockRejectedValue(new AppError('photoAccessDenied', ''));
+  await pressButton(/20:30/);
+  await pressButton('Save');
+  await pressButton('Open Settings');
+  expect(services.photoLibrary.openSettings).toHaveBeenCalled();
+});
+
+test('the viewer stays on its photo when another arrives', async () => {
+  const photos = createPhotos(3);
+  const { albumSources } = await openEvent({ photos: photos.slice(1) });
+  await pressButton(/20:29/);
+  await applyChange(() => albumSources.photos.emit(photos));
+  expect(screen.getByRole('heading', { name: 'Sat 12 Jun, 20:29' })).toBeOnTheScreen();
+});
+
+test('the viewer moves to the next photo after a deletion, and closes after the last', async () => {
+  await openEvent({ photos: createPhotos(2) });
+  await pressButton(/20:30/);
+  await pressButton('Delete');
+  await pressButton('Delete this photo');
+  expect(screen.getByRole('heading', { name: 'Sat 12 Jun, 20:29' })).toBeOnTheScreen();
+  await pressButton('Delete');
+  await pressButton('Delete this photo');
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+});

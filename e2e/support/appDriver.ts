@@ -84,6 +84,25 @@ export class AppDriver {
     await expect(this.getButton('Shutdown')).toBeVisible();
   }
 
+  async openEvent(name: string) {
+    await this.openTab('Calendar');
+    await this.chooseOption('List');
+    await this.tapButton(new RegExp(name));
+    await expect(this.page.getByRole('heading', { name })).toBeVisible();
+  }
+
+  /** Drags one finger horizontally by `distance` points, which is negative for the left. */
+  async swipe(distance: number) {
+    const session = await this.page.context().newCDPSession(this.page);
+    const start = { x: distance < 0 ? 340 : 50, y: 420 };
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
+    for (let step = 1; step <= 10; step += 1) {
+      const touchPoints = [{ ...start, x: start.x + (distance * step) / 10 }];
+      await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+
   async readPairingCode() {
     const tiles = this.page.getByRole('img', { name: /^Pairing code \w/ });
     await expect(this.getText(/^Expires in/)).toBeVisible();

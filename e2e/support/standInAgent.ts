@@ -2,6 +2,13 @@ import { expect } from '@playwright/test';
 
 import type { Backend } from '../../dev/backend/backend';
 import type { OperatorClient } from '../../dev/backend/operatorClient';
+import {
+  type ClipFields,
+  createClipRequest,
+  createPhotoRequest,
+  type PhotoFields,
+  uploadFile,
+} from '../../dev/backend/uploadClient';
 
 async function postJson(backend: Backend, path: string, body: object, agentToken?: string) {
   const response = await fetch(`${backend.agentUrl}/v1/${path}`, {
@@ -27,6 +34,8 @@ export async function pairStandInAgent(backend: Backend, owner: OperatorClient, 
   const sendHeartbeat = (fields: object = {}) =>
     post('heartbeat', { boothId, state: 'idle', ts: new Date().toISOString(), ...fields });
 
+  const address = { agentUrl: backend.agentUrl, agentToken };
+
   return {
     boothId: boothId as string,
     sendHeartbeat,
@@ -45,6 +54,21 @@ export async function pairStandInAgent(backend: Backend, owner: OperatorClient, 
       const { messages } = (await post('poll', { timeoutSec: 10 })).body;
       expect(messages).toHaveLength(1);
       return messages[0];
+    },
+    uploadPhoto: (bytes: Buffer, fields?: PhotoFields) =>
+      uploadFile(address, createPhotoRequest(bytes, fields), bytes),
+    uploadClip: (bytes: Buffer, fields?: ClipFields) =>
+      uploadFile(address, createClipRequest(bytes, fields), bytes),
+    /** Reports the totals of the minute that contains `time`. */
+    async reportStats(time: number, counts: object) {
+      const minute = {
+        minuteStart: new Date(time).toISOString(),
+        views: 0,
+        sessions: 0,
+        prints: 0,
+      };
+      const request = { installationId: 'standIn', minutes: [{ ...minute, ...counts }] };
+      expect((await post('stats', request)).status).toBe(200);
     },
     sendReceipt: (messageId: string, receipt: object) =>
       post(`messages/${messageId}/receipt`, receipt),

@@ -47,7 +47,7 @@ export async function fillField(label: string, text: string) {
   await applyChange();
 }
 
-function pickValue(label: string, value: string) {
+export function pickValue(label: string, value: string) {
   return applyChange(() =>
     screen.getByLabelText(label).props.onChange({ target: { value, validity: { valid: true } } }),
   );

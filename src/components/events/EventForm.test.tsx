@@ -4,7 +4,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments';
 import { AppError } from '../../services/appError';
 import {
-  applyChange,
   chooseOption,
   fillField,
   getButton,

@@ -1,0 +1,105 @@
+import {
+  isInvitationExpired,
+  type Member,
+  MINUTE_MS,
+  type SentInvitation,
+} from '@boothline/domain';
+import { type ReactElement, useState } from 'react';
+
+import { InviteForm } from '../../components/account/InviteForm';
+import { PersonRow } from '../../components/account/PersonRow';
+import { RemoveMemberSheet } from '../../components/account/RemoveMemberSheet';
+import { SentInvitationSheet } from '../../components/account/SentInvitationSheet';
+import { ListSkeleton } from '../../components/layout/ListSkeleton';
+import { QueryFallback } from '../../components/layout/QueryFallback';
+import { Screen, ScreenContent } from '../../components/layout/Screen';
+import { Badge } from '../../components/ui/Badge';
+import { ListGroup } from '../../components/ui/List';
+import { Notice } from '../../components/ui/Notice';
+import { useIsOffline } from '../../hooks/useConnection';
+import { useServerNow } from '../../hooks/useNow';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useMembers, useSentInvitations } from '../../hooks/useTeam';
+import { strings } from '../../locales/en';
+import { formatAge } from '../../locales/format';
+
+export function TeamScreen(): ReactElement {
+  const isOffline = useIsOffline();
+  const now = useServerNow(MINUTE_MS);
+  const { data: members, error: membersError } = useMembers();
+  const { data: invitations, error: invitationsError, refetch } = useSentInvitations(members);
+  const refreshControl = useRefreshControl(refetch);
+  const [selectedMember, setSelectedMember] = useState<Member>();
+  const [selectedInvitation, setSelectedInvitation] = useState<SentInvitation>();
+  const [outcome, setOutcome] = useState<string>();
+
+  function closeSheet(outcomeText?: string): void {
+    setSelectedMember(undefined);
+    setSelectedInvitation(undefined);
+    setOutcome(outcomeText);
+  }
+
+  if (!members || !invitations) {
+    return (
+      <Screen>
+        <QueryFallback
+          error={membersError ?? invitationsError}
+          skeleton={<ListSkeleton />}
+          onRetry={refetch}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenContent refreshControl={refreshControl}>
+        <InviteForm
+          onSubmit={() => setOutcome(undefined)}
+          onInvited={(email) => setOutcome(strings.team.sent(email))}
+        />
+        {outcome && <Notice tone="success" icon="checkmark-circle" title={outcome} />}
+        {invitations.length > 0 && (
+          <ListGroup title={strings.team.invitations(invitations.length)}>
+            {invitations.map((invitation) => (
+              <PersonRow
+                key={invitation.id}
+                isInvited
+                email={invitation.email}
+                detail={strings.team.sentAt(formatAge(invitation.sentAt, now))}
+                badge={
+                  isInvitationExpired(invitation, now) && (
+                    <Badge tone="warning" label={strings.team.expired} />
+                  )
+                }
+                onPress={isOffline ? undefined : () => setSelectedInvitation(invitation)}
+              />
+            ))}
+          </ListGroup>
+        )}
+        <ListGroup title={strings.team.members(members.length)}>
+          {members.map((member) => (
+            <PersonRow
+              key={member.userId}
+              email={member.email}
+              detail={strings.account.roles[member.role]}
+              badge={member.role === 'owner' && <Badge tone="primary" label={strings.team.you} />}
+              onPress={
+                isOffline || member.role === 'owner' ? undefined : () => setSelectedMember(member)
+              }
+            />
+          ))}
+        </ListGroup>
+      </ScreenContent>
+      {selectedInvitation && (
+        <SentInvitationSheet invitation={selectedInvitation} now={now} onClose={closeSheet} />
+      )}
+      {selectedMember && (
+        <RemoveMemberSheet
+          member={selectedMember}
+          isRemoved={members.every(({ userId }) => userId !== selectedMember.userId)}
+          onClose={closeSheet}
+        />
+      )}
+    </Screen>
+  );
+}

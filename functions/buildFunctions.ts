@@ -1,9 +1,12 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { build } from 'esbuild';
 
+// eslint-disable-next-line import/no-restricted-paths -- Runs at build time, and is not bundled.
+import { buildGallery } from '../gallery/buildGallery';
 import workspaceManifest from './package.json';
+import { GALLERY_DIRECTORY_NAME } from './src/publicPages/galleryFiles';
 
 /** A deployment cannot resolve a workspace package, so it is bundled. The rest is installed. */
 const BUNDLED_PACKAGE = '@boothline/domain';
@@ -22,6 +25,13 @@ async function getInstalledVersions(packageNames: string[]): Promise<Record<stri
   );
 }
 
+async function writeGallery(directory: string): Promise<void> {
+  await rm(directory, { recursive: true, force: true });
+  await mkdir(directory);
+  for (const [name, bytes] of await buildGallery())
+    await writeFile(path.join(directory, name), bytes);
+}
+
 /** Writes a deployable package to `outputDirectory`, and leaves its `.env` files in place. */
 export async function buildFunctions(outputDirectory: string): Promise<void> {
   const external = Object.keys(workspaceManifest.dependencies).filter(
@@ -35,6 +45,7 @@ export async function buildFunctions(outputDirectory: string): Promise<void> {
     target: 'node22',
     external,
   });
+  await writeGallery(path.join(outputDirectory, GALLERY_DIRECTORY_NAME));
   const manifest = {
     name: 'boothline-functions',
     private: true,

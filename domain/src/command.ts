@@ -10,8 +10,15 @@ export const COMMAND_ERROR_TEXT_MAX_LENGTH = 300;
 export const CONTROL_COMMAND_TYPES = ['start', 'stop', 'restart', 'shutdown'] as const;
 export type ControlCommandType = (typeof CONTROL_COMMAND_TYPES)[number];
 
-/** A `lockRefresh` makes the agent fetch its config. It waits for an offline booth. */
-export type CommandType = ControlCommandType | 'lockRefresh';
+/**
+ * A `lockRefresh` makes the agent fetch its config, and a `sendTemplate` a template. Both wait for
+ * an offline booth.
+ */
+export type CommandType = ControlCommandType | 'lockRefresh' | 'sendTemplate';
+
+export function isControlCommandType(type: CommandType): type is ControlCommandType {
+  return CONTROL_COMMAND_TYPES.some((controlType) => controlType === type);
+}
 
 export type CommandStatus = 'pending' | 'acked' | 'done' | 'failed' | 'expired';
 
@@ -23,7 +30,7 @@ export interface Command<Time = number> {
   status: CommandStatus;
   createdBy: string;
   createdAt: Time;
-  /** Null for a `lockRefresh`, which never expires. */
+  /** Null for a `lockRefresh` and a `sendTemplate`, which never expire. */
   expiresAt: Time | null;
   /** The time at which an `acked` command fails if the agent has reported no result. */
   resultDeadline?: Time;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { documentIdSchema } from '../documentId';
+import { isoTimeSchema } from '../time';
 import { frameSchema, LAYOUT_MAX_SLOT_COUNT, templateFormatSchema } from './layout';
 import { TEMPLATE_NAME_MAX_LENGTH } from './template';
 
@@ -10,11 +11,12 @@ export const BOOTH_MAX_STORED_TEMPLATE_COUNT = 30;
 const templateRevisionSchema = z.object({ templateId: documentIdSchema, revision: z.int().min(1) });
 export type TemplateRevision = z.infer<typeof templateRevisionSchema>;
 
-const templateSummarySchema = templateRevisionSchema.extend({
+export const templateSummarySchema = templateRevisionSchema.extend({
   name: z.string().max(TEMPLATE_NAME_MAX_LENGTH),
   format: templateFormatSchema,
   slots: z.array(frameSchema).max(LAYOUT_MAX_SLOT_COUNT),
 });
+export type TemplateSummary = z.infer<typeof templateSummarySchema>;
 
 /** `Booth.templates`, as the agent reports it. */
 export const boothTemplatesSchema = z.object({
@@ -25,9 +27,24 @@ export const boothTemplatesSchema = z.object({
 });
 export type BoothTemplates = z.infer<typeof boothTemplatesSchema>;
 
+/** In the booth's config. `startsAt` is the event's start, or the later time of the assignment. */
+export const eventTemplateSchema = templateRevisionSchema.extend({
+  eventId: documentIdSchema,
+  startsAt: isoTimeSchema,
+  endsAt: isoTimeSchema,
+});
+export type EventTemplate = z.infer<typeof eventTemplateSchema>;
+
+/** The payload of a `sendTemplate` command. `sentAt` is server time. */
+export const sendTemplatePayloadSchema = z.object({
+  templateId: documentIdSchema,
+  sentAt: isoTimeSchema,
+});
+export type SendTemplatePayload = z.infer<typeof sendTemplatePayloadSchema>;
+
 const remoteFileSchema = z.object({ url: z.url(), sha256: z.string().regex(/^[0-9a-f]{64}$/) });
 
-/** A template as the server hands it to an agent, with newly signed URLs. */
+/** The response to `POST /v1/templates/{id}`, with newly signed URLs. */
 export const remoteTemplateSchema = templateSummarySchema.extend({
   /** Opaque to the agent, so that a newer layout version needs no newer agent. */
   layout: z.record(z.string(), z.unknown()),

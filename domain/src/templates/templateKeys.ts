@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 export const TEMPLATE_IMAGE_MAX_BYTES = 10 * 1024 * 1024;
+/** Exceeds the size of an incompressible 4x6 PNG. */
+export const TEMPLATE_RENDER_MAX_BYTES = 16 * 1024 * 1024;
 export const TEMPLATE_URL_TTL_SEC = 60 * 60;
 
 /**

@@ -2,6 +2,7 @@ import {
   type DeliveredCommand,
   getResultTimeoutMs,
   isCommandFinished,
+  isControlCommandType,
   RESTART_GRACE_MS,
 } from '@boothline/domain';
 import { Timestamp } from 'firebase-admin/firestore';
@@ -58,7 +59,7 @@ export async function deliverCommands(
     if (command.status === 'acked') continue;
 
     hasWrites = true;
-    const deadline = type !== 'lockRefresh' && {
+    const deadline = isControlCommandType(type) && {
       resultDeadline: Timestamp.fromMillis(now + getResultTimeoutMs(type)),
     };
     batch.update(snapshot.ref, { status: 'acked', ...deadline }, requireUnchanged(snapshot));

@@ -2,6 +2,7 @@ import {
   BOOTH_STATE_AFTER_COMMAND,
   type CommandResultRequest,
   isCommandFinished,
+  isControlCommandType,
 } from '@boothline/domain';
 import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
@@ -13,13 +14,14 @@ import type { StoredBooth, StoredCommand } from '../database/documents';
 import { getBoothRefs, getCollection } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { AgentError } from '../requests/errors';
+import { recordDeliveryResult } from '../templates/deliveries';
 import { supersedeOlderRefreshes } from './lockRefresh';
 
 function getStateReport(
   command: StoredCommand,
   { status, state, sequence }: CommandResultRequest,
 ): StateReport | null {
-  if (command.type === 'lockRefresh') return null;
+  if (!isControlCommandType(command.type)) return null;
   if (state) return { state, sequence };
   // A result that arrives after the timeout implies nothing about the booth's present state.
   if (status === 'failed' || command.timedOut) return null;
@@ -74,6 +76,10 @@ export function recordCommandResult(
       },
       requireUnchanged(snapshot),
     );
+    if (command.type === 'sendTemplate') {
+      const deliveryKey = { orgId: credentials.orgId, deliveryId: commandId };
+      recordDeliveryResult(dependencies, batch, deliveryKey, result);
+    }
     const boothUpdate = getBoothUpdate(booth.data(), command, result, now);
     if (Object.keys(boothUpdate).length > 0) {
       batch.update(refs.booth, boothUpdate, requireUnchanged(booth));

@@ -186,6 +186,14 @@ service cloud.firestore {
         allow create: if isMember() && isNewCommand(request.resource.data);
       }
 
+      match /templates/{templateId} {
+        allow read: if isMember();
+      }
+
+      match /templateDeliveries/{deliveryId} {
+        allow read: if isMember();
+      }
+
       match /events/{eventId} {
         allow read: if isMember();
       }

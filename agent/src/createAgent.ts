@@ -18,6 +18,7 @@ import type { SessionContext } from './session/sessionContext';
 import { StatusReporter } from './session/statusReporter';
 import { createSetupAccess, type SetupAccess } from './setup/setupAccess';
 import { openStore } from './storage/store';
+import type { TemplateController } from './templates/templateController';
 
 /** How long a customer's shutdown waits for a network that may not be there. */
 export const SHUTDOWN_ANNOUNCEMENT_TIMEOUT_MS = 2 * SECOND_MS;
@@ -40,6 +41,7 @@ export interface AgentStatus {
 export interface Agent {
   readonly location: Pick<LocationTracker, 'getStatus' | 'setManualCoordinates'>;
   readonly setupAccess: SetupAccess;
+  readonly templates: Pick<TemplateController, 'getReport'>;
   /** `setupUrl` is the page that the staff PIN opens. */
   createDisplayModel(setupUrl: string): DisplayModel;
   /** Replaces any earlier pairing and returns the booth's ID. Rejects with a `ServerError`. */
@@ -105,6 +107,7 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
       sessionNumber,
       connection,
       downloadImage: (url) => client.downloadImage(url),
+      downloadTemplateFile: (url) => client.downloadTemplateFile(url),
       signal,
     };
     session = { connection, controller, reporter: new StatusReporter(context) };
@@ -135,6 +138,7 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
   return {
     location,
     setupAccess: createSetupAccess(services),
+    templates: services.templates,
     createDisplayModel: (setupUrl) => createDisplayModel({ ...services, power, setupUrl, logger }),
     pair: (input) => enqueuePairing(() => pairBooth(input)),
     getStatus() {

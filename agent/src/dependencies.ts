@@ -25,6 +25,8 @@ export interface AgentDependencies {
   displayMonitor?: DisplayMonitor;
   createServerClient: ServerClientFactory;
   storage: Storage;
+  /** Holds the current template, which the booth software reads. */
+  templateDirectory: Storage;
   /** The PC's clock, which may be wrong and may step. */
   wallClock: Clock;
   monotonicClock: Clock;

@@ -19,5 +19,6 @@ export {
 export { ServerError, type ServerErrorCode } from './server/serverError';
 export type { BoothSoftware } from './software/boothSoftware';
 export { createFileStorage, type Storage } from './storage/storage';
+export { TEMPLATE_DIRECTORY_NAME } from './templates/templateFiles';
 export { sleep } from './time/sleep';
 export { uptimeClock } from './time/uptimeClock';

@@ -11,6 +11,7 @@ import { MESSAGE_STORE } from './messages/messageRecord';
 import { PIN_STORE, PinVerifier } from './pin/pinVerifier';
 import { ScreenTracker } from './screenTracker';
 import { openStore, type Store, type StoreDefinition } from './storage/store';
+import { TEMPLATE_STORE, TemplateController } from './templates/templateController';
 import { CLOCK_STORE, restoreServerClock } from './time/restoreServerClock';
 import type { ServerClock } from './time/serverClock';
 
@@ -22,6 +23,7 @@ export interface BoothServices {
   lock: LockController;
   pins: PinVerifier;
   messages: MessageQueue;
+  templates: TemplateController;
   counter: GuestCounter;
   screen: ScreenTracker;
   booth: BoothController;
@@ -55,6 +57,8 @@ export async function openBoothServices(
   const lock = new LockController(await open(LOCK_STORE), context);
   const pins = new PinVerifier(await open(PIN_STORE), context);
   const messages = new MessageQueue(await open(MESSAGE_STORE), context);
+  const templates = new TemplateController(await open(TEMPLATE_STORE), context);
+  stores.push(templates);
 
   function removeUnusedImages(): void {
     images
@@ -71,13 +75,19 @@ export async function openBoothServices(
     lock,
     pins,
     messages,
+    templates,
     counter: new GuestCounter(await open(COUNTER_STORE), context),
     screen: new ScreenTracker(),
     booth: new BoothController(await open(BOOTH_STORE), { ...dependencies, lock }),
     location: new LocationTracker(await open(LOCATION_STORE), context),
     journal: new CommandJournal(await open(COMMAND_STORE)),
     async clearOrganizationData() {
-      const writes = Promise.all([config.clear(), messages.clear(), pins.clearAttempts()]);
+      const writes = Promise.all([
+        config.clear(),
+        messages.clear(),
+        templates.clear(),
+        pins.clearAttempts(),
+      ]);
       lock.endTimedUnlock();
       await writes.catch((error: unknown) => logger.error('Clearing the config failed', error));
     },

@@ -40,6 +40,8 @@ export class FakeNetwork {
         sendCommandResult: (commandId, request) =>
           send((client) => client.sendCommandResult(commandId, request)),
         fetchConfig: () => send((client) => client.fetchConfig()),
+        fetchTemplate: (templateId) => send((client) => client.fetchTemplate(templateId)),
+        downloadTemplateFile: (url) => send((client) => client.downloadTemplateFile(url)),
         sendMessageReceipt: (messageId, request) =>
           send((client) => client.sendMessageReceipt(messageId, request)),
         downloadImage: (url) => send((client) => client.downloadImage(url)),

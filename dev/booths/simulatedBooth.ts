@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import {
   BoothActivity,
   createAgent,
@@ -5,6 +7,7 @@ import {
   createHttpServerClient,
   createStatusFileSource,
   startDisplay,
+  TEMPLATE_DIRECTORY_NAME,
   uptimeClock,
   type ActivityEvent,
   type Agent,
@@ -61,6 +64,8 @@ export interface SimulatedBoothSnapshot {
 }
 
 export interface SimulatedBooth {
+  /** Holds `overlay.png`, `sheet.png` and `template.json` once a template has arrived. */
+  readonly templateDirectory: string;
   /** Returns the booth's ID. Rejects with a `ServerError`, which has the protocol's `code`. */
   pair(code: string, name: string): Promise<string>;
   getSnapshot(): SimulatedBoothSnapshot;
@@ -110,6 +115,7 @@ export async function createSimulatedBooth(
   const powerControl = new FakePowerControl(performPowerAction);
   const network = new FakeNetwork();
   const createClient = network.wrapClientFactory(createHttpServerClient);
+  const templateDirectory = path.join(options.stateDirectory, TEMPLATE_DIRECTORY_NAME);
   const dependencies: AgentDependencies = {
     os: options.os ?? 'Windows 11 Pro',
     software,
@@ -121,6 +127,7 @@ export async function createSimulatedBooth(
       ? withIntervalPolling(createClient, pollIntervalMs)
       : createClient,
     storage: await createFileStorage(options.stateDirectory),
+    templateDirectory: await createFileStorage(templateDirectory),
     ...system,
   };
 
@@ -161,6 +168,7 @@ export async function createSimulatedBooth(
   }
 
   return {
+    templateDirectory,
     pair: (code, name) => agent.pair({ serverUrl, code, name }),
     getSnapshot() {
       const { connection, pairing, state } = agent.getStatus();

@@ -1,11 +1,14 @@
 import { type CallableInput, DAY_MS, HOUR_MS } from '@boothline/domain';
 
+import { GARDEN_TEMPLATE_ID } from './seedTemplates';
+
 interface DemoEvent {
   name: string;
   customerName: string;
   customerPhone?: string;
   address?: string;
   notes?: string;
+  templateId?: string;
   boothNames: string[];
   /** From the start of the current hour. */
   startOffsetMs: number;
@@ -33,6 +36,7 @@ const DEMO_EVENTS: DemoEvent[] = [
     customerPhone: '+44 20 7946 0123',
     address: 'The Rose Garden, Hyde Park, London',
     notes: 'Load in through the east gate. The power socket is behind the marquee.',
+    templateId: GARDEN_TEMPLATE_ID,
     boothNames: ['Mirror 1'],
     startOffsetMs: -2 * HOUR_MS,
     durationHours: 6,

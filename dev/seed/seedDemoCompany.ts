@@ -16,6 +16,7 @@ import {
 import { openSimulatedFleet, type SimulatedFleet } from '../console/simulatedFleet';
 import { DEMO_BOOTHS, type DemoBooth } from './demoBooths';
 import { createDemoEvents } from './demoEvents';
+import { seedTemplates } from './seedTemplates';
 
 export const DEMO_COMPANY_NAME = 'Golden Hour Booths';
 export const DEMO_OWNER_EMAIL = 'owner@boothline.test';
@@ -90,6 +91,7 @@ export async function seedDemoCompany(options: DemoCompanyOptions): Promise<Simu
   try {
     const organization = doc(owner.firestore, getOrganizationPath(owner.orgId));
     await updateDoc(organization, { name: DEMO_COMPANY_NAME });
+    await seedTemplates(owner);
     const boothIds = new Map<string, string>();
     for (const booth of DEMO_BOOTHS) boothIds.set(booth.name, await seedBooth(owner, fleet, booth));
     for (const event of createDemoEvents(Date.now(), boothIds))

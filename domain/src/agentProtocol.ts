@@ -7,6 +7,7 @@ import { COMMAND_ERROR_TEXT_MAX_LENGTH } from './command';
 import { documentIdSchema } from './documentId';
 import { pairingCodeSchema } from './pairing';
 import { printerReportSchema } from './printer';
+import { boothTemplatesSchema } from './templates/boothTemplates';
 import { isoTimeSchema } from './time';
 import { uploadStatusSchema } from './uploadProtocol';
 
@@ -46,6 +47,7 @@ export const heartbeatRequestSchema = z.object({
   /** The end of a timed unlock that is in effect. */
   unlockedUntil: isoTimeSchema.optional(),
   uploads: uploadStatusSchema.optional(),
+  templates: boothTemplatesSchema.optional(),
   ts: isoTimeSchema,
   sequence: sequenceSchema.optional(),
 });
@@ -121,6 +123,7 @@ export const AGENT_ERROR_STATUSES = {
   pairingCodeNotFound: 404,
   commandNotFound: 404,
   messageNotFound: 404,
+  templateNotFound: 404,
   uploadNotFound: 404,
   routeNotFound: 404,
   payloadTooLarge: 413,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { documentIdSchema } from './documentId';
 import { imageKeySchema } from './image';
 import { pinHashSchema } from './pin';
+import { eventTemplateSchema } from './templates/boothTemplates';
 import { isoTimeSchema } from './time';
 
 /** `key` identifies the bytes for caching, and `url` is signed and short-lived. */
@@ -38,6 +39,8 @@ export const boothConfigSchema = z.object({
   albumEvents: z
     .array(z.object({ startsAt: isoTimeSchema, endsAt: isoTimeSchema, albumEnabled: z.boolean() }))
     .default([]),
+  /** The templates of `events`, earliest first. Absent if none has one. */
+  eventTemplates: z.array(eventTemplateSchema).optional(),
   serverTime: isoTimeSchema,
 });
 export type BoothConfig = z.infer<typeof boothConfigSchema>;

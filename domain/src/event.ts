@@ -29,6 +29,8 @@ export interface Event<Time = number> extends Interval<Time> {
   address: string | null;
   notes: string | null;
   templateId: string | null;
+  /** When `templateId` was last set to a template. */
+  templateAssignedAt?: Time;
   albumEnabled: boolean;
 }
 

@@ -20,6 +20,7 @@ import { createMediaFunctions, type MediaFunctions } from './media/createMediaFu
 import { createPublicPages, PUBLIC_PAGES_OPTIONS } from './publicPages/createPublicPages';
 import { registerPushToken, unregisterPushToken } from './push/pushTokenCallables';
 import { defineCallable } from './requests/defineCallable';
+import { createTemplateFunctions } from './templates/createTemplateFunctions';
 
 /** Each booth holds one long poll open, so one instance serves many requests at once. */
 const AGENT_API_OPTIONS: HttpsOptions = {
@@ -61,6 +62,7 @@ export function createFunctions(dependencies: Dependencies): Functions {
     unregisterPushToken: defineCallable(dependencies, 'unregisterPushToken', unregisterPushToken),
     saveEvent: defineCallable(dependencies, 'saveEvent', saveEvent),
     deleteEvent: defineCallable(dependencies, 'deleteEvent', deleteEvent),
+    ...createTemplateFunctions(dependencies),
     setBoothPin: defineCallable(dependencies, 'setBoothPin', setBoothPin),
     createImageUpload: defineCallable(dependencies, 'createImageUpload', createImageUpload),
     getImageUrl: defineCallable(dependencies, 'getImageUrl', getImageUrl),

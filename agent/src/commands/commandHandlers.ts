@@ -3,6 +3,7 @@ import { startPayloadSchema, type CommandType, type DeliveredCommand } from '@bo
 import type { ConfigRefresher } from '../config/configRefresher';
 import type { SessionContext } from '../session/sessionContext';
 import type { StatusReporter } from '../session/statusReporter';
+import type { TemplateReceiver } from '../templates/templateReceiver';
 import type { CommandHandler } from './commandHandler';
 import { createPowerHandlers } from './powerHandlers';
 
@@ -10,6 +11,7 @@ export function createCommandHandlers(
   context: SessionContext,
   reporter: StatusReporter,
   configRefresher: ConfigRefresher,
+  templateReceiver: TemplateReceiver,
 ): Map<string, CommandHandler> {
   const { booth, lock, software } = context;
 
@@ -33,6 +35,11 @@ export function createCommandHandlers(
       isDurable: false,
       isConcurrent: true,
       execute: () => configRefresher.refreshConfig(),
+    },
+    sendTemplate: {
+      isDurable: false,
+      isConcurrent: true,
+      execute: (command) => templateReceiver.receiveTemplate(command),
     },
   };
   return new Map(Object.entries(handlers));

@@ -19,11 +19,12 @@ import { startLocalServer } from '../setup/localServer';
 import { SETTINGS_STORE } from '../setup/settingsStore';
 import { createSetupApi } from '../setup/setupApi';
 import { ProcessBoothSoftware } from '../software/processBoothSoftware';
-import type { Storage } from '../storage/storage';
+import { createFileStorage, type Storage } from '../storage/storage';
 import { openStore } from '../storage/store';
 import { startKeepAwake } from '../system/keepAwake';
 import type { Platform } from '../system/platform';
 import { runProgram } from '../system/runProgram';
+import { TEMPLATE_DIRECTORY_NAME } from '../templates/templateFiles';
 import { uptimeClock } from '../time/uptimeClock';
 import { createPrinterScanners } from './createPrinterScanners';
 import {
@@ -72,6 +73,7 @@ export async function startBooth(
     signal,
   });
 
+  const templateDirectory = path.join(stateDirectory, TEMPLATE_DIRECTORY_NAME);
   const agent = await createAgent({
     os: await platform.readOsName(),
     software,
@@ -82,6 +84,7 @@ export async function startBooth(
     displayMonitor,
     createServerClient: createHttpServerClient,
     storage,
+    templateDirectory: await createFileStorage(templateDirectory),
     wallClock: systemClock,
     monotonicClock: uptimeClock,
     logger,
@@ -106,6 +109,7 @@ export async function startBooth(
       isPortTemporary: new URL(url).port !== String(port),
       lastEvent: activity.getLastEvent(),
     }),
+    overlayPath: path.join(templateDirectory, 'overlay.png'),
     getDisplayStatus: () => displayWindow.getStatus(),
     autostartCommandLine: [
       process.execPath,

@@ -10,10 +10,14 @@ const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 const JPEG_SIGNATURE = [0xff, 0xd8, 0xff];
 
 /**
- * Downloads a JPEG from a signed URL, without credentials or redirects. Rejects with a
+ * Downloads a file from a signed URL, without credentials or redirects. Rejects with a
  * `ServerError`, whose message leaves out the URL's signature.
  */
-export async function downloadImage(url: string, signal: AbortSignal): Promise<Uint8Array> {
+export async function downloadFile(
+  url: string,
+  maxByteCount: number,
+  signal: AbortSignal,
+): Promise<Uint8Array> {
   const unsignedUrl = serverUrlSchema.safeParse(url).data;
   if (!unsignedUrl) throw new ServerError('unexpectedResponse', 'url must be HTTPS or local');
 
@@ -23,13 +27,18 @@ export async function downloadImage(url: string, signal: AbortSignal): Promise<U
       timeout: RESPONSE_TIMEOUT_MS,
       signal: AbortSignal.any([signal, AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS)]),
       maxRedirects: 0,
-      maxContentLength: IMAGE_MAX_BYTES,
+      maxContentLength: maxByteCount,
       proxy: false,
     })
     .catch((error: unknown) => {
       throw new ServerError('unreachable', `GET ${unsignedUrl} failed: ${getErrorMessage(error)}`);
     });
+  return data;
+}
 
+/** Like `downloadFile`, for a JPEG. */
+export async function downloadImage(url: string, signal: AbortSignal): Promise<Uint8Array> {
+  const data = await downloadFile(url, IMAGE_MAX_BYTES, signal);
   if (JPEG_SIGNATURE.every((byte, index) => data[index] === byte)) return data;
-  throw new ServerError('unexpectedResponse', `GET ${unsignedUrl} returned no JPEG`);
+  throw new ServerError('unexpectedResponse', `GET ${serverUrlSchema.parse(url)} returned no JPEG`);
 }

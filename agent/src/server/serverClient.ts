@@ -3,7 +3,9 @@ import {
   heartbeatResponseSchema,
   pairResponseSchema,
   pollResponseSchema,
+  remoteTemplateSchema,
   SECOND_MS,
+  TEMPLATE_RENDER_MAX_BYTES,
   type BoothConfig,
   type CommandResultRequest,
   type HeartbeatRequest,
@@ -13,10 +15,11 @@ import {
   type PairResponse,
   type PollRequest,
   type PollResponse,
+  type RemoteTemplate,
 } from '@boothline/domain';
 import { z } from 'zod';
 
-import { downloadImage } from './downloadImage';
+import { downloadFile, downloadImage } from './downloadImage';
 import { postJson } from './postJson';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
@@ -38,6 +41,9 @@ export interface ServerClient {
   poll(request: PollRequest): Promise<PollResponse>;
   sendCommandResult(commandId: string, request: CommandResultRequest): Promise<unknown>;
   fetchConfig(): Promise<BoothConfig>;
+  fetchTemplate(templateId: string): Promise<RemoteTemplate>;
+  /** Fetches a signed URL of `fetchTemplate`, without the token. */
+  downloadTemplateFile(url: string): Promise<Uint8Array>;
   sendMessageReceipt(messageId: string, request: MessageReceiptRequest): Promise<unknown>;
   /** Fetches a signed URL of the media store, without the token. */
   downloadImage(url: string): Promise<Uint8Array>;
@@ -64,6 +70,8 @@ export const createHttpServerClient: ServerClientFactory = ({ serverUrl, agentTo
     sendCommandResult: (commandId, request) =>
       post(`/v1/commands/${commandId}/result`, request, z.object({})),
     fetchConfig: () => post('/v1/config', {}, boothConfigSchema),
+    fetchTemplate: (templateId) => post(`/v1/templates/${templateId}`, {}, remoteTemplateSchema),
+    downloadTemplateFile: (url) => downloadFile(url, TEMPLATE_RENDER_MAX_BYTES, signal),
     sendMessageReceipt: (messageId, request) =>
       post(`/v1/messages/${messageId}/receipt`, request, z.object({})),
     downloadImage: (url) => downloadImage(url, signal),

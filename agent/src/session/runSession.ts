@@ -4,6 +4,7 @@ import { createCommandHandlers } from '../commands/commandHandlers';
 import { CommandRunner } from '../commands/commandRunner';
 import { ConfigRefresher } from '../config/configRefresher';
 import { MessageReceiver } from '../messages/messageReceiver';
+import { TemplateReceiver } from '../templates/templateReceiver';
 import { sleep } from '../time/sleep';
 import type { SessionContext } from './sessionContext';
 import type { StatusReporter } from './statusReporter';
@@ -36,7 +37,8 @@ async function pollServer(
 /** Reports the booth's status and takes its config, commands and messages until the session ends. */
 export async function runSession(context: SessionContext, reporter: StatusReporter): Promise<void> {
   const configRefresher = new ConfigRefresher(context, reporter);
-  const handlers = createCommandHandlers(context, reporter, configRefresher);
+  const templateReceiver = new TemplateReceiver(context);
+  const handlers = createCommandHandlers(context, reporter, configRefresher, templateReceiver);
   const runner = new CommandRunner(context, reporter, handlers);
   const receiver = new MessageReceiver(context);
   try {
@@ -44,6 +46,7 @@ export async function runSession(context: SessionContext, reporter: StatusReport
     // The first heartbeat sets the server clock, on which the expiry of commands depends.
     await reporter.start();
     receiver.start();
+    templateReceiver.start();
     await Promise.all([
       reporter.repeatHeartbeats(),
       configRefresher.refreshConfig(),

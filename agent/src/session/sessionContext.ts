@@ -11,6 +11,7 @@ export interface SessionContext extends AgentDependencies, BoothServices {
   connection: Connection;
   /** Bypasses `connection`, whose status concerns the server and not the media store. */
   downloadImage: DownloadImage;
+  downloadTemplateFile: DownloadImage;
   /** Aborts when the session ends. */
   signal: AbortSignal;
 }

@@ -19,7 +19,7 @@ export const CHANGE_DEBOUNCE_MS = 20;
 /** The fields that only a heartbeat carries, unlike `state`. */
 type StatusDetails = Pick<
   HeartbeatRequest,
-  'printer' | 'screen' | 'isDisplayDown' | 'unlockedUntil'
+  'printer' | 'templates' | 'screen' | 'isDisplayDown' | 'unlockedUntil'
 >;
 
 /** Sends a heartbeat at a fixed interval, and whenever its content changes. */
@@ -49,7 +49,7 @@ export class StatusReporter {
   async start(): Promise<void> {
     const { booth, printerSource, screen, displayMonitor, location, signal } = this.context;
     const unsubscribers = [
-      ...[booth, printerSource, screen, displayMonitor].map((source) =>
+      ...[booth, this.context.templates, printerSource, screen, displayMonitor].map((source) =>
         source?.onChange(() => void this.handleChange()),
       ),
       location.onChange(() => this.intervalController.abort()),
@@ -106,6 +106,7 @@ export class StatusReporter {
     const unlockedUntil = lock.getUnlockedUntil();
     return {
       printer,
+      templates: this.context.templates.getReport(),
       screen: screen.getSize(),
       isDisplayDown: displayMonitor?.isDown(),
       unlockedUntil: unlockedUntil === null ? undefined : new Date(unlockedUntil).toISOString(),

@@ -35,6 +35,7 @@ export interface SetupDependencies {
   keepAwake: KeepAwake;
   printerMonitor: PrinterMonitor;
   getLocalApiStatus(): LocalApiStatus;
+  overlayPath: string;
   getDisplayStatus(): DisplayWindowStatus;
   /** Starts this agent with its current options. */
   autostartCommandLine: string[];
@@ -60,6 +61,8 @@ export function createSetupApi(dependencies: SetupDependencies): Router {
       isKeepingAwake: keepAwake.isActive(),
       printer: printerMonitor.getOverview(),
       location: agent.location.getStatus(),
+      template: agent.templates.getReport().current,
+      overlayPath: dependencies.overlayPath,
       localApi: dependencies.getLocalApiStatus(),
       displayStatus: dependencies.getDisplayStatus(),
     };

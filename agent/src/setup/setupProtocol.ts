@@ -1,3 +1,5 @@
+import type { TemplateSummary } from '@boothline/domain';
+
 import type { ActivityEvent } from '../activity/boothActivity';
 import type { AgentStatus } from '../createAgent';
 import type { DisplayWindowStatus } from '../display/displayWindow';
@@ -23,6 +25,8 @@ export interface SetupStatus extends AgentStatus {
   isKeepingAwake: boolean;
   printer: PrinterOverview;
   location: LocationStatus;
+  template: TemplateSummary | null;
+  overlayPath: string;
   localApi: LocalApiStatus;
   displayStatus: DisplayWindowStatus;
 }

@@ -14,6 +14,7 @@ import {
 
 import type { ServerClient, ServerClientFactory } from '../server/serverClient';
 import { ServerError, type ServerErrorCode } from '../server/serverError';
+import { FakeTemplateServer } from '../templates/testing/fakeTemplateServer';
 import { sleep } from '../time/sleep';
 
 const SERVER_EPOCH = Date.parse('2027-06-12T18:00:00Z');
@@ -36,6 +37,7 @@ export class FakeServer {
     staffPinHash: null,
     events: [],
   };
+  readonly templates = new FakeTemplateServer();
   configRequestCount = 0;
   /** How long each method takes to answer, where it supports a delay. */
   delaysMs: Partial<Record<'sendHeartbeat' | 'fetchConfig' | 'downloadImage', number>> = {};
@@ -118,6 +120,14 @@ export class FakeServer {
       const response = { ...this.config, serverTime: this.getTime() };
       if (this.delaysMs.fetchConfig) await sleep(this.delaysMs.fetchConfig);
       return response;
+    },
+    fetchTemplate: async (templateId) => {
+      this.throwIfFailing('fetchTemplate');
+      return this.templates.getTemplate(templateId);
+    },
+    downloadTemplateFile: async (url) => {
+      this.throwIfFailing('downloadTemplateFile');
+      return this.templates.getFile(url);
     },
     sendMessageReceipt: async (id, request) => {
       this.throwIfFailing('sendMessageReceipt');

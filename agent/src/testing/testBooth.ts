@@ -33,6 +33,7 @@ export async function createTestBooth(overrides: Partial<AgentDependencies> = {}
     activity: new BoothActivity(),
     createServerClient: server.createClient,
     storage: new FakeStorage(),
+    templateDirectory: new FakeStorage(),
     wallClock: systemClock,
     monotonicClock: { now: () => performance.now() },
     logger: silentLogger,

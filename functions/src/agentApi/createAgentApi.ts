@@ -19,6 +19,7 @@ import { beginUpload } from '../media/beginUpload';
 import { recordMessageReceipt } from '../messages/recordMessageReceipt';
 import { getCallerAddress } from '../requests/getCallerAddress';
 import { recordStats } from '../stats/recordStats';
+import { getRemoteTemplate } from '../templates/sendableTemplate';
 import { parseCredentials, readAsAgent } from './agentToken';
 import { createJsonApi } from './createJsonApi';
 import { pollWork } from './pollWork';
@@ -60,6 +61,12 @@ export function createAgentApi(dependencies: Dependencies): Express {
 
   api.post('/v1/config', async ({ headers }, response) => {
     response.json(await getBoothConfig(dependencies, parseCredentials(headers.authorization)));
+  });
+
+  api.post('/v1/templates/:templateId', async ({ headers, params }, response) => {
+    const credentials = parseCredentials(headers.authorization);
+    const templateId = documentIdSchema.parse(params.templateId);
+    response.json(await getRemoteTemplate(dependencies, templateId, credentials));
   });
 
   api.post('/v1/messages/:messageId/receipt', async ({ headers, body, params }, response) => {

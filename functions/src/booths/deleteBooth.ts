@@ -46,6 +46,7 @@ export async function deleteBooth(
     refs.commands.select().get(),
     refs.alerts.select().get(),
     refs.messages.select().get(),
+    refs.templateDeliveries.select().get(),
   ]);
   const documents = results.flatMap(({ docs }) => docs);
   const writer = firestore.bulkWriter();

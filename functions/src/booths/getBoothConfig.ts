@@ -6,6 +6,7 @@ import { getBoothRefs } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { getRemoteImage } from '../images/getRemoteImage';
 import { AgentError } from '../requests/errors';
+import { getEventTemplates } from '../templates/eventTemplates';
 
 export const CONFIG_MAX_EVENT_COUNT = 500;
 
@@ -42,6 +43,7 @@ export async function getBoothConfig(
     events.where('endsAt', '>', now).orderBy('endsAt').get(),
     events.where('endsAt', '<=', now).orderBy('endsAt', 'desc').get(),
   ]);
+  const eventTemplates = await getEventTemplates(firestore, credentials.orgId, docs);
 
   return {
     name: booth.name,
@@ -68,6 +70,7 @@ export async function getBoothConfig(
         const event = snapshot.data();
         return { ...formatInterval(event), albumEnabled: event.albumEnabled };
       }),
+    ...(eventTemplates.length > 0 && { eventTemplates }),
     serverTime: new Date(clock.now()).toISOString(),
   };
 }

@@ -77,6 +77,7 @@ async function writeHeartbeat(
     ...getStateUpdate(heartbeat, now),
     ...getPositionUpdate(heartbeat, now),
     ...getDisplayUpdate(heartbeat),
+    ...(heartbeat.templates && { templates: heartbeat.templates }),
     ...(heartbeat.uploads && { uploads: heartbeat.uploads }),
   };
   const previousPrinter = printerSnapshot.data();

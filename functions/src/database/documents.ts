@@ -8,6 +8,8 @@ import type {
   OpenAlert,
   PinHash,
   PrinterStatus,
+  Template,
+  TemplateDelivery,
 } from '@boothline/domain';
 import type { Timestamp } from 'firebase-admin/firestore';
 
@@ -112,5 +114,7 @@ export interface OrganizationDocuments extends MediaDocuments, StatDocuments {
   alerts: StoredAlert;
   events: Event<Timestamp>;
   messages: StoredMessage;
+  templates: Template<Timestamp>;
+  templateDeliveries: TemplateDelivery<Timestamp>;
   images: StoredImage;
 }

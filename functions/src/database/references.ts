@@ -112,10 +112,12 @@ export interface BoothRefs {
   openAlerts: Query<StoredAlert, StoredAlert>;
   events: Query<Event<Timestamp>, Event<Timestamp>>;
   messages: MessageQuery;
+  templateDeliveries: Query;
 }
 
 export function getBoothRefs(firestore: Firestore, { orgId, boothId }: BoothKey): BoothRefs {
   const alerts = getCollection(firestore, orgId, 'alerts').where('boothId', '==', boothId);
+  const deliveries = getCollection(firestore, orgId, 'templateDeliveries');
   return {
     booth: getCollection(firestore, orgId, 'booths').doc(boothId),
     secrets: getCollection(firestore, orgId, 'boothSecrets').doc(boothId),
@@ -126,5 +128,6 @@ export function getBoothRefs(firestore: Firestore, { orgId, boothId }: BoothKey)
     openAlerts: alerts.where('clearedAt', '==', null),
     events: getCollection(firestore, orgId, 'events').where('boothIds', 'array-contains', boothId),
     messages: getCollection(firestore, orgId, 'messages').where('boothId', '==', boothId),
+    templateDeliveries: deliveries.where('boothId', '==', boothId),
   };
 }

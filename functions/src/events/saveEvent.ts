@@ -17,6 +17,7 @@ import type { Caller } from '../requests/defineCallable';
 import { CallableError } from '../requests/errors';
 import { computeHash } from '../security/secrets';
 import { queueStatRebuilds } from '../stats/statRebuilds';
+import { assignEventTemplate } from '../templates/eventTemplates';
 
 interface EventWrite {
   eventId: string;
@@ -63,7 +64,7 @@ async function writeEvent(
   { orgId, userId }: Member,
   write: EventWrite,
 ): Promise<void> {
-  const { firestore } = dependencies;
+  const { firestore, clock } = dependencies;
   const { eventId, event, mustExist } = write;
   const snapshot = await getCollection(firestore, orgId, 'events').doc(eventId).get();
   const previous = snapshot.data();
@@ -75,8 +76,9 @@ async function writeEvent(
   await Promise.all(
     event.boothIds.map((boothId) => reserveBooth(firestore, batch, boothId, write)),
   );
-  if (previous) batch.update(snapshot.ref, event, requireUnchanged(snapshot));
-  else batch.create(snapshot.ref, event);
+  const assignment = await assignEventTemplate(firestore, event, previous, clock.now());
+  if (previous) batch.update(snapshot.ref, { ...event, ...assignment }, requireUnchanged(snapshot));
+  else batch.create(snapshot.ref, { ...event, ...assignment });
   for (const boothId of new Set([...event.boothIds, ...(previous?.boothIds ?? [])])) {
     queueLockRefresh(firestore, batch, { orgId, boothId }, userId);
   }

@@ -24,10 +24,12 @@ async function deleteImageIfUnused(
   const { orgId, key } = image.data();
   const booths = getCollection(firestore, orgId, 'booths').where('lockImageKey', '==', key);
   const messages = getCollection(firestore, orgId, 'messages').where('imageKey', '==', key);
+  const templates = getCollection(firestore, orgId, 'templates');
   const retainedSince = Timestamp.fromMillis(clock.now() - MESSAGE_IMAGE_RETENTION_MS);
 
   const uses = await Promise.all([
     booths.limit(1).get(),
+    templates.where('objectKeys', 'array-contains', key).select().limit(1).get(),
     messages.where('sentAt', '>', retainedSince).limit(1).get(),
   ]);
   if (uses.some(({ empty }) => !empty)) {
@@ -40,7 +42,7 @@ async function deleteImageIfUnused(
   await image.ref.delete();
 }
 
-/** Deletes each uploaded image that no booth and no recent message refers to. */
+/** Deletes each registered image that no booth, template or recent message refers to. */
 export async function deleteUnusedImages(dependencies: Dependencies): Promise<void> {
   const { firestore, clock } = dependencies;
   const { docs } = await getCollectionGroup(firestore, 'images')

@@ -4,7 +4,7 @@ import {
   type CallableRequest,
   type CallableResponse,
 } from '@boothline/domain';
-import { type HttpsFunction, onCall } from 'firebase-functions/https';
+import { type CallableOptions, type HttpsFunction, onCall } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import type { Dependencies } from '../dependencies';
@@ -28,11 +28,15 @@ export function defineCallable<Name extends CallableName>(
   dependencies: Dependencies,
   name: Name,
   handler: CallableHandler<Name>,
+  options: CallableOptions = {},
 ): HttpsFunction {
-  return onCall(async ({ data, auth, rawRequest }) => {
+  return onCall(options, async ({ data, auth, rawRequest }) => {
     // The client SDK sends null for a call without an argument.
     const parsed = CALLABLE_REQUEST_SCHEMAS[name].safeParse(data ?? {});
-    if (!parsed.success) throw new CallableError('invalidRequest', z.prettifyError(parsed.error));
+    if (!parsed.success) {
+      const field = parsed.error.issues[0]?.path.join('.');
+      throw new CallableError('invalidRequest', z.prettifyError(parsed.error), { field });
+    }
 
     const caller = { userId: auth?.uid ?? null, address: getCallerAddress(rawRequest) };
     try {

@@ -19,6 +19,8 @@ export const RATE_LIMITS = {
   signInFailuresPerCaller: { maxCount: 100, windowMs: HOUR_MS },
   pairingCodesPerOrganization: { maxCount: MAX_BOOTHS_PER_ORGANIZATION, windowMs: HOUR_MS },
   pairingFailuresPerCaller: { maxCount: 30, windowMs: 10 * MINUTE_MS },
+  templateSavesPerUser: { maxCount: 300, windowMs: HOUR_MS },
+  templateSendsPerUser: { maxCount: 300, windowMs: HOUR_MS },
   imageUploadsPerUser: { maxCount: 100, windowMs: HOUR_MS },
   pushesPerPrinterError: { maxCount: 3, windowMs: 15 * MINUTE_MS },
 };

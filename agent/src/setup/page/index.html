@@ -309,6 +309,32 @@
           </div>
         </div>
 
+        <div class="card stack">
+          <div class="title-row">
+            <h2>Template</h2>
+            <span id="template-state" class="badge" role="status"></span>
+          </div>
+          <p id="template-summary" class="hint"></p>
+          <div class="field">
+            <h3>Overlay file</h3>
+            <div class="address">
+              <code id="overlay-path"></code>
+              <button
+                type="button"
+                class="secondary"
+                data-copy="overlay-path"
+                aria-describedby="overlay-path-hint"
+              >
+                Copy
+              </button>
+            </div>
+            <p id="overlay-path-hint" class="hint">
+              Choose this file as the overlay in the booth software. Each new template replaces it.
+              Beside it, sheet.png has a strip twice on a 4×6 sheet.
+            </p>
+          </div>
+        </div>
+
         <form id="location-form" class="card" autocomplete="off" spellcheck="false" novalidate>
           <div class="title-row">
             <h2>Location</h2>

@@ -5,6 +5,7 @@ import { renderBadge, setText, setVisible, type Badge } from './dom';
 import { renderLocalApi } from './localApiCard';
 import { renderLocation } from './renderLocation';
 import { renderPrinter } from './renderPrinter';
+import { renderTemplate } from './renderTemplate';
 
 export const AGENT_UNREACHABLE_TEXT = 'Boothline is not running on this PC. Open it again.';
 
@@ -59,6 +60,7 @@ export function renderStatus(status: SetupStatus): void {
   setVisible('display-warning', status.displayStatus in DISPLAY_WARNINGS);
   setText('display-warning-text', DISPLAY_WARNINGS[status.displayStatus] ?? '');
   renderPrinter(status.printer);
+  renderTemplate(status);
   renderLocalApi(status.localApi);
   renderLocation(status.location);
 }

@@ -45,6 +45,7 @@ export default defineConfig({
         '--disable-background-networking',
         '--disable-component-update',
         `--disable-features=${DISABLED_FEATURES.join(',')}`,
+        '--use-fake-device-for-media-stream',
         // After a transport error, the Firestore SDK probes an outside host.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ],

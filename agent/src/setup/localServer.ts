@@ -27,6 +27,8 @@ const setSecurityHeaders = helmet({
     useDefaults: false,
     directives: {
       defaultSrc: ["'self'"],
+      // The guestbook replays a recording from memory.
+      mediaSrc: ['blob:'],
       baseUri: ["'none'"],
       formAction: ["'none'"],
       frameAncestors: ["'none'"],

@@ -61,7 +61,8 @@ test('gallery: photos arrive live, and are viewed, saved and deleted from storag
   await app.swipe(-280);
   await expect(app.getText('Mirror 1 · Printed')).toBeVisible();
   const download = page.waitForEvent('download');
-  await app.tapButton('Save');
+  // Chromium discards the tap that follows a fling.
+  await app.getButton('Save').click();
   expect(await readFile(await (await download).path())).toEqual(originals[1]);
   await app.tapButton('Close');
 

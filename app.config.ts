@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const applicationId = process.env.BOOTHLINE_APPLICATION_ID ?? 'app.boothline';
+const passkeyDomain = process.env.EXPO_PUBLIC_PASSKEY_DOMAIN;
 const photosPermission = 'Boothline uses the photos you choose as lock screens and in messages.';
 const savePhotosPermission = 'Boothline saves the event photos and videos that you choose.';
 
@@ -15,7 +16,11 @@ export function createAppConfig(assetDirectory: string): ExpoConfig {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${assetDirectory}/icon.png`,
-    ios: { bundleIdentifier: applicationId, config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: applicationId,
+      associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
+      config: { usesNonExemptEncryption: false },
+    },
     android: {
       package: applicationId,
       googleServicesFile: process.env.BOOTHLINE_GOOGLE_SERVICES_FILE,

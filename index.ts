@@ -10,6 +10,7 @@ import { parseFirebaseSettings } from './src/services/firebase/firebaseSettings'
 import { createPhonePersistence } from './src/services/firebase/phonePersistence';
 import { phonePhotoAccess } from './src/services/images/phonePhotoAccess';
 import { createPhotoLibrary } from './src/services/images/photoLibrary';
+import { createNativePasskeyDevice } from './src/services/passkeys/nativePasskeyDevice';
 import { createExpoPushDevice } from './src/services/push/expoPushDevice';
 
 const settings = parseFirebaseSettings({
@@ -20,6 +21,7 @@ const settings = parseFirebaseSettings({
 const firebase = createFirebaseClient(settings, createPhonePersistence());
 const services = createServices(firebase, {
   pushDevice: createExpoPushDevice(),
+  passkeyDevice: createNativePasskeyDevice(process.env.EXPO_PUBLIC_PASSKEY_DOMAIN),
   photoLibrary: createPhotoLibrary(phonePhotoAccess),
   mediaSharing: phoneMediaSharing,
   DateTimeInput: NativeDateTimeInput,

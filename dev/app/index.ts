@@ -15,6 +15,7 @@ import { createPhotoLibrary } from '../../src/services/images/photoLibrary';
 import { PROJECT_ID } from '../backend/loopbackEnvironment';
 import { DevMapSurface } from './DevMapSurface';
 import { devMediaSharing } from './devMediaSharing';
+import { devPasskeyDevice } from './devPasskeyDevice';
 import { devPhotoAccess } from './devPhotoAccess';
 import { FakeDateTimeInput } from './FakeDateTimeInput';
 import { FakePushDevice } from './fakePushDevice';
@@ -48,6 +49,7 @@ globalThis.fakePushDevice = pushDevice;
 
 const services = createServices(firebase, {
   pushDevice,
+  passkeyDevice: devPasskeyDevice,
   photoLibrary: createPhotoLibrary(devPhotoAccess),
   mediaSharing: devMediaSharing,
   DateTimeInput: Platform.OS === 'web' ? FakeDateTimeInput : NativeDateTimeInput,

@@ -12,6 +12,7 @@ import { type App, deleteApp, initializeApp } from 'firebase-admin/app';
 import { type Auth, getAuth } from 'firebase-admin/auth';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 
+import { DevPasskeyConfig } from './devPasskeyConfig';
 import { createDevRoutes } from './devRoutes';
 import type { EmulatorHosts } from './emulators';
 import { getFreePort } from './emulatorWorkspace';
@@ -57,6 +58,7 @@ export interface DevelopmentHost {
   firestore: Firestore;
   auth: Auth;
   inbox: Inbox;
+  passkeyConfig: DevPasskeyConfig;
   push: FakePush;
   mediaStore: FakeMediaStore;
   runSchedules(): Promise<void>;
@@ -99,6 +101,7 @@ export async function startDevelopmentHost(
   const auth = getAuth(adminApp);
   const inbox = await startInbox();
   const push = new FakePush({ firestore, clock });
+  const passkeyConfig = new DevPasskeyConfig();
   const mailer = createSmtpMailer({ url: inbox.smtpUrl, from: MAIL_FROM });
   const media = createMediaHosting(() => url, options.mediaDirectory);
   const { mediaStore } = media;
@@ -107,6 +110,7 @@ export async function startDevelopmentHost(
     auth,
     loadGalleryFiles,
     mailer,
+    passkeyConfig,
     push,
     mediaStore,
     clock,
@@ -151,6 +155,7 @@ export async function startDevelopmentHost(
     firestore,
     auth,
     inbox,
+    passkeyConfig,
     push,
     mediaStore,
     runSchedules,

@@ -43,6 +43,7 @@ type MessageContent = Pick<BoothMessage, 'text'> &
 /** A signed-in user of the `firebase` client SDK, subject to the rules like the phone app. */
 export interface OperatorClient {
   userId: string;
+  /** As of the sign-in. Empty for a user without an organization. */
   orgId: string;
   firestore: Firestore;
   call<Name extends CallableName>(
@@ -73,7 +74,7 @@ export async function connectOperator(
   connectFirestoreEmulator(firestore, ...splitAddress(`http://${firestoreHost}`));
 
   const userId = (await signInWithCustomToken(auth, customToken)).user.uid;
-  const { orgId } = (await getDoc(doc(firestore, getUserPath(userId)))).data() as User;
+  const orgId = ((await getDoc(doc(firestore, getUserPath(userId)))).data() as User).orgId ?? '';
 
   return {
     userId,
@@ -117,7 +118,7 @@ export async function connectOperator(
   };
 }
 
-/** Signs in with an emailed code. A first sign-in creates the user's organization. */
+/** Signs in with an emailed code. A first sign-in without an invitation creates an organization. */
 export async function signInOperator(
   addresses: BackendAddresses,
   email: string,

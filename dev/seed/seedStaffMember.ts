@@ -1,26 +1,28 @@
-import { getCollectionPath, getUserPath, type Member, type User } from '@boothline/domain';
-
+import type { EmulatorHosts } from '../backend/emulators';
 import type { DevelopmentHost } from '../backend/developmentHost';
+import { type OperatorClient, signInOperator } from '../backend/operatorClient';
 
 export const DEMO_STAFF_EMAIL = 'staff@boothline.test';
 
-/** Adds `email` as active staff to the organization of `ownerEmail`, unless it has an account. */
+type SeedHost = Pick<DevelopmentHost, 'auth' | 'url'> & { emulators: EmulatorHosts };
+
+/** Has `ownerEmail` invite `email`, which signs in and accepts, unless it already has an account. */
 export async function seedStaffMember(
-  { auth, firestore }: Pick<DevelopmentHost, 'auth' | 'firestore'>,
+  { auth, url, emulators }: SeedHost,
   ownerEmail: string,
   email: string,
 ): Promise<void> {
   const { users } = await auth.getUsers([{ email }]);
   if (users.length > 0) return;
 
-  const owner = await auth.getUserByEmail(ownerEmail);
-  const { orgId } = (await firestore.doc(getUserPath(owner.uid)).get()).data() as User;
-  const { uid: userId } = await auth.createUser({ email, emailVerified: true });
-  const user: User = { email, orgId };
-  const member: Member = { orgId, userId, email, role: 'staff', status: 'active' };
-  await firestore
-    .batch()
-    .create(firestore.doc(getUserPath(userId)), user)
-    .create(firestore.collection(getCollectionPath(orgId, 'members')).doc(userId), member)
-    .commit();
+  async function runAs<Result>(
+    operatorEmail: string,
+    operation: (operator: OperatorClient) => Promise<Result>,
+  ): Promise<Result> {
+    const operator = await signInOperator({ hostUrl: url, ...emulators }, operatorEmail);
+    return operation(operator).finally(operator.close);
+  }
+
+  const invitation = await runAs(ownerEmail, (owner) => owner.call('inviteMember', { email }));
+  await runAs(email, (invitee) => invitee.call('acceptInvitation', invitation));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { createLineSchema } from './text';
 import { MINUTE_MS } from './time';
 
 export const SIGN_IN_CODE_LENGTH = 6;
@@ -7,6 +8,10 @@ export const SIGN_IN_CODE_TTL_MS = 10 * MINUTE_MS;
 export const SIGN_IN_CODE_MAX_ATTEMPTS = 5;
 export const EMAIL_MAX_LENGTH = 254;
 export const ORGANIZATION_NAME_MAX_LENGTH = 60;
+/** What the user types to confirm a deletion request. */
+export const DELETION_CONFIRMATION = 'DELETE';
+
+export const organizationNameSchema = createLineSchema(ORGANIZATION_NAME_MAX_LENGTH);
 
 export const emailSchema = z.string().trim().toLowerCase().pipe(z.email().max(EMAIL_MAX_LENGTH));
 
@@ -18,10 +23,17 @@ export const signInCodeSchema = z
 
 export type Role = 'owner' | 'staff';
 
+/** Why a membership ended. With any reason but `removed`, the user awaits the purge. */
+export type Departure =
+  | { reason: 'removed' | 'organizationDeleted'; organizationName: string }
+  | { reason: 'deletionRequested' };
+
 /** `users/{uid}` */
 export interface User {
   email: string;
-  orgId: string;
+  /** Null while an invitation is unanswered, and after a departure. */
+  orgId: string | null;
+  departure?: Departure;
 }
 
 /**

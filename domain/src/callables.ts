@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
 import { emailSchema, signInCodeSchema } from './account';
+import {
+  ACCOUNT_ERROR_CODES,
+  ACCOUNT_REQUEST_SCHEMAS,
+  type AccountResponses,
+} from './accountCallables';
 import { pushTokenSchema } from './alert';
 import { documentIdSchema } from './documentId';
 import { saveEventRequestSchema } from './event';
@@ -17,6 +22,7 @@ import { isoTimeSchema } from './time';
 export const CALLABLE_REQUEST_SCHEMAS = {
   requestSignInCode: z.object({ email: emailSchema }),
   verifySignInCode: z.object({ email: emailSchema, code: signInCodeSchema }),
+  ...ACCOUNT_REQUEST_SCHEMAS,
   getServerTime: z.object({}),
   /** With `boothId`, the code pairs that booth again instead of adding one. */
   createPairingCode: z.object({ boothId: documentIdSchema.optional() }),
@@ -65,7 +71,7 @@ export type CallableRequest<Name extends CallableName> = z.infer<
 type EmptyResponse = Record<string, never>;
 
 /** Times are ISO 8601. */
-interface CallableResponses {
+interface CallableResponses extends AccountResponses {
   requestSignInCode: EmptyResponse;
   verifySignInCode: { customToken: string };
   getServerTime: { serverTime: string };
@@ -97,6 +103,7 @@ export const callableErrorDetailsSchema = z.object({
     'rateLimited',
     'signInCodeInvalid',
     'mailUnavailable',
+    ...ACCOUNT_ERROR_CODES,
     'boothNotFound',
     'boothLimitReached',
     'eventNotFound',

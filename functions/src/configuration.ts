@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { isLoopbackHost } from './adapters/loopback';
+import { PASSKEY_VARIABLE_SCHEMAS } from './passkeys/relyingParty';
 
 function isSecureUrl(text: string): boolean {
   if (!URL.canParse(text)) return false;
@@ -24,6 +25,7 @@ const configurationSchema = z.object({
     error: 'must be set to an smtp:// or smtps:// URL',
   }),
   MAIL_FROM: z.string({ error: 'must be set to the sender address' }).includes('@'),
+  ...PASSKEY_VARIABLE_SCHEMAS,
   EXPO_PUSH_URL: secureOriginSchema,
   EXPO_ACCESS_TOKEN: z.string({ error: 'must be set to an Expo access token' }).min(1),
   S3_ENDPOINT: secureOriginSchema,

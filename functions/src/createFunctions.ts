@@ -2,6 +2,7 @@ import type { CallableName } from '@boothline/domain';
 import { type HttpsFunction, type HttpsOptions, onRequest } from 'firebase-functions/https';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
+import { type AccountFunctions, createAccountFunctions } from './accounts/createAccountFunctions';
 import { requestSignInCode } from './accounts/requestSignInCode';
 import { verifySignInCode } from './accounts/verifySignInCode';
 import { createAgentApi } from './agentApi/createAgentApi';
@@ -17,6 +18,7 @@ import { saveEvent } from './events/saveEvent';
 import { deleteUnusedImages } from './images/deleteUnusedImages';
 import { createImageUpload, getImageUrl } from './images/imageCallables';
 import { createMediaFunctions, type MediaFunctions } from './media/createMediaFunctions';
+import { createAssociationRoutes } from './passkeys/associationRoutes';
 import { createPublicPages, PUBLIC_PAGES_OPTIONS } from './publicPages/createPublicPages';
 import { registerPushToken, unregisterPushToken } from './push/pushTokenCallables';
 import { defineCallable } from './requests/defineCallable';
@@ -46,6 +48,7 @@ export type Functions = Record<
   HttpsFunction
 > &
   Record<ScheduleName, ScheduleFunction> &
+  AccountFunctions &
   MediaFunctions;
 
 /** Returns every Cloud Function, keyed by its deployed name. */
@@ -53,6 +56,7 @@ export function createFunctions(dependencies: Dependencies): Functions {
   return {
     requestSignInCode: defineCallable(dependencies, 'requestSignInCode', requestSignInCode),
     verifySignInCode: defineCallable(dependencies, 'verifySignInCode', verifySignInCode),
+    ...createAccountFunctions(dependencies),
     getServerTime: defineCallable(dependencies, 'getServerTime', async ({ clock }) => ({
       serverTime: new Date(clock.now()).toISOString(),
     })),
@@ -69,7 +73,10 @@ export function createFunctions(dependencies: Dependencies): Functions {
     ...createMediaFunctions(dependencies),
 
     handleAgentRequest: onRequest(AGENT_API_OPTIONS, createAgentApi(dependencies)),
-    servePublicPages: onRequest(PUBLIC_PAGES_OPTIONS, createPublicPages(dependencies)),
+    servePublicPages: onRequest(
+      PUBLIC_PAGES_OPTIONS,
+      createPublicPages(dependencies, [createAssociationRoutes(dependencies)]),
+    ),
 
     expireCommands: onSchedule(EVERY_MINUTE, () => expireCommands(dependencies)),
     supersedeRefreshes: onSchedule(EVERY_MINUTE, () => supersedeRefreshes(dependencies)),

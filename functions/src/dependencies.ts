@@ -5,6 +5,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/mediaStore';
 import type { PushService } from './adapters/pushService';
+import type { PasskeyConfig } from './passkeys/relyingParty';
 import type { GalleryFiles } from './publicPages/galleryFiles';
 
 /** Everything that the functions use outside their own process. */
@@ -13,6 +14,7 @@ export interface Dependencies {
   auth: Auth;
   loadGalleryFiles(): Promise<GalleryFiles>;
   mailer: Mailer;
+  passkeyConfig: PasskeyConfig;
   push: PushService;
   mediaStore: MediaStore;
   clock: Clock;

@@ -17,4 +17,5 @@ export {
 export { createSmtpMailer } from './adapters/smtpMailer';
 export { createFunctions } from './createFunctions';
 export type { Dependencies } from './dependencies';
+export type { PasskeyConfig, RelyingParty } from './passkeys/relyingParty';
 export { PushTokenStore } from './push/pushTokenStore';

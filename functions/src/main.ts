@@ -12,6 +12,7 @@ import { createS3MediaStore } from './adapters/s3MediaStore';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { type Configuration, readConfiguration, SECRET_NAMES } from './configuration';
 import { createFunctions } from './createFunctions';
+import { createRelyingParty } from './passkeys/relyingParty';
 import { readGalleryFiles } from './publicPages/galleryFiles';
 
 setGlobalOptions({ secrets: SECRET_NAMES });
@@ -44,6 +45,7 @@ export = createFunctions({
   auth: getAuth(app),
   loadGalleryFiles: () => readGalleryFiles(__dirname),
   mailer: { send: (mail) => mailer.send(mail) },
+  passkeyConfig: { getRelyingParty: () => createRelyingParty(configuration) },
   push: createExpoPushService(
     { firestore, clock: systemClock },
     {

@@ -26,12 +26,14 @@ export interface Refresh {
   refresh(): void;
 }
 
-export function useRefresh(): Refresh {
+/** `refetch` reloads data that has no listener. */
+export function useRefresh(refetch?: () => void): Refresh {
   const scope = useSessionScope();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   function refresh(): void {
     setIsRefreshing(true);
+    refetch?.();
     void scope.refresh().then(() => setIsRefreshing(false));
   }
 

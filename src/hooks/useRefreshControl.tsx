@@ -5,9 +5,9 @@ import { usePalette } from '../theme/usePalette';
 import { useRefresh } from './useConnection';
 
 /** Returns the `refreshControl` of a list: pulling down reconnects to the server. */
-export function useRefreshControl(): ReactElement<RefreshControlProps> {
+export function useRefreshControl(refetch?: () => void): ReactElement<RefreshControlProps> {
   const palette = usePalette();
-  const { isRefreshing, refresh } = useRefresh();
+  const { isRefreshing, refresh } = useRefresh(refetch);
   return (
     <RefreshControl
       refreshing={isRefreshing}

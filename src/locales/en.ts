@@ -4,7 +4,6 @@ import {
   type ControlCommandType,
   type MessageStatus,
   type PinKind,
-  type Role,
   STAFF_UNLOCK_MINUTES,
 } from '@boothline/domain';
 
@@ -12,6 +11,7 @@ import type { AppErrorCode } from '../services/appError';
 import type { FleetFilter } from '../services/booths/fleetFilter';
 import type { TimeProblem } from '../services/events/eventForm';
 import type { MessageColor } from '../theme/palette';
+import { accountErrorStrings, accountStrings } from './account';
 import { albumErrorStrings, albumStrings } from './albums';
 
 /** Every text that the app shows, grouped by screen. */
@@ -96,6 +96,7 @@ export const strings = {
       ownerOnly: 'Only the account owner can do this.',
       rateLimited: 'Too many tries. Wait a little and try again.',
       signInCodeInvalid: 'Code invalid or expired',
+      ...accountErrorStrings,
       mailUnavailable: 'We couldn’t send the email. Try again in a moment.',
       boothNotFound: 'This booth has been deleted.',
       boothLimitReached: 'Your fleet is full. Delete a booth you no longer use first.',
@@ -516,14 +517,5 @@ export const strings = {
     } satisfies Record<TimeProblem, string>,
   },
 
-  account: {
-    title: 'Account',
-    company: 'Company',
-    role: 'Role',
-    roles: { owner: 'Owner', staff: 'Staff' } satisfies Record<Role, string>,
-    version: 'App version',
-    signOut: 'Sign out',
-    signOutTitle: 'Sign out of Boothline?',
-    signOutMessage: 'Your booths keep running. You’ll need a new emailed code to sign back in.',
-  },
+  ...accountStrings,
 };

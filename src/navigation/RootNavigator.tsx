@@ -11,6 +11,10 @@ import { usePushHandling } from '../hooks/usePush';
 import { useIsOwner } from '../hooks/useSession';
 import { strings } from '../locales/en';
 import { AccountScreen } from '../screens/account/AccountScreen';
+import { CompanyNameScreen } from '../screens/account/CompanyNameScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { PasskeysScreen } from '../screens/account/PasskeysScreen';
+import { TeamScreen } from '../screens/account/TeamScreen';
 import { AlbumLinkScreen } from '../screens/albums/AlbumLinkScreen';
 import { AlertSettingsScreen } from '../screens/alerts/AlertSettingsScreen';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
@@ -85,6 +89,16 @@ export function RootNavigator(): ReactElement {
           options={{ title: strings.account.title }}
         />
         <Stack.Screen
+          name="Passkeys"
+          component={PasskeysScreen}
+          options={{ title: strings.passkeys.title }}
+        />
+        <Stack.Screen
+          name="DeleteAccount"
+          component={DeleteAccountScreen}
+          options={{ title: strings.deletion.title }}
+        />
+        <Stack.Screen
           name="Counter"
           component={CounterScreen}
           options={{ title: strings.counter.title }}
@@ -143,6 +157,16 @@ export function RootNavigator(): ReactElement {
               name="EditBooth"
               component={EditBoothScreen}
               options={{ title: strings.editBooth.title }}
+            />
+            <Stack.Screen
+              name="CompanyName"
+              component={CompanyNameScreen}
+              options={{ title: strings.account.companyName }}
+            />
+            <Stack.Screen
+              name="Team"
+              component={TeamScreen}
+              options={{ title: strings.team.title }}
             />
             <Stack.Screen
               name="AddEvent"

@@ -2,9 +2,11 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { type ReactElement, useEffect } from 'react';
 
+import { InvitationPrompt } from '../components/account/InvitationPrompt';
 import { useSessionState } from '../hooks/useSession';
 import { SessionProvider } from '../providers/SessionProvider';
 import { AccountLoadingScreen } from '../screens/auth/AccountLoadingScreen';
+import { JoinScreen } from '../screens/auth/JoinScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
 import { FONT_SOURCES } from '../theme/fonts';
 import { RootNavigator } from './RootNavigator';
@@ -20,11 +22,13 @@ export function SessionGate(): ReactElement | null {
   }, [isReady]);
 
   if (!isReady) return null;
-  if (state.status === 'signedOut') return <SignInScreen />;
+  if (state.status === 'signedOut') return <SignInScreen signOutCause={state.cause} />;
+  if (state.status === 'unaffiliated') return <JoinScreen user={state.user} />;
   if (state.status === 'loadingAccount') return <AccountLoadingScreen />;
   return (
     <SessionProvider session={state.session}>
       <RootNavigator />
+      <InvitationPrompt />
     </SessionProvider>
   );
 }

@@ -30,6 +30,10 @@ export type RootStackParamList = {
   AlertSettings: undefined;
   MutedBooths: undefined;
   Account: undefined;
+  CompanyName: undefined;
+  Team: undefined;
+  Passkeys: undefined;
+  DeleteAccount: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,7 +1,10 @@
 import type { CallableErrorCode, CallableErrorDetails } from '@boothline/domain';
 
+import type { PasskeyDeviceErrorCode } from './passkeys/passkeyDevice';
+
 export type AppErrorCode =
   | CallableErrorCode
+  | PasskeyDeviceErrorCode
   | 'timeout'
   | 'unreachable'
   | 'refused'

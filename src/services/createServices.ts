@@ -20,8 +20,11 @@ import {
   createOrganizationService,
   type OrganizationService,
 } from './organization/organizationService';
+import type { PasskeyDevice } from './passkeys/passkeyDevice';
+import { createPasskeyService, type PasskeyService } from './passkeys/passkeyService';
 import type { PushDevice } from './push/pushDevice';
 import { createPushRegistration, type PushRegistration } from './push/pushRegistration';
+import { createTeamService, type TeamService } from './team/teamService';
 import { createStatsService, type StatsService } from './stats/statsService';
 
 export type KeyValueStorage = Pick<
@@ -32,6 +35,7 @@ export type KeyValueStorage = Pick<
 /** The parts that need native code, which the entry point hands in. */
 export interface PhoneAdapters {
   pushDevice: PushDevice;
+  passkeyDevice: PasskeyDevice;
   photoLibrary: PhotoLibrary;
   mediaSharing: MediaSharing;
   DateTimeInput: DateTimeInput;
@@ -50,6 +54,8 @@ export interface Services extends PhoneAdapters {
   images: ImageService;
   messages: MessageService;
   organization: OrganizationService;
+  passkeys: PasskeyService;
+  team: TeamService;
   pushRegistration: PushRegistration;
   stats: StatsService;
   device: DeviceMonitor;
@@ -70,6 +76,8 @@ export function createServices(firebase: FirebaseClient, adapters: PhoneAdapters
     images: createImageService(firebase),
     messages: createMessageService(firebase),
     organization: createOrganizationService(firebase),
+    passkeys: createPasskeyService(firebase, adapters.passkeyDevice),
+    team: createTeamService(firebase),
     pushRegistration: createPushRegistration(firebase, adapters.pushDevice),
     stats: createStatsService(firebase),
     device: createDeviceMonitor(),

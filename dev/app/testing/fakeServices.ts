@@ -13,20 +13,21 @@ import {
 } from '@boothline/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import type { Session } from '../../../src/services/auth/authService';
+import type { Membership } from '../../../src/services/auth/authService';
 import type { Services } from '../../../src/services/createServices';
 import type { DocumentMap, WithId } from '../../../src/services/subscription';
 import { FakeDateTimeInput } from '../FakeDateTimeInput';
 import { FakeMapSurface } from '../FakeMapSurface';
 import { FakePushDevice } from '../fakePushDevice';
 import { createFakeAlbumServices, type FakeAlbumOptions } from './fakeAlbumServices';
+import { createFakeAccountServices, type FakeAccountOptions } from './fakeAccountServices';
 import { FakeSource } from './fakeSource';
 
 function toDocumentMap<Data>(documents: WithId<Data>[]): DocumentMap<Data> {
   return Object.fromEntries(documents.map((document) => [document.id, document]));
 }
 
-export interface FakeServicesOptions extends FakeAlbumOptions {
+export interface FakeServicesOptions extends FakeAccountOptions, FakeAlbumOptions {
   role?: Role;
   isSignedIn?: boolean;
   booths?: WithId<Booth>[];
@@ -41,7 +42,7 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
   const { role = 'owner', isSignedIn = true, booths = [], printerStatuses = [] } = options;
   const sources = {
     userId: new FakeSource(isSignedIn ? 'user1' : null),
-    session: new FakeSource<Session | null>({
+    session: new FakeSource<Membership>({
       userId: 'user1',
       email: `${role}@example.com`,
       orgId: 'org1',
@@ -146,9 +147,7 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
       subscribeToUserId: (onChange) => sources.userId.listen(onChange),
       subscribeToSession: (_userId, onChange) => sources.session.listen(onChange),
     },
-    organization: {
-      subscribeToOrganization: (_orgId, observer) => sources.organization.subscribe(observer),
-    },
+    ...createFakeAccountServices(sources, options),
     booths: {
       subscribeToBooths: (_orgId, observer) => sources.booths.subscribe(observer),
       subscribeToPrinterStatuses: (_orgId, observer) => sources.printerStatuses.subscribe(observer),

@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { type Auth, FirebaseAuthError } from 'firebase-admin/auth';
-import { Timestamp } from 'firebase-admin/firestore';
 
 import { retryOnConflict } from '../database/conflicts';
-import { getCollection, getOrganizationRef, getUserRef } from '../database/references';
+import { getUserRef } from '../database/references';
 import type { Dependencies } from '../dependencies';
-
-const DEFAULT_ORGANIZATION_NAME = 'My company';
+import { listPendingInvitations } from '../team/invitations';
+import { addOrganization } from './createOrganization';
+import { requireActiveUser } from './users';
 
 async function ensureAuthUser(auth: Auth, email: string): Promise<string> {
   try {
@@ -18,33 +16,22 @@ async function ensureAuthUser(auth: Auth, email: string): Promise<string> {
   }
 }
 
-/** Returns the user ID of `email`. The first call creates the user and their own organization. */
-export async function ensureAccount(
-  { auth, firestore, clock }: Dependencies,
-  email: string,
-): Promise<string> {
+/**
+ * Returns the user ID of `email`. The first call creates the user and, unless `email` has a pending
+ * invitation, their own organization.
+ */
+export async function ensureAccount(dependencies: Dependencies, email: string): Promise<string> {
+  const { auth, firestore } = dependencies;
   const userId = await ensureAuthUser(auth, email);
   const userRef = getUserRef(firestore, userId);
 
   await retryOnConflict(async () => {
-    if ((await userRef.get()).exists) return;
-    const orgId = randomUUID();
-    await firestore
-      .batch()
-      .create(userRef, { email, orgId })
-      .create(getOrganizationRef(firestore, orgId), {
-        name: DEFAULT_ORGANIZATION_NAME,
-        ownerId: userId,
-        createdAt: Timestamp.fromMillis(clock.now()),
-      })
-      .create(getCollection(firestore, orgId, 'members').doc(userId), {
-        orgId,
-        userId,
-        email,
-        role: 'owner',
-        status: 'active',
-      })
-      .commit();
+    const user = (await userRef.get()).data();
+    if (user) return void requireActiveUser(userId, user);
+    const isInvited = (await listPendingInvitations(dependencies, email)).length > 0;
+    const batch = firestore.batch();
+    const orgId = isInvited ? null : addOrganization(dependencies, batch, { userId, email });
+    await batch.create(userRef, { email, orgId }).commit();
   });
   return userId;
 }

@@ -13,9 +13,10 @@ export function requireUserId({ userId }: Caller): string {
 /** Reads the Member document on every call, so that a removal takes effect at once. */
 export async function requireMember(firestore: Firestore, caller: Caller): Promise<Member> {
   const userId = requireUserId(caller);
-  const user = (await getUserRef(firestore, userId).get()).data();
-  const snapshot =
-    user && (await getCollection(firestore, user.orgId, 'members').doc(userId).get());
+  const orgId = (await getUserRef(firestore, userId).get()).data()?.orgId;
+  const snapshot = orgId
+    ? await getCollection(firestore, orgId, 'members').doc(userId).get()
+    : null;
   const member = snapshot?.data();
   if (member?.status !== 'active') {
     throw new CallableError('notMember', `User ${userId} is not an active member`);

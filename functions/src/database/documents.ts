@@ -13,6 +13,7 @@ import type {
 } from '@boothline/domain';
 import type { Timestamp } from 'firebase-admin/firestore';
 
+import type { AccountDocuments } from '../accounts/accountDocuments';
 import type { MediaDocuments } from '../media/mediaDocuments';
 import type { StatDocuments } from '../stats/statDocuments';
 
@@ -97,7 +98,7 @@ export interface RateLimitWindow extends TemporaryDocument {
 }
 
 /** The document type of each top-level collection that only the server uses. */
-export interface ServerDocuments {
+export interface ServerDocuments extends AccountDocuments {
   signInCodes: SignInCode;
   pairingCodes: PairingCode;
   rateLimits: RateLimitWindow;

@@ -1,6 +1,8 @@
 import type { AgentErrorCode, CallableErrorCode, CallableErrorDetails } from '@boothline/domain';
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 
+import { ACCOUNT_ERROR_STATUSES } from '../accounts/accountErrors';
+
 const CALLABLE_ERROR_STATUSES: Record<CallableErrorCode, FunctionsErrorCode> = {
   invalidRequest: 'invalid-argument',
   unauthenticated: 'unauthenticated',
@@ -9,6 +11,7 @@ const CALLABLE_ERROR_STATUSES: Record<CallableErrorCode, FunctionsErrorCode> = {
   rateLimited: 'resource-exhausted',
   signInCodeInvalid: 'invalid-argument',
   mailUnavailable: 'unavailable',
+  ...ACCOUNT_ERROR_STATUSES,
   boothNotFound: 'not-found',
   boothLimitReached: 'failed-precondition',
   eventNotFound: 'not-found',

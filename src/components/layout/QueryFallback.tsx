@@ -9,12 +9,14 @@ import { EmptyState } from '../ui/EmptyState';
 interface QueryFallbackProps {
   error: Error | null;
   skeleton: ReactElement;
+  /** Refetches data that has no listener. */
+  onRetry?(): void;
 }
 
 /** What a screen shows in place of its data: the error, the lack of a connection, or `skeleton`. */
-export function QueryFallback({ error, skeleton }: QueryFallbackProps): ReactElement {
+export function QueryFallback({ error, skeleton, onRetry }: QueryFallbackProps): ReactElement {
   const isOffline = useIsOffline();
-  const { isRefreshing, refresh } = useRefresh();
+  const { isRefreshing, refresh } = useRefresh(onRetry);
   if (!error && !isOffline) return skeleton;
 
   return (

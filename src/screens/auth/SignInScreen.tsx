@@ -1,10 +1,13 @@
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { CodeForm } from '../../components/auth/CodeForm';
+import { DepartureNotice } from '../../components/auth/DepartureNotice';
 import { EmailForm } from '../../components/auth/EmailForm';
+import { PasskeySignIn } from '../../components/auth/PasskeySignIn';
 import { SignInLayout } from '../../components/auth/SignInLayout';
+import type { SignOutCause } from '../../stores/sessionStore';
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ signOutCause }: { signOutCause?: SignOutCause }): ReactElement {
   const [email, setEmail] = useState('');
   const [isCodeSent, setIsCodeSent] = useState(false);
   const showEmailForm = useCallback(() => setIsCodeSent(false), []);
@@ -19,7 +22,11 @@ export function SignInScreen(): ReactElement {
       {isCodeSent ? (
         <CodeForm email={email} onChangeEmail={showEmailForm} />
       ) : (
-        <EmailForm initialEmail={email} onCodeSent={showCodeForm} />
+        <>
+          {signOutCause && <DepartureNotice cause={signOutCause} />}
+          <EmailForm initialEmail={email} onCodeSent={showCodeForm} />
+          <PasskeySignIn />
+        </>
       )}
     </SignInLayout>
   );

@@ -1,17 +1,34 @@
-import { getOrganizationPath, type Organization } from '@boothline/domain';
-import { doc } from 'firebase/firestore';
+import { DELETION_CONFIRMATION, getOrganizationPath, type Organization } from '@boothline/domain';
+import { doc, updateDoc } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../firebase/firebaseClient';
+import { rethrowAsAppError } from '../firebase/firebaseErrors';
 import { subscribeToDocument } from '../firebase/listeners';
 import type { Observer, Unsubscribe } from '../subscription';
 
 export interface OrganizationService {
   subscribeToOrganization(orgId: string, observer: Observer<Organization | null>): Unsubscribe;
+  renameOrganization(orgId: string, name: string): Promise<void>;
+  /** For a user without an organization. */
+  createOrganization(): Promise<void>;
+  /** Deletes the user and, for an owner, the organization. The server then ends the session. */
+  requestDeletion(): Promise<void>;
 }
 
-export function createOrganizationService({ firestore }: FirebaseClient): OrganizationService {
+export function createOrganizationService({
+  firestore,
+  callFunction,
+}: FirebaseClient): OrganizationService {
   return {
     subscribeToOrganization: (orgId, observer) =>
       subscribeToDocument<Organization>(doc(firestore, getOrganizationPath(orgId)), observer),
+    renameOrganization: (orgId, name) =>
+      updateDoc(doc(firestore, getOrganizationPath(orgId)), { name }).catch(rethrowAsAppError),
+    async createOrganization() {
+      await callFunction('createOrganization', {});
+    },
+    async requestDeletion() {
+      await callFunction('requestDeletion', { confirmation: DELETION_CONFIRMATION });
+    },
   };
 }

@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/shallow';
 
-import type { SessionStore } from '../../stores/sessionStore';
-import type { Session } from '../auth/authService';
+import type { SessionStore, SignOutCause } from '../../stores/sessionStore';
+import type { Membership, Session } from '../auth/authService';
 import { clearOfflineCache } from '../cache/offlineCache';
 import type { Services } from '../createServices';
 import { completePushRemoval, requestPushRemoval } from '../push/pushRemoval';
@@ -16,6 +16,7 @@ const SESSION_STORAGE_KEY = 'cache/v1/session';
 export function startSessionSync(services: Services, store: SessionStore): Unsubscribe {
   const { auth, device, storage } = services;
   let isStopped = false;
+  let signOutCause: SignOutCause | undefined;
   let unsubscribeFromUserId: Unsubscribe | undefined;
   let unsubscribeFromSession: Unsubscribe | undefined;
 
@@ -24,21 +25,38 @@ export function startSessionSync(services: Services, store: SessionStore): Unsub
     return state.status === 'signedIn' ? state.session : null;
   }
 
-  function handleSession(session: Session | null): void {
-    if (!session) return void auth.signOut();
-    if (shallow(session, getCurrentSession())) return;
-    store.setState({ status: 'signedIn', session }, true);
-    storage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session)).catch(console.warn);
+  function endSession(cause: SignOutCause): void {
+    signOutCause ??= cause;
+    void auth.signOut();
+  }
+
+  function handleMembership(membership: Membership): void {
+    if (!membership) return endSession({ reason: 'unknown' });
+    const currentSession = getCurrentSession();
+    if (membership.orgId === null) {
+      const { departure } = membership;
+      // A removed member who signs in again stays, to join another team or start a company.
+      const isBeingDeleted = departure !== undefined && departure.reason !== 'removed';
+      if (currentSession || isBeingDeleted) return endSession(departure ?? { reason: 'unknown' });
+      return store.setState({ status: 'unaffiliated', user: membership }, true);
+    }
+    if (shallow(membership, currentSession)) return;
+    store.setState({ status: 'signedIn', session: membership }, true);
+    storage.setItem(SESSION_STORAGE_KEY, JSON.stringify(membership)).catch(console.warn);
   }
 
   function handleUserId(userId: string | null): void {
     unsubscribeFromSession?.();
     if (userId !== getCurrentSession()?.userId) {
       if (getCurrentSession()) requestPushRemoval(services).catch(console.warn);
-      store.setState({ status: userId ? 'loadingAccount' : 'signedOut' }, true);
+      store.setState(
+        userId ? { status: 'loadingAccount' } : { status: 'signedOut', cause: signOutCause },
+        true,
+      );
+      signOutCause = undefined;
       clearOfflineCache(storage).catch(console.warn);
     }
-    unsubscribeFromSession = userId ? auth.subscribeToSession(userId, handleSession) : undefined;
+    unsubscribeFromSession = userId ? auth.subscribeToSession(userId, handleMembership) : undefined;
   }
 
   async function restoreSession(): Promise<void> {

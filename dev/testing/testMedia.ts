@@ -12,3 +12,13 @@ export function createNoiseImage(width = 60, height = 40): Sharp {
 export function createTestJpeg(width?: number, height?: number): Promise<Buffer> {
   return createNoiseImage(width, height).jpeg().toBuffer();
 }
+
+/** A GPS tag's value that can be searched for in a file's bytes. */
+export const GPS_MAP_DATUM = 'TEST-DATUM';
+
+export function createGeotaggedImage(): Sharp {
+  return createNoiseImage().withExif({
+    IFD0: { Model: 'Booth Camera' },
+    IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100', GPSMapDatum: GPS_MAP_DATUM },
+  });
+}

@@ -26,6 +26,18 @@ test("lists the booth's unfinished events, earliest first", async ({ agent, host
   expect((await agent.getConfig()).events.map(({ id }) => id)).toEqual([currentId, futureId]);
 });
 
+test('lists ended events too in albumEvents', async ({ agent, owner }) => {
+  const events = [-9, -5, 3].map((startHour) => ({
+    ...createTestEvent([agent.boothId], startHour),
+    albumEnabled: startHour !== -5,
+  }));
+  for (const event of events) await owner.call('saveEvent', event);
+
+  expect((await agent.getConfig()).albumEvents).toEqual(
+    events.map(({ startsAt, endsAt, albumEnabled }) => ({ startsAt, endsAt, albumEnabled })),
+  );
+});
+
 test('signs the lock image', async ({ agent, host, owner }) => {
   const key = getImageKey(owner.orgId, 'lock', 'image');
   await host.mediaStore.put(key, Buffer.from('bytes'), 'image/jpeg');

@@ -169,3 +169,13 @@ test('keeps unlockedUntil only while heartbeats report it', async ({ agent }) =>
   await agent.sendHeartbeat();
   expect((await agent.getBooth()).unlockedUntil).toBeNull();
 });
+
+test('stores the upload status, and keeps it when a heartbeat has none', async ({ agent }) => {
+  const refusedFiles = [{ fileName: 'IMG 1.JPG', reason: 'truncated' }];
+  const uploads = { waitingCount: 3, refusedCount: 1, refusedFiles };
+
+  await agent.sendHeartbeat({ uploads });
+  await agent.sendHeartbeat();
+
+  expect((await agent.getBooth()).uploads).toEqual(uploads);
+});

@@ -17,8 +17,9 @@ export function hasImageSignature(bytes: Buffer, contentType: PhotoContentType):
 
 export interface PngChunk {
   type: string;
-  /** A view of the chunk's length, type, data and CRC. */
-  bytes: Buffer;
+  /** The range of the chunk's length, type, data and CRC in the file. */
+  offset: number;
+  end: number;
   data: Buffer;
 }
 
@@ -29,7 +30,7 @@ export function* readPngChunks(png: Buffer): Generator<PngChunk> {
     const end = offset + 12 + png.readUInt32BE(offset);
     if (end > png.length) return;
     const bytes = png.subarray(offset, end);
-    yield { type: bytes.toString('latin1', 4, 8), bytes, data: bytes.subarray(8, -4) };
+    yield { type: bytes.toString('latin1', 4, 8), offset, end, data: bytes.subarray(8, -4) };
     offset = end;
   }
 }

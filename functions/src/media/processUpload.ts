@@ -11,7 +11,10 @@ import { RefusalError } from './refusalError';
 import { removeGpsTags } from './removeGpsTags';
 import { renderPhoto } from './renderPhoto';
 
-export type PhotoObjects = Pick<Photo, 'key' | 'thumbnailKey' | 'previewKey' | 'width' | 'height'>;
+export type PhotoObjects = Pick<
+  Photo,
+  'key' | 'thumbnailKey' | 'previewKey' | 'byteCount' | 'width' | 'height'
+>;
 
 /** What an upload's Photo or GuestbookClip says about its objects. */
 export type MediaObjects = PhotoObjects | { key: string };
@@ -33,7 +36,14 @@ async function processPhoto(
     mediaStore.put(thumbnailKey, images.thumbnail, 'image/jpeg'),
     mediaStore.put(previewKey, images.preview, images.previewContentType),
   ]);
-  return { key: isUnchanged ? key : sanitizedKey, thumbnailKey, previewKey, width, height };
+  return {
+    key: isUnchanged ? key : sanitizedKey,
+    thumbnailKey,
+    previewKey,
+    byteCount: original.length,
+    width,
+    height,
+  };
 }
 
 async function processClip(

@@ -1,70 +1,19 @@
-import { crc32 } from 'node:zlib';
+import { crc32, deflateSync, inflateSync } from 'node:zlib';
 
 import type { PhotoContentType } from '@boothline/domain';
 
-import { readPngChunks } from './imageStructure';
+import { eraseExifGps, eraseXmpGps, EXIF_HEADER, hasPrefix } from './eraseGps';
+import { type PngChunk, readPngChunks } from './imageStructure';
 
-const GPS_DIRECTORY_TAG = 0x8825;
-const ENTRY_BYTES = 12;
-/** The size of one value, indexed by TIFF field type. */
-const TYPE_BYTES = [0, 1, 1, 2, 4, 8, 1, 1, 2, 4, 8, 4, 8];
-const EXIF_HEADER = 'Exif\0\0';
 const XMP_HEADER = 'http://ns.adobe.com/';
 const JPEG_APP1_MARKER = Buffer.from('ffe1', 'hex');
-/** A property whose name starts with GPS, as an attribute or as an element with text. */
-const XMP_GPS_PATTERN =
-  /\s[\w-]{1,40}:GPS\w{0,40}=(?:"[^"]{0,200}"|'[^']{0,200}')|<([\w-]{1,40}:GPS\w{0,40})>[^<]{0,200}<\/\1>/gi;
-
-function hasPrefix(bytes: Buffer, prefix: string): boolean {
-  return bytes.toString('latin1', 0, prefix.length) === prefix;
-}
-
-/** Zeroes the GPS directory and its values, and removes the entry that refers to it. */
-function eraseExifGps(exif: Buffer): void {
-  const tiff = hasPrefix(exif, EXIF_HEADER) ? exif.subarray(EXIF_HEADER.length) : exif;
-  const isLittleEndian = hasPrefix(tiff, 'II');
-  // An offset outside malformed EXIF data reads as 0.
-  const readInteger = (offset: number, size: 2 | 4): number => {
-    if (offset + size > tiff.length) return 0;
-    return isLittleEndian ? tiff.readUIntLE(offset, size) : tiff.readUIntBE(offset, size);
-  };
-  const listEntries = (directory: number): number[] =>
-    Array.from(
-      { length: readInteger(directory, 2) },
-      (_, index) => directory + 2 + index * ENTRY_BYTES,
-    ).filter((entry) => entry + ENTRY_BYTES <= tiff.length);
-  const erase = (offset: number, size: number): Buffer =>
-    tiff.subarray(offset, offset + size).fill(0);
-
-  const rootDirectory = readInteger(4, 4);
-  const rootEntries = listEntries(rootDirectory);
-  const pointer = rootEntries.find((entry) => readInteger(entry, 2) === GPS_DIRECTORY_TAG);
-  if (pointer === undefined) return;
-
-  const gpsDirectory = readInteger(pointer + 8, 4);
-  const gpsEntries = gpsDirectory === 0 ? [] : listEntries(gpsDirectory);
-  // The limit keeps overlapping values in malformed data from taking quadratic time.
-  let remainingBytes = tiff.length;
-  for (const entry of gpsEntries) {
-    const size = (TYPE_BYTES[readInteger(entry + 2, 2)] ?? 0) * readInteger(entry + 4, 4);
-    if (size <= 4 || size > remainingBytes) continue;
-    remainingBytes -= erase(readInteger(entry + 8, 4), size).length;
-  }
-  if (gpsEntries.length > 0) erase(gpsDirectory, 2 + gpsEntries.length * ENTRY_BYTES);
-
-  // The entries are followed by the 4-byte offset of the next directory.
-  const rootEnd = rootDirectory + 2 + rootEntries.length * ENTRY_BYTES + 4;
-  tiff.copyWithin(pointer, pointer + ENTRY_BYTES, rootEnd);
-  erase(rootEnd - ENTRY_BYTES, ENTRY_BYTES);
-  if (isLittleEndian) tiff.writeUInt16LE(rootEntries.length - 1, rootDirectory);
-  else tiff.writeUInt16BE(rootEntries.length - 1, rootDirectory);
-}
-
-function eraseXmpGps(xmp: Buffer): void {
-  for (const { index, 0: property } of xmp.toString('latin1').matchAll(XMP_GPS_PATTERN)) {
-    xmp.fill(' ', index, index + property.length);
-  }
-}
+/** The fields that precede the text in each kind of PNG text chunk, for the XMP keyword. */
+const PNG_XMP_HEADERS: Record<string, RegExp> = {
+  tEXt: /^XML:com\.adobe\.xmp\0/,
+  zTXt: /^XML:com\.adobe\.xmp\0(?<compressed>\0)/,
+  iTXt: /^XML:com\.adobe\.xmp\0(?:\0|(?<compressed>[^\0]))\0[^\0]*\0[^\0]*\0/,
+};
+const PNG_XMP_MAX_BYTES = 16 * 1024 * 1024;
 
 /** Searches the whole file, to include the further images that a camera appends to a JPEG. */
 function eraseJpegGps(jpeg: Buffer): void {
@@ -79,19 +28,57 @@ function eraseJpegGps(jpeg: Buffer): void {
   }
 }
 
-function erasePngGps(png: Buffer): void {
-  for (const { type, bytes, data } of readPngChunks(png)) {
-    if (type === 'eXIf') eraseExifGps(data);
-    else if (type !== 'zTXt' && hasPrefix(data, 'XML:com.adobe.xmp\0')) eraseXmpGps(data);
-    else continue;
-    bytes.writeUInt32BE(crc32(bytes.subarray(4, -4)), bytes.length - 4);
+/** Returns null if `bytes` is corrupt or inflates to more than `PNG_XMP_MAX_BYTES`. */
+function tryInflate(bytes: Buffer): Buffer | null {
+  try {
+    return inflateSync(bytes, { maxOutputLength: PNG_XMP_MAX_BYTES });
+  } catch {
+    return null;
   }
 }
 
-/** Returns a copy of equal length, in which only the GPS tags of EXIF and XMP data differ. */
+/** Returns the chunk's data without GPS tags. Compressed text is recompressed only if it has any. */
+function sanitizeChunkData({ type, data }: PngChunk): Buffer {
+  if (type === 'eXIf') {
+    const exif = Buffer.from(data);
+    eraseExifGps(exif);
+    return exif;
+  }
+  const header = PNG_XMP_HEADERS[type]?.exec(data.toString('latin1'));
+  if (!header) return data;
+
+  const isCompressed = header.groups?.compressed !== undefined;
+  const body = data.subarray(header[0].length);
+  const text = isCompressed ? tryInflate(body) : body;
+  if (!text) return data;
+  const xmp = Buffer.from(text);
+  eraseXmpGps(xmp);
+  if (xmp.equals(text)) return data;
+  return Buffer.concat([data.subarray(0, header[0].length), isCompressed ? deflateSync(xmp) : xmp]);
+}
+
+function formatChunk(type: string, data: Buffer): Buffer {
+  const chunk = Buffer.concat([Buffer.alloc(4), Buffer.from(type), data, Buffer.alloc(4)]);
+  chunk.writeUInt32BE(data.length);
+  chunk.writeUInt32BE(crc32(chunk.subarray(4, -4)), chunk.length - 4);
+  return chunk;
+}
+
+function removePngGps(png: Buffer): Buffer {
+  const slices: Buffer[] = [];
+  let copiedBytes = 0;
+  for (const chunk of readPngChunks(png)) {
+    const data = sanitizeChunkData(chunk);
+    if (data.equals(chunk.data)) continue;
+    slices.push(png.subarray(copiedBytes, chunk.offset), formatChunk(chunk.type, data));
+    copiedBytes = chunk.end;
+  }
+  return Buffer.concat([...slices, png.subarray(copiedBytes)]);
+}
+
+/** Returns a copy in which only the GPS tags of EXIF and XMP data differ. */
 export function removeGpsTags(image: Uint8Array, contentType: PhotoContentType): Buffer {
   const copy = Buffer.from(image);
   if (contentType === 'image/jpeg') eraseJpegGps(copy);
-  if (contentType === 'image/png') erasePngGps(copy);
-  return copy;
+  return contentType === 'image/png' ? removePngGps(copy) : copy;
 }

@@ -46,7 +46,7 @@
       </main>
       <footer>
         <p>Photos by <bdi>{{operatorName}}</bdi></p>
-        <p id="share-note">Anyone with this link can see the album.</p>
+        <p>Anyone with this link can see the album.</p>
       </footer>
     </div>
 

@@ -9,13 +9,14 @@ export function formatCount(count: number, noun: string): string {
 }
 
 export function formatSize(byteCount: number): string {
-  if (byteCount >= 999_500_000) return `${(byteCount / 1e9).toFixed(1)} GB`;
-  return `${Math.max(1, Math.round(byteCount / 1e6))} MB`;
+  if (byteCount >= 999_500_000) return `${(byteCount / 1e9).toFixed(1)}\u00a0GB`;
+  return `${Math.max(1, Math.round(byteCount / 1e6))}\u00a0MB`;
 }
 
+/** Avoids `0:08`, which would look like the time of day beside it. */
 export function formatDuration(durationSec: number): string {
   const seconds = Math.round(durationSec);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+  return seconds < 100 ? `${seconds} sec` : `${Math.round(seconds / 60)} min`;
 }
 
 export type TimeFormatter = (time: number) => string;

@@ -8,7 +8,7 @@ import { ReadBudget } from './readBudget';
 /** For one caller address and album: 100 reads a minute for each of 300 guests on one network. */
 const ALBUM_READS_PER_MINUTE = 30_000;
 /** For one caller address, over all unavailable links. */
-export const FAILED_LOOKUPS_PER_MINUTE = 1_200;
+export const FAILED_LOOKUPS_PER_MINUTE = 600;
 
 export class AlbumUnavailableError extends Error {}
 

@@ -23,7 +23,7 @@ function createClipTile(clip: PublicClip, time: string): HTMLElement {
   const title = CLIP_TITLES[clip.kind];
   const duration = formatDuration(clip.durationSec);
   const button = createButton(
-    { class: 'tile clip-tile', 'aria-label': `${title}, ${time}, duration ${duration}` },
+    { class: 'tile clip-tile', 'aria-label': `${title}, ${time}, ${duration}` },
     () => openClipPlayer(clip, time),
     clip.kind === 'video' ? createVideoFrame(clip) : createAudioArtwork(),
     createElement(

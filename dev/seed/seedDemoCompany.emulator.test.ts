@@ -83,6 +83,18 @@ it('has two events in progress', async () => {
   expect(liveEvents.map(({ name }) => name).sort()).toEqual(['Garden Wedding', 'Summer Gala']);
 });
 
+it('has an album, and stats for live and past events', async () => {
+  const startedEvents = (await listDocuments('events')).filter(
+    ({ startsAt }) => startsAt.toMillis() < Date.now(),
+  );
+  const eventIds = (await listDocuments('statBuckets')).map(({ eventId }) => eventId);
+
+  expect(await listDocuments('albums')).toContainEqual(
+    expect.objectContaining({ photoCount: 40, clipCount: 2 }),
+  );
+  expect(eventIds).toEqual(expect.arrayContaining([null, ...startedEvents.map(({ id }) => id)]));
+});
+
 it('turns on the shutdown PIN of two booths', async () => {
   const booths = (await listDocuments('booths')).filter(({ pinEnabled }) => pinEnabled);
 

@@ -16,6 +16,7 @@ import {
 import { openSimulatedFleet, type SimulatedFleet } from '../console/simulatedFleet';
 import { DEMO_BOOTHS, type DemoBooth } from './demoBooths';
 import { createDemoEvents } from './demoEvents';
+import { seedAlbums } from './seedAlbums';
 import { seedTemplates } from './seedTemplates';
 
 export const DEMO_COMPANY_NAME = 'Golden Hour Booths';
@@ -96,6 +97,7 @@ export async function seedDemoCompany(options: DemoCompanyOptions): Promise<Simu
     for (const booth of DEMO_BOOTHS) boothIds.set(booth.name, await seedBooth(owner, fleet, booth));
     for (const event of createDemoEvents(Date.now(), boothIds))
       await owner.call('saveEvent', event);
+    await seedAlbums(owner, stateDirectory);
     return fleet;
   } catch (error) {
     await fleet.stop();

@@ -53,8 +53,8 @@ export function drawSamplePhoto(
   size: PhotoSize = { width: 1200, height: 800 },
 ): Promise<Buffer> {
   const random = createRandom(index);
-  const [light, dark, figureColor] = PALETTES[index % PALETTES.length]!;
-  const figureCount = FIGURE_COUNTS[index % FIGURE_COUNTS.length]!;
+  const [light, dark, figureColor] = PALETTES[index % PALETTES.length] ?? PALETTES[0];
+  const figureCount = FIGURE_COUNTS[index % FIGURE_COUNTS.length] ?? 1;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${size.width}" height="${size.height}">
     <linearGradient id="backdrop" x2="0.7" y2="1">
       <stop stop-color="${light}"/><stop offset="1" stop-color="${dark}"/>

@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 
 import {
   AbortMultipartUploadCommand,
+  type AbortMultipartUploadRequest,
   CompleteMultipartUploadCommand,
   CreateMultipartUploadCommand,
   DeleteObjectCommand,
@@ -61,6 +62,12 @@ export function createS3Client(options: S3MediaStoreOptions): S3Client {
   });
 }
 
+/** The SDK types every field of a response as optional. */
+function requireField<T>(name: string, value: T | undefined): T {
+  if (value === undefined) throw new Error(`The S3 response has no ${name}`);
+  return value;
+}
+
 /** Returns null if `request` fails with the S3 error `errorName`. */
 async function ignoreError<T>(errorName: string, request: Promise<T>): Promise<T | null> {
   try {
@@ -74,8 +81,10 @@ async function ignoreError<T>(errorName: string, request: Promise<T>): Promise<T
 export function createS3MediaStore(options: S3MediaStoreOptions): MediaStore {
   const { bucket: Bucket, timeoutMs = DEFAULT_TIMEOUT_MS } = options;
   const client = createS3Client(options);
-  const limitTime = (limitMs = timeoutMs) => ({ abortSignal: AbortSignal.timeout(limitMs) });
-  const toUploadInput = ({ key, multipartId }: MultipartUpload) => ({
+  const limitTime = (limitMs = timeoutMs): { abortSignal: AbortSignal } => ({
+    abortSignal: AbortSignal.timeout(limitMs),
+  });
+  const toUploadInput = ({ key, multipartId }: MultipartUpload): AbortMultipartUploadRequest => ({
     Bucket,
     Key: key,
     UploadId: multipartId,
@@ -100,7 +109,10 @@ export function createS3MediaStore(options: S3MediaStoreOptions): MediaStore {
     const command = new ListMultipartUploadsCommand({ Bucket, Prefix: prefix });
     const { Uploads = [], IsTruncated } = await client.send(command, limitTime());
     for (const { Key, UploadId } of Uploads) {
-      await abortMultipartUpload({ key: Key!, multipartId: UploadId! });
+      await abortMultipartUpload({
+        key: requireField('Key', Key),
+        multipartId: requireField('UploadId', UploadId),
+      });
     }
     if (IsTruncated && Uploads.length > 0) await abortUploadsWithPrefix(prefix);
   }
@@ -109,7 +121,7 @@ export function createS3MediaStore(options: S3MediaStoreOptions): MediaStore {
   async function deleteObjectsWithPrefix(prefix: string): Promise<void> {
     const command = new ListObjectsV2Command({ Bucket, Prefix: prefix, MaxKeys: DELETE_PAGE_SIZE });
     const { Contents = [], IsTruncated } = await client.send(command, limitTime());
-    await Promise.all(Contents.map(({ Key }) => deleteObject(Key!)));
+    await Promise.all(Contents.map(({ Key }) => deleteObject(requireField('Key', Key))));
     if (IsTruncated && Contents.length > 0) await deleteObjectsWithPrefix(prefix);
   }
 
@@ -156,7 +168,8 @@ export function createS3MediaStore(options: S3MediaStoreOptions): MediaStore {
 
     async beginMultipartUpload(key, contentType) {
       const input = { Bucket, Key: key, ContentType: contentType };
-      return (await client.send(new CreateMultipartUploadCommand(input), limitTime())).UploadId!;
+      const { UploadId } = await client.send(new CreateMultipartUploadCommand(input), limitTime());
+      return requireField('UploadId', UploadId);
     },
 
     async getPartUploadUrl(upload, { partNumber, byteCount, ttlSec }) {
@@ -173,9 +186,9 @@ export function createS3MediaStore(options: S3MediaStoreOptions): MediaStore {
       const response = await ignoreError('NoSuchUpload', request);
       if (!response) return null;
       return (response.Parts ?? []).map(({ PartNumber, Size, ETag }) => ({
-        partNumber: PartNumber!,
-        byteCount: Size!,
-        etag: ETag!,
+        partNumber: requireField('PartNumber', PartNumber),
+        byteCount: requireField('Size', Size),
+        etag: requireField('ETag', ETag),
       }));
     },
 

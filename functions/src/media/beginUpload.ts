@@ -9,10 +9,10 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { requireUnchanged, retryOnConflict } from '../database/conflicts';
-import { type BoothKey, getCollection } from '../database/references';
+import { type BoothKey, getCollection, type Reference } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { computeHash } from '../security/secrets';
-import { discardUpload, type UploadSnapshot } from './discardUpload';
+import { discardUpload, isExistingUpload, type UploadSnapshot } from './discardUpload';
 import type { StoredUpload } from './mediaDocuments';
 import { createUploadKey } from './mediaKeys';
 import { resolveDestination } from './resolveDestination';
@@ -36,7 +36,7 @@ function findRequestProblem({ kind, contentType, byteCount }: UploadRequest): Re
 
 async function createTransfer(
   { mediaStore }: Dependencies,
-  { ref }: UploadSnapshot,
+  ref: Reference<StoredUpload>,
   fields: UploadFields,
 ): Promise<Transfer> {
   const { contentType, byteCount } = fields.request;
@@ -53,11 +53,11 @@ async function resumeTransfer(
   snapshot: UploadSnapshot,
   fields: UploadFields,
 ): Promise<Transfer> {
-  const upload = snapshot.data()!;
+  const upload = snapshot.data();
   const missingParts = await findMissingParts(dependencies.mediaStore, upload);
   if (!missingParts) {
     await discardUpload(dependencies, snapshot);
-    return createTransfer(dependencies, snapshot, fields);
+    return createTransfer(dependencies, snapshot.ref, fields);
   }
   const wasPrinted = upload.request.kind === 'photo' && upload.request.printed;
   const request = { ...fields.request, ...(wasPrinted && { printed: true }) };
@@ -88,8 +88,9 @@ async function openUpload(
 
   const expiresAt = Timestamp.fromMillis(clock.now() + UPLOAD_TTL_MS);
   const fields = { orgId, boothId, eventId, request, outcome: null, expiresAt };
-  const openTransfer = snapshot.exists ? resumeTransfer : createTransfer;
-  const { upload, missingParts } = await openTransfer(dependencies, snapshot, fields);
+  const { upload, missingParts } = isExistingUpload(snapshot)
+    ? await resumeTransfer(dependencies, snapshot, fields)
+    : await createTransfer(dependencies, snapshot.ref, fields);
 
   const parts = await Promise.all(
     missingParts.map(async ({ offset, ...part }) => ({

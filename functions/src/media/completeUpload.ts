@@ -6,7 +6,7 @@ import { getCollection } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { AgentError } from '../requests/errors';
 import { beginUpload } from './beginUpload';
-import { discardUpload } from './discardUpload';
+import { discardUpload, isExistingUpload } from './discardUpload';
 import { type MediaObjects, processUpload } from './processUpload';
 import { recordMedia } from './recordMedia';
 import { RefusalError } from './refusalError';
@@ -26,10 +26,10 @@ export function completeUpload(
 
   return retryOnConflict(async () => {
     const [snapshot] = await readAsAgent(firestore, credentials, [uploadRef]);
-    const upload = snapshot.data();
-    if (upload?.boothId !== credentials.boothId) {
+    if (!isExistingUpload(snapshot) || snapshot.data().boothId !== credentials.boothId) {
       throw new AgentError('uploadNotFound', `Upload ${uploadId} does not exist`);
     }
+    const upload = snapshot.data();
     if (upload.outcome) return upload.outcome;
     const beginAgain = (): Promise<UploadResponse> =>
       beginUpload(dependencies, credentials, upload.request);

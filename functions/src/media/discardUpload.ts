@@ -1,4 +1,8 @@
-import { type DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
+import {
+  type DocumentSnapshot,
+  type QueryDocumentSnapshot,
+  Timestamp,
+} from 'firebase-admin/firestore';
 
 import { requireUnchanged, tryWrite } from '../database/conflicts';
 import { getCollectionGroup } from '../database/references';
@@ -9,7 +13,13 @@ import { getDerivedKeys } from './mediaKeys';
 
 const EXPIRED_UPLOADS_PER_RUN = 2000;
 
-export type UploadSnapshot = DocumentSnapshot<StoredUpload, StoredUpload>;
+export type UploadSnapshot = QueryDocumentSnapshot<StoredUpload, StoredUpload>;
+
+export function isExistingUpload(
+  snapshot: DocumentSnapshot<StoredUpload, StoredUpload>,
+): snapshot is UploadSnapshot {
+  return snapshot.exists;
+}
 
 /**
  * Removes whatever an unfinished upload has in the store. Without `outcome`, it removes the
@@ -20,7 +30,7 @@ export async function discardUpload(
   snapshot: UploadSnapshot,
   outcome?: UploadOutcome,
 ): Promise<void> {
-  const { orgId, key, multipartId } = snapshot.data()!;
+  const { orgId, key, multipartId } = snapshot.data();
   const batch = dependencies.firestore.batch();
   if (outcome) batch.update(snapshot.ref, { outcome }, requireUnchanged(snapshot));
   else batch.delete(snapshot.ref, requireUnchanged(snapshot));

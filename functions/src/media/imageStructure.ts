@@ -63,7 +63,7 @@ function hasGifEnd(gif: Buffer): boolean {
     else if (gif[offset] === GIF_BLOCKS.image) offset += 11 + getColorTableBytes(gif[offset + 9]);
     else return gif[offset] === GIF_BLOCKS.trailer;
     // Sub-blocks start with their length, and an empty one is the last.
-    while (gif[offset]) offset += 1 + gif[offset]!;
+    while (gif[offset]) offset += 1 + gif.readUInt8(offset);
     offset++;
   }
 }

@@ -44,7 +44,7 @@ export async function recordMedia(
   objects: MediaObjects,
 ): Promise<void> {
   const { firestore } = dependencies;
-  const upload = snapshot.data()!;
+  const upload = snapshot.data();
   const { orgId, boothId, eventId, request } = upload;
   const collection = request.kind === 'photo' ? 'photos' : 'guestbookClips';
   const mediaRef: DocumentReference = getCollection(firestore, orgId, collection).doc();

@@ -51,9 +51,10 @@ export function replaceShare(
   current: HourCounts,
 ): HourCounts {
   return createHourCounts((index) => {
-    const { views, sessions, prints } = previous.quarters[index]!;
+    const getQuarter = ({ quarters }: HourCounts): StatCounts => quarters[index] ?? sumCounts([]);
+    const { views, sessions, prints } = getQuarter(previous);
     const removal = { views: -views, sessions: -sessions, prints: -prints };
-    return [total.quarters[index]!, removal, current.quarters[index]!];
+    return [getQuarter(total), removal, getQuarter(current)];
   });
 }
 

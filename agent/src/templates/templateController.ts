@@ -88,8 +88,7 @@ export class TemplateController extends ChangeEmitter {
   findMissingTemplate(excludedIds: Set<string>): EventTemplate | undefined {
     return this.getSchedule().find(
       ({ templateId, revision }) =>
-        !excludedIds.has(templateId) &&
-        (this.findCached(templateId)?.summary.revision ?? 0) < revision,
+        !excludedIds.has(templateId) && this.findCached(templateId)?.summary.revision !== revision,
     );
   }
 

@@ -59,5 +59,5 @@ export function hasTemplateArrived(
   { templateId, revision }: TemplateRevision,
 ): boolean {
   const stored = booth.templates?.stored ?? [];
-  return stored.some((entry) => entry.templateId === templateId && entry.revision >= revision);
+  return stored.some((entry) => entry.templateId === templateId && entry.revision === revision);
 }

@@ -4,33 +4,35 @@ import { SECOND_MS, TEMPLATE_RENDER_MAX_BYTES } from '@boothline/domain';
 
 export const RASTERIZE_TIMEOUT_MS = 20 * SECOND_MS;
 
-/** Reads SVG from stdin and writes PNG to stdout. Text is already outlines, so it loads no font. */
+/** Reads SVG from stdin and writes pixels to stdout. Text is already outlines, so it loads no font. */
 const RASTERIZER_SOURCE = `
-const { Resvg } = require(process.argv[1]);
-require('node:stream/consumers').text(process.stdin).then((svg) => {
-  process.stdout.write(new Resvg(svg, { font: { loadSystemFonts: false } }).render().asPng());
+const { Resvg } = require("@resvg/resvg-js");
+require("node:stream/consumers").text(process.stdin).then((svg) => {
+  process.stdout.write(new Resvg(svg, { font: { loadSystemFonts: false } }).render().pixels);
 });
 `;
 
 export class RasterizeTimeoutError extends Error {}
 
 /**
- * Returns `svg` as a PNG. resvg cannot be interrupted and aborts its process on a panic, so it runs
- * in a child process, which is killed after `timeoutMs`.
+ * Returns `svg` as premultiplied RGBA. resvg cannot be interrupted and aborts its process on a
+ * panic, so it runs in a child process, which is killed after `timeoutMs`.
  */
 export function rasterizeSvg(svg: string, timeoutMs = RASTERIZE_TIMEOUT_MS): Promise<Buffer> {
   return new Promise((resolve, reject) => {
     const child = execFile(
       process.execPath,
-      ['--eval', RASTERIZER_SOURCE, require.resolve('@resvg/resvg-js')],
+      ['--eval', RASTERIZER_SOURCE],
       {
+        // `--eval` resolves packages from the working directory.
+        cwd: __dirname,
         encoding: 'buffer',
         timeout: timeoutMs,
         maxBuffer: TEMPLATE_RENDER_MAX_BYTES,
         env: {} as NodeJS.ProcessEnv,
       },
-      (error, png) => {
-        if (!error) resolve(png);
+      (error, pixels) => {
+        if (!error) resolve(pixels);
         else if (error.killed)
           reject(new RasterizeTimeoutError(`Rendering exceeded ${timeoutMs} ms`));
         else reject(error);

@@ -12,6 +12,8 @@ import { rasterizeSvg, RasterizeTimeoutError } from './rasterizeSvg';
 import { loadSceneImages, type ReadImage } from './sceneImages';
 import { createOverlaySvg, createSamplePhotosSvg } from './sceneSvg';
 
+type Image = ReturnType<typeof sharp>;
+
 export interface RenderedLayout {
   /** A PNG with transparent photo slots. */
   overlay: Buffer;
@@ -40,13 +42,13 @@ async function rasterizeOverlay(scene: Scene, readImage: ReadImage): Promise<Buf
   });
 }
 
-function encodePrint(image: ReturnType<typeof sharp>): Promise<Buffer> {
+function encodePrint(image: Image): Promise<Buffer> {
   return image.withDensity(TEMPLATE_DPI).png({ compressionLevel: 4 }).toBuffer();
 }
 
-async function renderPreview(scene: Scene, overlay: Buffer, scale: number): Promise<Buffer> {
+async function renderPreview(scene: Scene, overlay: Image, scale: number): Promise<Buffer> {
   const width = Math.round(scene.width * scale);
-  const input = await sharp(overlay).resize({ width }).png({ compressionLevel: 0 }).toBuffer();
+  const input = await overlay.resize({ width }).png({ compressionLevel: 0 }).toBuffer();
   return sharp(Buffer.from(createSamplePhotosSvg(scene)))
     .resize({ width })
     .composite([{ input }])
@@ -62,13 +64,16 @@ export async function renderLayout(
 ): Promise<RenderedLayout> {
   requirePrintableText(layout);
   const scene = createScene(layout);
-  const png = await rasterizeOverlay(scene, readImage);
+  const pixels = await rasterizeOverlay(scene, readImage);
+  const { width, height } = scene;
+  const openImage = (): Image =>
+    sharp(pixels, { raw: { width, height, channels: 4, premultiplied: true } });
   const [overlay, sheet, preview] = await Promise.all([
-    encodePrint(sharp(png)),
+    encodePrint(openImage()),
     layout.format === '2x6'
-      ? encodePrint(sharp(png).extend({ right: scene.width, extendWith: 'repeat' }))
+      ? encodePrint(openImage().extend({ right: width, extendWith: 'repeat' }))
       : null,
-    renderPreview(scene, png, previewScale),
+    renderPreview(scene, openImage(), previewScale),
   ]);
   return { overlay, sheet, preview };
 }

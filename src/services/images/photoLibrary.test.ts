@@ -10,29 +10,49 @@ jest.mock('expo-media-library', () => ({ requestPermissionsAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: () => mockContext },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ bytes: async () => `bytes of ${uri}` })),
 }));
 
-function pickImage({ granted = true, width = 800, height = 600 } = {}) {
+function pickImage({
+  granted = true,
+  width = 800,
+  height = 600,
+  mimeType = 'image/png',
+  keepsTransparency = false,
+} = {}) {
   jest.mocked(requestPermissionsAsync).mockResolvedValue({ granted } as never);
   jest
     .mocked(launchImageLibraryAsync)
-    .mockResolvedValue({ assets: [{ uri: 'file:///a.heic' }] } as never);
+    .mockResolvedValue({ assets: [{ uri: 'file:///original', mimeType }] } as never);
   mockContext.renderAsync.mockResolvedValue({
     width,
     height,
-    saveAsync: async () => ({ uri: 'file:///a.jpg' }),
+    saveAsync: async ({ format }: { format: string }) => ({ uri: `file:///a.${format}` }),
   });
-  return createPhotoLibrary(phonePhotoAccess).pickImage();
+  return createPhotoLibrary(phonePhotoAccess).pickImage({ keepsTransparency });
 }
 
 beforeEach(() => jest.clearAllMocks());
 
 test('returns the bytes of the converted file', async () => {
-  expect(await pickImage()).toEqual({ uri: 'file:///a.jpg', bytes: 'bytes of file:///a.jpg' });
+  expect(await pickImage()).toEqual({
+    uri: 'file:///a.jpeg',
+    bytes: 'bytes of file:///a.jpeg',
+    extension: 'jpg',
+    width: 800,
+    height: 600,
+  });
+});
+
+test.each([
+  ['image/png', { uri: 'file:///a.png', extension: 'png' }],
+  ['image/webp', { uri: 'file:///a.png', extension: 'png' }],
+  ['image/heic', { uri: 'file:///a.jpeg', extension: 'jpg' }],
+])('with keepsTransparency, converts %s to %j', async (mimeType, expected) => {
+  expect(await pickImage({ mimeType, keepsTransparency: true })).toMatchObject(expected);
 });
 
 test('asks for no broad photo permission', async () => {

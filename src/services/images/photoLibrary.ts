@@ -1,21 +1,28 @@
-import { IMAGE_MAX_DIMENSION } from '@boothline/domain';
+import { type Dimensions, IMAGE_MAX_DIMENSION } from '@boothline/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { AppError } from '../appError';
 
 const JPEG_QUALITY = 0.85;
+const OPAQUE_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
 
-export interface PickedImage {
+export interface PickedImage extends Dimensions {
   /** A local address for a preview. */
   uri: string;
-  /** A JPEG without the original's metadata. */
+  /** The image without the original's metadata. */
   bytes: Uint8Array<ArrayBuffer>;
+  extension: 'jpg' | 'png';
+}
+
+export interface PickOptions {
+  /** Gives a PNG instead of a JPEG if the original's format can be transparent. */
+  keepsTransparency?: boolean;
 }
 
 export interface PhotoLibrary {
   /** Returns null if the user cancels. Rejects with `photoAccessDenied` or `notAnImage`. */
-  pickImage(): Promise<PickedImage | null>;
+  pickImage(options?: PickOptions): Promise<PickedImage | null>;
   /** Opens the app's page in the phone's settings. */
   openSettings(): Promise<void>;
 }
@@ -27,8 +34,11 @@ export interface PhotoAccess extends Pick<PhotoLibrary, 'openSettings'> {
   readBytes(uri: string): Promise<Uint8Array<ArrayBuffer>>;
 }
 
-/** Returns the address of a JPEG whose longer side is at most `IMAGE_MAX_DIMENSION`. */
-async function scaleDownImage(uri: string): Promise<string> {
+/** Returns an image whose longer side is at most `IMAGE_MAX_DIMENSION`. */
+async function scaleDownImage(
+  uri: string,
+  format: SaveFormat,
+): Promise<Dimensions & { uri: string }> {
   const context = ImageManipulator.manipulate(uri);
   const { width, height } = await context.renderAsync();
   if (Math.max(width, height) > IMAGE_MAX_DIMENSION) {
@@ -37,24 +47,33 @@ async function scaleDownImage(uri: string): Promise<string> {
     );
   }
   const image = await context.renderAsync();
-  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY })).uri;
+  const saved = await image.saveAsync({ format, compress: JPEG_QUALITY });
+  return { uri: saved.uri, width: image.width, height: image.height };
 }
 
-async function pickScaledImage(): Promise<string | null> {
+async function pickScaledImage({
+  keepsTransparency = false,
+}: PickOptions): Promise<Omit<PickedImage, 'bytes'> | null> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
-  return assets?.[0] ? scaleDownImage(assets[0].uri) : null;
+  if (!assets?.[0]) return null;
+  const { uri, mimeType = '' } = assets[0];
+  const isPng = keepsTransparency && !OPAQUE_MIME_TYPES.includes(mimeType);
+  return {
+    ...(await scaleDownImage(uri, isPng ? SaveFormat.PNG : SaveFormat.JPEG)),
+    extension: isPng ? 'png' : 'jpg',
+  };
 }
 
 export function createPhotoLibrary(access: PhotoAccess): PhotoLibrary {
   return {
-    async pickImage() {
+    async pickImage(options = {}) {
       if (!(await access.requestPermission())) {
         throw new AppError('photoAccessDenied', 'The photo library permission is denied');
       }
-      const uri = await pickScaledImage().catch((error: unknown) => {
+      const image = await pickScaledImage(options).catch((error: unknown) => {
         throw new AppError('notAnImage', `The picked file could not be decoded: ${error}`);
       });
-      return uri === null ? null : { uri, bytes: await access.readBytes(uri) };
+      return image && { ...image, bytes: await access.readBytes(image.uri) };
     },
     openSettings: access.openSettings,
   };

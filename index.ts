@@ -12,6 +12,7 @@ import { phonePhotoAccess } from './src/services/images/phonePhotoAccess';
 import { createPhotoLibrary } from './src/services/images/photoLibrary';
 import { createNativePasskeyDevice } from './src/services/passkeys/nativePasskeyDevice';
 import { createExpoPushDevice } from './src/services/push/expoPushDevice';
+import { phoneFileStore } from './src/services/templates/phoneFileStore';
 
 const settings = parseFirebaseSettings({
   EXPO_PUBLIC_FIREBASE_API_KEY: process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
@@ -24,6 +25,7 @@ const services = createServices(firebase, {
   passkeyDevice: createNativePasskeyDevice(process.env.EXPO_PUBLIC_PASSKEY_DOMAIN),
   photoLibrary: createPhotoLibrary(phonePhotoAccess),
   mediaSharing: phoneMediaSharing,
+  fileStore: phoneFileStore,
   DateTimeInput: NativeDateTimeInput,
   MapSurface: NativeMapSurface,
 });

@@ -13,6 +13,7 @@ import { createFirebaseClient } from '../../src/services/firebase/firebaseClient
 import { createPhonePersistence } from '../../src/services/firebase/phonePersistence';
 import { createPhotoLibrary } from '../../src/services/images/photoLibrary';
 import { PROJECT_ID } from '../backend/loopbackEnvironment';
+import { devFileStore } from './devFileStore';
 import { DevMapSurface } from './DevMapSurface';
 import { devMediaSharing } from './devMediaSharing';
 import { devPasskeyDevice } from './devPasskeyDevice';
@@ -52,6 +53,7 @@ const services = createServices(firebase, {
   passkeyDevice: devPasskeyDevice,
   photoLibrary: createPhotoLibrary(devPhotoAccess),
   mediaSharing: devMediaSharing,
+  fileStore: devFileStore,
   DateTimeInput: Platform.OS === 'web' ? FakeDateTimeInput : NativeDateTimeInput,
   MapSurface: DevMapSurface,
 });

@@ -93,7 +93,7 @@ export function useBoothEvent(boothId: string, now: number): WithId<Event> | nul
 export function useSaveEvent(event: WithId<Event> | undefined): Action<EventDraft, string> {
   const { events } = useServices();
   const [idempotencyKey] = useState(() => createRandomId());
-  const target = event ? { id: event.id, templateId: event.templateId } : { idempotencyKey };
+  const target = event ? { id: event.id } : { idempotencyKey };
   return useAction((draft: EventDraft) => events.saveEvent(target, draft));
 }
 

@@ -13,10 +13,12 @@ import type { TimeProblem } from '../services/events/eventForm';
 import type { MessageColor } from '../theme/palette';
 import { accountErrorStrings, accountStrings } from './account';
 import { albumErrorStrings, albumStrings } from './albums';
+import { templateErrorStrings, templateStrings } from './templates';
 
 /** Every text that the app shows, grouped by screen. */
 export const strings = {
   ...albumStrings,
+  ...templateStrings,
 
   common: {
     appName: 'Boothline',
@@ -82,6 +84,7 @@ export const strings = {
       `${boothName} is already booked for “${eventName}” at that time.`,
     byCode: {
       ...albumErrorStrings,
+      ...templateErrorStrings,
       photoAccessDenied: 'Boothline can’t see your photos',
       notAnImage: 'That file isn’t an image we can read. Choose a photo.',
       eventNotFound: 'This event has been deleted.',

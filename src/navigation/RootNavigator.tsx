@@ -34,6 +34,12 @@ import {
 } from '../screens/events/EventFormScreens';
 import { BoothGroupScreen } from '../screens/map/BoothGroupScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
+import { RenameTemplateScreen } from '../screens/templates/RenameTemplateScreen';
+import { SendTemplateScreen } from '../screens/templates/SendTemplateScreen';
+import { TemplateDetailScreen } from '../screens/templates/TemplateDetailScreen';
+import { TemplateEditorScreen } from '../screens/templates/TemplateEditorScreen';
+import { TemplateGeneratorScreen } from '../screens/templates/TemplateGeneratorScreen';
+import { TemplatesSentScreen } from '../screens/templates/TemplatesSentScreen';
 import { FONT_FAMILIES } from '../theme/fonts';
 import type { RootStackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -141,6 +147,21 @@ export function RootNavigator(): ReactElement {
           component={StatsScreen}
           options={{ title: strings.stats.title }}
         />
+        <Stack.Screen
+          name="TemplateDetail"
+          component={TemplateDetailScreen}
+          options={{ title: strings.templates.detailTitle }}
+        />
+        <Stack.Screen
+          name="SendTemplate"
+          component={SendTemplateScreen}
+          options={{ title: strings.templateDelivery.sendTitle }}
+        />
+        <Stack.Screen
+          name="TemplatesSent"
+          component={TemplatesSentScreen}
+          options={{ title: strings.templateDelivery.sentTitle }}
+        />
         {isOwner && (
           <Stack.Group>
             <Stack.Screen
@@ -182,6 +203,22 @@ export function RootNavigator(): ReactElement {
               name="DuplicateEvent"
               component={DuplicateEventScreen}
               options={{ title: strings.eventForm.duplicateTitle }}
+            />
+            <Stack.Screen
+              name="TemplateGenerator"
+              component={TemplateGeneratorScreen}
+              options={{ title: strings.generator.title }}
+            />
+            <Stack.Screen
+              name="RenameTemplate"
+              component={RenameTemplateScreen}
+              options={{ title: strings.templates.rename }}
+            />
+            {/* A drag on the canvas must not start iOS's back swipe. */}
+            <Stack.Screen
+              name="TemplateEditor"
+              component={TemplateEditorScreen}
+              options={{ title: '', gestureEnabled: false }}
             />
           </Stack.Group>
         )}

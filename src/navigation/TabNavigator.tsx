@@ -10,6 +10,7 @@ import { strings } from '../locales/en';
 import { CalendarScreen } from '../screens/events/CalendarScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
 import { MapScreen } from '../screens/map/MapScreen';
+import { TemplatesScreen } from '../screens/templates/TemplatesScreen';
 import { FONT_FAMILIES } from '../theme/fonts';
 import { usePalette } from '../theme/usePalette';
 import type { TabParamList } from './routes';
@@ -56,6 +57,11 @@ export function TabNavigator(): ReactElement {
         name="Calendar"
         component={CalendarScreen}
         options={getTabOptions(strings.calendar.title, 'calendar', 'calendar-outline')}
+      />
+      <Tab.Screen
+        name="Templates"
+        component={TemplatesScreen}
+        options={getTabOptions(strings.templates.title, 'color-palette', 'color-palette-outline')}
       />
       <Tab.Screen
         name="Map"

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type TabParamList = {
   Fleet: undefined;
   Calendar: undefined;
+  Templates: undefined;
   Map: undefined;
 };
 
@@ -25,6 +26,13 @@ export type RootStackParamList = {
   AddEvent: { day: string };
   EditEvent: { eventId: string };
   DuplicateEvent: { eventId: string };
+  TemplateDetail: { templateId: string };
+  TemplateGenerator: undefined;
+  TemplateEditor: { templateId: string };
+  RenameTemplate: { templateId: string };
+  /** With `boothId`, that booth starts chosen. */
+  SendTemplate: { templateId: string; boothId?: string };
+  TemplatesSent: { boothId: string };
   BoothGroup: { boothIds: string[] };
   Alerts: undefined;
   AlertSettings: undefined;

@@ -10,6 +10,8 @@ export type AppErrorCode =
   | 'refused'
   | 'photoAccessDenied'
   | 'notAnImage'
+  | 'imageTooLarge'
+  | 'uploadFailed'
   | 'downloadFailed';
 
 /** A failure that the app has words for. `formatError` turns it into the user's text. */

@@ -26,6 +26,8 @@ import type { PushDevice } from './push/pushDevice';
 import { createPushRegistration, type PushRegistration } from './push/pushRegistration';
 import { createTeamService, type TeamService } from './team/teamService';
 import { createStatsService, type StatsService } from './stats/statsService';
+import type { FileStore } from './templates/fileStore';
+import { createTemplateService, type TemplateService } from './templates/templateService';
 
 export type KeyValueStorage = Pick<
   typeof AsyncStorage,
@@ -37,6 +39,7 @@ export interface PhoneAdapters {
   pushDevice: PushDevice;
   passkeyDevice: PasskeyDevice;
   photoLibrary: PhotoLibrary;
+  fileStore: FileStore;
   mediaSharing: MediaSharing;
   DateTimeInput: DateTimeInput;
   MapSurface: MapSurface;
@@ -58,6 +61,7 @@ export interface Services extends PhoneAdapters {
   team: TeamService;
   pushRegistration: PushRegistration;
   stats: StatsService;
+  templates: TemplateService;
   device: DeviceMonitor;
   deviceClock: Clock;
   storage: KeyValueStorage;
@@ -80,6 +84,7 @@ export function createServices(firebase: FirebaseClient, adapters: PhoneAdapters
     team: createTeamService(firebase),
     pushRegistration: createPushRegistration(firebase, adapters.pushDevice),
     stats: createStatsService(firebase),
+    templates: createTemplateService(firebase),
     device: createDeviceMonitor(),
     deviceClock: systemClock,
     storage: AsyncStorage,

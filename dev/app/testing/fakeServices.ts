@@ -10,6 +10,7 @@ import {
   type PrinterStatus,
   type Role,
   systemClock,
+  type Template,
 } from '@boothline/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
@@ -22,6 +23,7 @@ import { FakePushDevice } from '../fakePushDevice';
 import { createFakeAlbumServices, type FakeAlbumOptions } from './fakeAlbumServices';
 import { createFakeAccountServices, type FakeAccountOptions } from './fakeAccountServices';
 import { FakeSource } from './fakeSource';
+import { createFakeTemplateServices } from './fakeTemplateServices';
 
 function toDocumentMap<Data>(documents: WithId<Data>[]): DocumentMap<Data> {
   return Object.fromEntries(documents.map((document) => [document.id, document]));
@@ -33,6 +35,7 @@ export interface FakeServicesOptions extends FakeAccountOptions, FakeAlbumOption
   booths?: WithId<Booth>[];
   printerStatuses?: WithId<PrinterStatus>[];
   events?: WithId<Event>[];
+  templates?: WithId<Template>[];
   alerts?: WithId<Alert>[];
   alertPrefs?: Partial<AlertPrefs>;
 }
@@ -74,15 +77,23 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
   }
 
   const albumFakes = createFakeAlbumServices(options, sources.events);
+  const templateFakes = createFakeTemplateServices(options.templates);
   const pushDevice = new FakePushDevice();
   const services: Services = {
     ...albumFakes.services,
+    ...templateFakes.services,
     pushDevice,
     pushRegistration: { register: jest.fn(async () => {}), unregister: jest.fn(async () => {}) },
     MapSurface: FakeMapSurface,
     DateTimeInput: FakeDateTimeInput,
     photoLibrary: {
-      pickImage: jest.fn(async () => ({ uri: 'file:///picked.jpg', bytes: new Uint8Array(3) })),
+      pickImage: jest.fn(async () => ({
+        uri: 'file:///picked.jpg',
+        bytes: new Uint8Array(3),
+        extension: 'jpg' as const,
+        width: 800,
+        height: 600,
+      })),
       openSettings: jest.fn(async () => {}),
     },
     images: {
@@ -112,7 +123,7 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
       saveEvent: jest.fn(async (target, draft) => {
         const id = 'id' in target ? target.id : target.idempotencyKey;
         const others = sources.events.data.filter((event) => event.id !== id);
-        sources.events.emit([...others, { ...draft, id, orgId: 'org1', templateId: null }]);
+        sources.events.emit([...others, { ...draft, id, orgId: 'org1' }]);
         return id;
       }),
       deleteEvent: jest.fn(async (eventId) =>
@@ -202,6 +213,8 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     services: jest.mocked(services),
     sources,
     albumSources: albumFakes.sources,
+    templateSources: templateFakes.sources,
+    files: templateFakes.files,
     pushDevice,
     putBooth,
     setNetworkConnected(isConnected: boolean) {

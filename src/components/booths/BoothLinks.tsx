@@ -28,6 +28,13 @@ export function BoothLinks({ booth, now }: { booth: WithId<Booth>; now: number }
         onPress={() => navigation.navigate('Messages', params)}
       />
       <ListRow
+        icon="color-palette"
+        tone="primary"
+        title={strings.templateDelivery.sentTitle}
+        detail={booth.templates?.current?.name}
+        onPress={() => navigation.navigate('TemplatesSent', params)}
+      />
+      <ListRow
         icon="lock-closed"
         tone="locked"
         title={strings.lock.link}

@@ -23,6 +23,7 @@ import {
 import type { WithId } from '../../services/subscription';
 import { DiscardGuard } from '../layout/DiscardGuard';
 import { ScreenContent } from '../layout/Screen';
+import { TemplateField } from '../templates/TemplateField';
 import { Button } from '../ui/Button';
 import { ListGroup } from '../ui/List';
 import { ErrorNotice, Notice } from '../ui/Notice';
@@ -88,6 +89,7 @@ export function EventForm({ initialValues, event }: EventFormProps): ReactElemen
   });
   const booths = useController({ control, name: 'boothIds' });
   const album = useController({ control, name: 'albumEnabled' }).field;
+  const template = useController({ control, name: 'templateId' }).field;
   const [start, end, timeZone] = useWatch({ control, name: ['start', 'end', 'timeZone'] });
   const interval = resolveInterval({ start, end, timeZone }, event);
   const hasErrors = formState.submitCount > 0 && !formState.isValid;
@@ -109,6 +111,7 @@ export function EventForm({ initialValues, event }: EventFormProps): ReactElemen
         hasError={booths.fieldState.invalid}
         onChange={booths.field.onChange}
       />
+      <TemplateField templateId={template.value} onChange={template.onChange} />
       <EventTextField control={control} name="address" />
       <EventTextField control={control} name="customerPhone" />
       <EventTextField control={control} name="notes" />

@@ -12,6 +12,7 @@ import { useOwnerInvitations } from '../../hooks/useInvitations';
 import { useCanUsePasskeys, usePasskeys } from '../../hooks/usePasskeys';
 import { useIsOwner } from '../../hooks/useSession';
 import { useMembers } from '../../hooks/useTeam';
+import { useDraftCount } from '../../hooks/useTemplates';
 import { strings } from '../../locales/en';
 import type { RootScreenProps } from '../../navigation/routes';
 
@@ -22,6 +23,7 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
   const passkeyCount = usePasskeys().data?.length;
   const canUsePasskeys = useCanUsePasskeys();
   const signOut = useSignOut();
+  const draftCount = useDraftCount();
   const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
@@ -95,7 +97,10 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
         isOpen={isConfirmingSignOut}
         icon="log-out"
         title={strings.account.signOutTitle}
-        message={strings.account.signOutMessage}
+        message={
+          strings.account.signOutMessage +
+          (draftCount > 0 ? ` ${strings.templates.signOutDrafts(draftCount)}` : '')
+        }
         confirmLabel={strings.account.signOut}
         isDestructive
         isLoading={signOut.isRunning}

@@ -10,6 +10,7 @@ import { EventHeader } from '../../components/events/EventHeader';
 import { EventLoader } from '../../components/events/EventLoader';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { StatsPanel } from '../../components/stats/StatsPanel';
+import { EventTemplate } from '../../components/templates/EventTemplate';
 import { Button } from '../../components/ui/Button';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import type { Action } from '../../hooks/useAction';
@@ -60,6 +61,7 @@ function EventSections({ event, deleteEvent }: EventSectionsProps): ReactElement
       ) : (
         <>
           <EventDetails event={event} />
+          <EventTemplate event={event} now={now} />
           {isOwner && <EventActions event={event} now={now} deleteEvent={deleteEvent} />}
         </>
       )}

@@ -20,9 +20,10 @@ import {
 export interface EventFormValues extends z.input<typeof eventFieldsSchema> {
   start: WallTime;
   end: WallTime;
+  templateId: string | null;
 }
 
-export type EventDraft = z.output<typeof eventFieldsSchema> & Interval;
+export type EventDraft = z.output<typeof eventFieldsSchema> & Interval & Pick<Event, 'templateId'>;
 
 export type TimeProblem = 'skippedTime' | 'endNotAfterStart' | 'tooLong';
 
@@ -35,6 +36,7 @@ export function createEmptyValues(date: string): EventFormValues {
     notes: '',
     boothIds: [],
     albumEnabled: true,
+    templateId: null,
     timeZone: getDeviceTimeZone(),
     start: { date, time: '18:00' },
     end: { date, time: '23:00' },
@@ -42,7 +44,7 @@ export function createEmptyValues(date: string): EventFormValues {
 }
 
 export function toFormValues(event: Event): EventFormValues {
-  const { name, customerName, boothIds, albumEnabled } = event;
+  const { name, customerName, boothIds, albumEnabled, templateId } = event;
   const timeZone = toKnownZone(event.timeZone);
   return {
     name,
@@ -52,6 +54,7 @@ export function toFormValues(event: Event): EventFormValues {
     notes: event.notes ?? '',
     boothIds,
     albumEnabled,
+    templateId,
     timeZone,
     start: toWallTime(event.startsAt, timeZone),
     end: toWallTime(event.endsAt, timeZone),
@@ -96,7 +99,7 @@ export function resolveInterval(
 export function createEventFormSchema(stored?: Interval): z.ZodType<EventDraft, EventFormValues> {
   const wallTimeSchema = z.object({ date: z.iso.date(), time: z.string() });
   return eventFieldsSchema
-    .extend({ start: wallTimeSchema, end: wallTimeSchema })
+    .extend({ start: wallTimeSchema, end: wallTimeSchema, templateId: z.string().nullable() })
     .transform(({ start, end, ...fields }, context) => {
       const result = resolveInterval({ start, end, timeZone: fields.timeZone }, stored);
       if ('startsAt' in result) return { ...fields, ...result };

@@ -16,7 +16,7 @@ import type { Observer, Unsubscribe, WithId } from '../subscription';
 import type { EventDraft } from './eventForm';
 
 /** Changes the event `id`, or adds one that a retry with the same `idempotencyKey` does not repeat. */
-export type EventTarget = { id: string; templateId: string | null } | { idempotencyKey: string };
+export type EventTarget = { id: string } | { idempotencyKey: string };
 
 export interface UpcomingFilter {
   now: number;

@@ -17,11 +17,12 @@ import type { Services } from '../createServices';
 import { createEventQueries, type EventQueries } from '../events/eventQueries';
 import { createStatsQueries, type StatsQueries } from '../stats/statsQueries';
 import type { DocumentMap, WithId } from '../subscription';
+import { createTemplateQueries, type TemplateQueries } from '../templates/templateQueries';
 
 export const ALERT_PAGE_SIZE = 50;
 
 /** Every live query of a signed-in user. */
-export interface SessionQueries extends AlbumQueries, EventQueries, StatsQueries {
+export interface SessionQueries extends AlbumQueries, EventQueries, StatsQueries, TemplateQueries {
   organization: LiveQuery<Organization | null>;
   booths: LiveQuery<DocumentMap<Booth>>;
   printerStatuses: LiveQuery<DocumentMap<PrinterStatus>>;
@@ -43,6 +44,7 @@ export function createSessionQueries(
     ...createAlbumQueries(services, orgId),
     ...createEventQueries(services, orgId),
     ...createStatsQueries(services, orgId),
+    ...createTemplateQueries(services, orgId),
     organization: {
       queryKey: [orgId, 'organization'],
       subscribe: (observer) => services.organization.subscribeToOrganization(orgId, observer),

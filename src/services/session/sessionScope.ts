@@ -13,6 +13,7 @@ import { createConnectionMonitor } from '../connection/connectionMonitor';
 import { createServerClock, type ServerClock } from '../connection/serverClock';
 import type { Services } from '../createServices';
 import type { Unsubscribe } from '../subscription';
+import { createTemplateLibrary, type TemplateLibrary } from '../templates/templateLibrary';
 import { ALERT_PAGE_SIZE, createSessionQueries, type SessionQueries } from './sessionQueries';
 
 /** The state that lives exactly as long as one signed-in session. */
@@ -22,6 +23,7 @@ export interface SessionScope {
   liveQueries: LiveQueryRegistry;
   connection: ConnectionStore;
   serverClock: ServerClock;
+  templateLibrary: TemplateLibrary;
   /** Loads the offline cache. Call it before `start`, so that it never replaces newer data. */
   restore(): Promise<void>;
   start(): Unsubscribe;
@@ -39,6 +41,12 @@ export function createSessionScope(
   const connectionMonitor = createConnectionMonitor(services, serverClock, connection);
   const queries = createSessionQueries(services, session, connectionMonitor);
   const liveQueries = createLiveQueryRegistry(queryClient);
+  const templateLibrary = createTemplateLibrary(services, {
+    session,
+    queryClient,
+    liveQueries,
+    connection,
+  });
 
   /** These stay subscribed for the whole session, and are readable offline. */
   const cachedQueries: LiveQuery<unknown>[] = [
@@ -60,8 +68,10 @@ export function createSessionScope(
     liveQueries,
     connection,
     serverClock,
+    templateLibrary,
 
     async restore() {
+      await templateLibrary.restore().catch(console.warn);
       connection.setState({ syncedAt: await cache.restore() });
     },
 
@@ -69,6 +79,7 @@ export function createSessionScope(
       // The writer stops first, so that a sign-out does not write the cache again.
       const stopFunctions = [
         startCacheWriter(cache, connection),
+        templateLibrary.start(),
         connectionMonitor.start(),
         ...cachedQueries.map((query) => liveQueries.retain(query)),
       ];

@@ -6,6 +6,7 @@ import { clearOfflineCache } from '../cache/offlineCache';
 import type { Services } from '../createServices';
 import { completePushRemoval, requestPushRemoval } from '../push/pushRemoval';
 import type { Unsubscribe } from '../subscription';
+import { clearTemplateCache, clearTemplateDrafts } from '../templates/templateCache';
 
 const SESSION_STORAGE_KEY = 'cache/v1/session';
 
@@ -14,7 +15,7 @@ const SESSION_STORAGE_KEY = 'cache/v1/session';
  * waits for the network before it reports a user.
  */
 export function startSessionSync(services: Services, store: SessionStore): Unsubscribe {
-  const { auth, device, storage } = services;
+  const { auth, device, fileStore, storage } = services;
   let isStopped = false;
   let signOutCause: SignOutCause | undefined;
   let unsubscribeFromUserId: Unsubscribe | undefined;
@@ -37,6 +38,8 @@ export function startSessionSync(services: Services, store: SessionStore): Unsub
       const { departure } = membership;
       // A removed member who signs in again stays, to join another team or start a company.
       const isBeingDeleted = departure !== undefined && departure.reason !== 'removed';
+      if (currentSession && departure)
+        clearTemplateDrafts(fileStore, currentSession).catch(console.warn);
       if (currentSession || isBeingDeleted) return endSession(departure ?? { reason: 'unknown' });
       return store.setState({ status: 'unaffiliated', user: membership }, true);
     }
@@ -55,6 +58,7 @@ export function startSessionSync(services: Services, store: SessionStore): Unsub
       );
       signOutCause = undefined;
       clearOfflineCache(storage).catch(console.warn);
+      clearTemplateCache(fileStore).catch(console.warn);
     }
     unsubscribeFromSession = userId ? auth.subscribeToSession(userId, handleMembership) : undefined;
   }

@@ -18,6 +18,8 @@ import type { SessionContext } from './session/sessionContext';
 import { StatusReporter } from './session/statusReporter';
 import { createSetupAccess, type SetupAccess } from './setup/setupAccess';
 import { openStore } from './storage/store';
+import type { ClipQueue } from './uploads/clipQueue';
+import { getUploadOverview, type UploadOverview } from './uploads/openUploadServices';
 import type { TemplateController } from './templates/templateController';
 
 /** How long a customer's shutdown waits for a network that may not be there. */
@@ -42,6 +44,11 @@ export interface Agent {
   readonly location: Pick<LocationTracker, 'getStatus' | 'setManualCoordinates'>;
   readonly setupAccess: SetupAccess;
   readonly templates: Pick<TemplateController, 'getReport'>;
+  /** Null without `clipDirectory`. */
+  readonly clips: ClipQueue | null;
+  getUploadOverview(): UploadOverview;
+  /** `directories` are absolute and normalized. They need not exist yet. */
+  setOutputDirectories(directories: string[]): Promise<void>;
   /** `setupUrl` is the page that the staff PIN opens. */
   createDisplayModel(setupUrl: string): DisplayModel;
   /** Replaces any earlier pairing and returns the booth's ID. Rejects with a `ServerError`. */
@@ -95,6 +102,8 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
     if (agentController.signal.aborted) return;
 
     const { serverUrl, agentToken, boothId } = pairing;
+    services.pairingPeriods.setBooth(boothId);
+    services.stats.setBooth(boothId);
     const controller = new AbortController();
     const { signal } = controller;
     setMaxListeners(0, signal);
@@ -106,6 +115,7 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
       boothId,
       sessionNumber,
       connection,
+      client,
       downloadImage: (url) => client.downloadImage(url),
       downloadTemplateFile: (url) => client.downloadTemplateFile(url),
       signal,
@@ -140,6 +150,9 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
     setupAccess: createSetupAccess(services),
     templates: services.templates,
     createDisplayModel: (setupUrl) => createDisplayModel({ ...services, power, setupUrl, logger }),
+    clips: services.clips,
+    getUploadOverview: () => getUploadOverview(services),
+    setOutputDirectories: (directories) => services.outputDirectories.setDirectories(directories),
     pair: (input) => enqueuePairing(() => pairBooth(input)),
     getStatus() {
       const { pairing } = pairingStore.get();
@@ -157,6 +170,7 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
       agentController.abort();
       endSession();
       booth.close();
+      await services.outputDirectories.stop();
       await Promise.all([pairingStore.flush(), services.flushStores()]);
     },
   };

@@ -19,12 +19,14 @@ export interface AgentDependencies {
   printerSource?: PrinterSource;
   /** Without it, only coordinates that the operator typed in are reported. */
   readLocation?: ReadLocation;
-  /** Without it, the lock and messages never wait for a photo session. */
+  /** Without it, the lock and messages never wait for a photo session, and nothing is counted. */
   activity?: BoothActivity;
   /** Without it, the display is never reported as down. */
   displayMonitor?: DisplayMonitor;
   createServerClient: ServerClientFactory;
   storage: Storage;
+  /** Holds guestbook clips until they are uploaded. Without it, none can be kept. */
+  clipDirectory?: string;
   /** Holds the current template, which the booth software reads. */
   templateDirectory: Storage;
   /** The PC's clock, which may be wrong and may step. */

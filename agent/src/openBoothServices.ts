@@ -10,13 +10,16 @@ import { MessageQueue } from './messages/messageQueue';
 import { MESSAGE_STORE } from './messages/messageRecord';
 import { PIN_STORE, PinVerifier } from './pin/pinVerifier';
 import { ScreenTracker } from './screenTracker';
+import { STATS_STORE, StatsRecorder } from './stats/statsRecorder';
 import { openStore, type Store, type StoreDefinition } from './storage/store';
 import { TEMPLATE_STORE, TemplateController } from './templates/templateController';
+import { CaptureClock, CLOCK_SEGMENT_STORE } from './time/captureClock';
 import { CLOCK_STORE, restoreServerClock } from './time/restoreServerClock';
 import type { ServerClock } from './time/serverClock';
+import { openUploadServices, type UploadServices } from './uploads/openUploadServices';
 
 /** The parts of the agent that outlast a session and work without a network. */
-export interface BoothServices {
+export interface BoothServices extends UploadServices {
   serverClock: ServerClock;
   config: ConfigCache;
   images: ImageCache;
@@ -29,6 +32,7 @@ export interface BoothServices {
   booth: BoothController;
   location: LocationTracker;
   journal: CommandJournal;
+  stats: StatsRecorder;
   /** Drops the config, messages, images, timed unlock and PIN attempts, in memory at once. */
   clearOrganizationData(): Promise<void>;
   /** Resolves once no write is in progress. */
@@ -59,6 +63,10 @@ export async function openBoothServices(
   const messages = new MessageQueue(await open(MESSAGE_STORE), context);
   const templates = new TemplateController(await open(TEMPLATE_STORE), context);
   stores.push(templates);
+  const captureClock = new CaptureClock(await open(CLOCK_SEGMENT_STORE), context);
+  const stats = new StatsRecorder(await open(STATS_STORE), { ...context, captureClock });
+  const uploadServices = await openUploadServices({ ...context, captureClock }, open);
+  stores.push(uploadServices.uploadQueue.journal);
 
   function removeUnusedImages(): void {
     images
@@ -69,6 +77,8 @@ export async function openBoothServices(
   removeUnusedImages();
 
   return {
+    ...uploadServices,
+    stats,
     serverClock,
     config,
     images,

@@ -45,6 +45,11 @@ export class FakeNetwork {
         sendMessageReceipt: (messageId, request) =>
           send((client) => client.sendMessageReceipt(messageId, request)),
         downloadImage: (url) => send((client) => client.downloadImage(url)),
+        beginUpload: (request) => send((client) => client.beginUpload(request)),
+        putFilePart: (filePath, part) => send((client) => client.putFilePart(filePath, part)),
+        completeUpload: (upload, byteCount) =>
+          send((client) => client.completeUpload(upload, byteCount)),
+        sendStats: (request) => send((client) => client.sendStats(request)),
       };
     };
   }

@@ -1,3 +1,4 @@
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import {
@@ -23,6 +24,7 @@ import { FakeDisplayWindow } from './fakeDisplayWindow';
 import { FakeNetwork } from './fakeNetwork';
 import { FakePowerControl } from './fakePowerControl';
 import { FakePrinterSource } from './fakePrinterSource';
+import { runGuestSession, type GuestSessionOptions } from './guestSession';
 import { withIntervalPolling } from './intervalPolling';
 import { silentLogger } from './silentLogger';
 
@@ -64,6 +66,10 @@ export interface SimulatedBoothSnapshot {
 }
 
 export interface SimulatedBooth {
+  /** The watched directory, in which the simulated software saves its photos. */
+  readonly outputDirectory: string;
+  /** Plays one guest's triggers and saves their photo. Returns the photo's path. */
+  runGuestSession(options?: GuestSessionOptions): Promise<string>;
   /** Holds `overlay.png`, `sheet.png` and `template.json` once a template has arrived. */
   readonly templateDirectory: string;
   /** Returns the booth's ID. Rejects with a `ServerError`, which has the protocol's `code`. */
@@ -127,12 +133,16 @@ export async function createSimulatedBooth(
       ? withIntervalPolling(createClient, pollIntervalMs)
       : createClient,
     storage: await createFileStorage(options.stateDirectory),
+    clipDirectory: path.join(options.stateDirectory, 'clips'),
     templateDirectory: await createFileStorage(templateDirectory),
     ...system,
   };
 
   software.setRunning(options.isSoftwareRunning ?? false);
   let agent: Agent = await createAgent(dependencies);
+  const outputDirectory = path.join(options.stateDirectory, 'output');
+  await mkdir(outputDirectory, { recursive: true });
+  await agent.setOutputDirectories([outputDirectory]);
   let display = await openDisplay(agent, options.displayPageDirectory);
   let isPoweredOn = true;
   let powerTimer: NodeJS.Timeout | undefined;
@@ -169,6 +179,9 @@ export async function createSimulatedBooth(
 
   return {
     templateDirectory,
+    outputDirectory,
+    runGuestSession: (session) =>
+      runGuestSession({ activity, outputDirectory, wallClock }, session),
     pair: (code, name) => agent.pair({ serverUrl, code, name }),
     getSnapshot() {
       const { connection, pairing, state } = agent.getStatus();

@@ -45,6 +45,13 @@ export function createConsoleRoutes(fleet: SimulatedFleet): Router {
     else response.status(404).json({ error: { message: `No simulated booth has ID ${boothId}` } });
   });
 
+  router.post('/booths/:boothId/guest-sessions', async ({ params: { boothId } }, response) => {
+    const photoPath = await fleet.runGuestSession(boothId);
+    const message = `No simulated booth with power has ID ${boothId}`;
+    if (photoPath) response.status(201).json({ photoPath });
+    else response.status(404).json({ error: { message } });
+  });
+
   router.get('/printer-errors', (_request, response) => {
     response.json(PRINTER_ERROR_TEXTS);
   });

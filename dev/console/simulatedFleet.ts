@@ -30,6 +30,8 @@ export interface SimulatedFleet {
   pairBooth(code: string, name: string, setup: BoothSetup): Promise<string>;
   /** Returns null if no simulated booth has `boothId`. */
   updateBooth(boothId: string, controls: BoothControls): Promise<FleetBoothSnapshot | null>;
+  /** Returns the photo's path, or null if no simulated booth with power has `boothId`. */
+  runGuestSession(boothId: string): Promise<string | null>;
   /** Stops every booth and saves the fleet for the next `openSimulatedFleet`. */
   stop(): Promise<void>;
 }
@@ -75,6 +77,8 @@ export async function openSimulatedFleet(
   const entries: FleetEntry[] = [];
   const getPairedEntries = (): FleetEntry[] =>
     entries.filter(({ booth }) => booth.getSnapshot().boothId !== null);
+  const findEntry = (boothId: string): FleetEntry | undefined =>
+    entries.findLast(({ booth }) => booth.getSnapshot().boothId === boothId);
 
   async function startBooth(record: BoothRecord): Promise<FleetEntry> {
     const booth = await createSimulatedBooth({
@@ -110,11 +114,16 @@ export async function openSimulatedFleet(
     },
 
     async updateBooth(boothId, controls) {
-      const entry = entries.findLast(({ booth }) => booth.getSnapshot().boothId === boothId);
+      const entry = findEntry(boothId);
       if (!entry) return null;
       entry.controls = { ...entry.controls, ...controls };
       await applyControls(entry.booth, controls);
       return getSnapshot(entry);
+    },
+
+    async runGuestSession(boothId) {
+      const booth = findEntry(boothId)?.booth;
+      return booth?.getSnapshot().isPoweredOn ? booth.runGuestSession() : null;
     },
 
     async stop() {

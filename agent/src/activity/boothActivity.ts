@@ -4,8 +4,8 @@ export type ActivityEvent =
   | { type: 'view' }
   /** A guest completed it. */
   | { type: 'session' }
-  /** A job was submitted to the printer. */
-  | { type: 'print'; copies: number };
+  /** A job was submitted to the printer. `file` is the name or path of the printed photo. */
+  | { type: 'print'; copies: number; file?: string };
 
 /** What guests do at the booth, whichever software reports it. */
 export class BoothActivity {

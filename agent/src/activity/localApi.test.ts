@@ -34,9 +34,9 @@ test('turns the triggers of a dslrBooth session and a reprint into events', asyn
   }
   expect(events).toEqual([
     { type: 'view' },
-    { type: 'print', copies: 3 },
+    { type: 'print', copies: 3, file: 'C:\\dslrBooth\\100%.jpg' },
     { type: 'session' },
-    { type: 'print', copies: 1 },
+    { type: 'print', copies: 1, file: 'a.jpg' },
   ]);
 });
 

@@ -9,12 +9,16 @@ import { z } from 'zod';
 import { getErrorMessage } from '../errors';
 import type { ActivityEvent, BoothActivity } from './boothActivity';
 import { copiesSchema, MAX_COPIES } from './copiesSchema';
+import { printedFileSchema } from './printedFileSchema';
 import { TriggerTranslator } from './triggerTranslator';
 
 const ROOT_PATH = '/booth';
 const TRIGGER_PATH = '/trigger';
 
-const printRequestSchema = z.strictObject({ copies: copiesSchema.default(1) });
+const printRequestSchema = z.strictObject({
+  copies: copiesSchema.default(1),
+  file: printedFileSchema,
+});
 
 export function getLocalApiUrls(
   serverUrl: string,
@@ -54,8 +58,8 @@ export function createLocalApi(key: string, activity: BoothActivity): Router {
     '/print': (request, response) => {
       const parameters = { ...request.query, ...request.body };
       const { data } = printRequestSchema.safeParse(parameters);
-      if (data) return acceptEvent(response, { type: 'print', copies: data.copies });
-      const expected = `The only parameter is copies, an integer from 1 to ${MAX_COPIES}`;
+      if (data) return acceptEvent(response, { type: 'print', ...data });
+      const expected = `The parameters are copies, an integer from 1 to ${MAX_COPIES}, and file, a name or path`;
       sendError(response, 400, `${expected}, received ${JSON.stringify(parameters)}`);
     },
   };

@@ -1,5 +1,6 @@
 import type { ActivityEvent } from './boothActivity';
 import { copiesSchema } from './copiesSchema';
+import { printedFileSchema } from './printedFileSchema';
 
 /** Turns the triggers of dslrBooth and LumaBooth into events. */
 export class TriggerTranslator {
@@ -18,7 +19,11 @@ export class TriggerTranslator {
         return { type: 'session' };
       case 'printing':
         // The software never retries, so a job with an unreadable number still counts.
-        return { type: 'print', copies: copiesSchema.catch(1).parse(parameters.param2) };
+        return {
+          type: 'print',
+          copies: copiesSchema.catch(1).parse(parameters.param2),
+          file: printedFileSchema.catch(undefined).parse(parameters.param1),
+        };
       default:
         return null;
     }

@@ -37,6 +37,7 @@ import { formatOptions, type ProgramOptions } from './options';
 
 const DEFAULT_SETUP_PORT = 27_615;
 const BROWSER_PROFILE_DIRECTORY_NAME = 'display-profile';
+const CLIP_DIRECTORY_NAME = 'clips';
 
 interface BoothEnvironment {
   platform: Platform;
@@ -84,6 +85,7 @@ export async function startBooth(
     displayMonitor,
     createServerClient: createHttpServerClient,
     storage,
+    clipDirectory: path.join(stateDirectory, CLIP_DIRECTORY_NAME),
     templateDirectory: await createFileStorage(templateDirectory),
     wallClock: systemClock,
     monotonicClock: uptimeClock,

@@ -3,7 +3,7 @@ import axios from 'axios';
 
 import { getErrorMessage } from '../errors';
 import { ServerError } from './serverError';
-import { serverUrlSchema } from './serverUrl';
+import { requireSecureUrl } from './serverUrl';
 
 const RESPONSE_TIMEOUT_MS = 10 * SECOND_MS;
 const DOWNLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
@@ -18,9 +18,7 @@ export async function downloadFile(
   maxByteCount: number,
   signal: AbortSignal,
 ): Promise<Uint8Array> {
-  const unsignedUrl = serverUrlSchema.safeParse(url).data;
-  if (!unsignedUrl) throw new ServerError('unexpectedResponse', 'url must be HTTPS or local');
-
+  const unsignedUrl = requireSecureUrl(url);
   const { data } = await axios
     .get<Buffer>(url, {
       responseType: 'arraybuffer',
@@ -40,5 +38,5 @@ export async function downloadFile(
 export async function downloadImage(url: string, signal: AbortSignal): Promise<Uint8Array> {
   const data = await downloadFile(url, IMAGE_MAX_BYTES, signal);
   if (JPEG_SIGNATURE.every((byte, index) => data[index] === byte)) return data;
-  throw new ServerError('unexpectedResponse', `GET ${serverUrlSchema.parse(url)} returned no JPEG`);
+  throw new ServerError('unexpectedResponse', `GET ${requireSecureUrl(url)} returned no JPEG`);
 }

@@ -5,6 +5,7 @@ import {
   pollResponseSchema,
   remoteTemplateSchema,
   SECOND_MS,
+  uploadResponseSchema,
   TEMPLATE_RENDER_MAX_BYTES,
   type BoothConfig,
   type CommandResultRequest,
@@ -15,16 +16,24 @@ import {
   type PairResponse,
   type PollRequest,
   type PollResponse,
+  type StatsRequest,
+  type UploadRequest,
+  type UploadResponse,
   type RemoteTemplate,
 } from '@boothline/domain';
 import { z } from 'zod';
 
 import { downloadFile, downloadImage } from './downloadImage';
 import { postJson } from './postJson';
+import { putFilePart, type UploadPart } from './putFilePart';
+import { requireSecureUrl } from './serverUrl';
 
 export const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 /** Pairing is the request most likely to meet a cold start of the function. */
 const PAIR_TIMEOUT_MS = 20 * SECOND_MS;
+/** Completing an upload reads the whole file, so its timeout grows by 1 s per megabyte. */
+const COMPLETION_TIMEOUT_MS = 20 * SECOND_MS;
+const COMPLETION_BYTES_PER_MS = 1000;
 
 export interface ServerConnection {
   serverUrl: string;
@@ -44,6 +53,14 @@ export interface ServerClient {
   fetchTemplate(templateId: string): Promise<RemoteTemplate>;
   /** Fetches a signed URL of `fetchTemplate`, without the token. */
   downloadTemplateFile(url: string): Promise<Uint8Array>;
+  beginUpload(request: UploadRequest): Promise<UploadResponse>;
+  /** Sends to a signed URL of the media store, without the token. */
+  putFilePart(filePath: string, part: UploadPart): Promise<void>;
+  completeUpload(
+    upload: { uploadId: string; completionUrl: string },
+    byteCount: number,
+  ): Promise<UploadResponse>;
+  sendStats(request: StatsRequest): Promise<unknown>;
   sendMessageReceipt(messageId: string, request: MessageReceiptRequest): Promise<unknown>;
   /** Fetches a signed URL of the media store, without the token. */
   downloadImage(url: string): Promise<Uint8Array>;
@@ -75,5 +92,17 @@ export const createHttpServerClient: ServerClientFactory = ({ serverUrl, agentTo
     sendMessageReceipt: (messageId, request) =>
       post(`/v1/messages/${messageId}/receipt`, request, z.object({})),
     downloadImage: (url) => downloadImage(url, signal),
+    beginUpload: (request) => post('/v1/uploads', request, uploadResponseSchema),
+    putFilePart: (filePath, part) => putFilePart(filePath, part, signal),
+    completeUpload: async ({ uploadId, completionUrl }, byteCount) =>
+      postJson({
+        url: requireSecureUrl(completionUrl),
+        agentToken,
+        body: { uploadId },
+        responseSchema: uploadResponseSchema,
+        timeoutMs: COMPLETION_TIMEOUT_MS + Math.ceil(byteCount / COMPLETION_BYTES_PER_MS),
+        signal,
+      }),
+    sendStats: (request) => post('/v1/stats', request, z.object({})),
   };
 };

@@ -2,6 +2,8 @@ import { BlockList, isIP } from 'node:net';
 
 import { z } from 'zod';
 
+import { ServerError } from './serverError';
+
 const LOCAL_ADDRESSES = new BlockList();
 LOCAL_ADDRESSES.addSubnet('127.0.0.0', 8);
 LOCAL_ADDRESSES.addSubnet('10.0.0.0', 8);
@@ -29,3 +31,10 @@ export const serverUrlSchema = z
   .transform((input) => new URL(input))
   .refine((url) => url.protocol === 'https:' || isLocalHost(url.hostname), INSECURE_URL_TEXT)
   .transform((url) => url.origin + url.pathname.replace(/\/+$/, ''));
+
+/** Returns a URL from the server without its query, which may hold a signature. */
+export function requireSecureUrl(url: string): string {
+  const unsignedUrl = serverUrlSchema.safeParse(url).data;
+  if (!unsignedUrl) throw new ServerError('unexpectedResponse', 'url must be HTTPS or local');
+  return unsignedUrl;
+}

@@ -5,7 +5,9 @@ import { CommandRunner } from '../commands/commandRunner';
 import { ConfigRefresher } from '../config/configRefresher';
 import { MessageReceiver } from '../messages/messageReceiver';
 import { TemplateReceiver } from '../templates/templateReceiver';
+import { uploadStats } from '../stats/uploadStats';
 import { sleep } from '../time/sleep';
+import { Uploader } from '../uploads/uploader';
 import type { SessionContext } from './sessionContext';
 import type { StatusReporter } from './statusReporter';
 
@@ -34,7 +36,7 @@ async function pollServer(
   }
 }
 
-/** Reports the booth's status and takes its config, commands and messages until the session ends. */
+/** Exchanges status, config, commands, messages, files and stats until the session ends. */
 export async function runSession(context: SessionContext, reporter: StatusReporter): Promise<void> {
   const configRefresher = new ConfigRefresher(context, reporter);
   const templateReceiver = new TemplateReceiver(context);
@@ -51,6 +53,8 @@ export async function runSession(context: SessionContext, reporter: StatusReport
       reporter.repeatHeartbeats(),
       configRefresher.refreshConfig(),
       pollServer(context, runner, receiver),
+      new Uploader(context).uploadFiles(),
+      uploadStats(context),
     ]);
   } catch (error) {
     if (!context.signal.aborted) throw error;

@@ -1,6 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { HEARTBEAT_INTERVAL_MS, type BoothState, type HeartbeatRequest } from '@boothline/domain';
+import {
+  HEARTBEAT_INTERVAL_MS,
+  SECOND_MS,
+  type BoothState,
+  type HeartbeatRequest,
+} from '@boothline/domain';
 
 import { readPrinterReport } from '../printer/readPrinterReport';
 import type { ServerClient } from '../server/serverClient';
@@ -15,11 +20,13 @@ const SEQUENCES_PER_SESSION = 1_000_000_000;
  * contend for the same Booth document and delay the command.
  */
 export const CHANGE_DEBOUNCE_MS = 20;
+/** A photo that uploads within this time causes no heartbeat. */
+export const UPLOAD_REPORT_DELAY_MS = 3 * SECOND_MS;
 
 /** The fields that only a heartbeat carries, unlike `state`. */
 type StatusDetails = Pick<
   HeartbeatRequest,
-  'printer' | 'templates' | 'screen' | 'isDisplayDown' | 'unlockedUntil'
+  'printer' | 'templates' | 'screen' | 'isDisplayDown' | 'unlockedUntil' | 'uploads'
 >;
 
 /** Sends a heartbeat at a fixed interval, and whenever its content changes. */
@@ -29,6 +36,7 @@ export class StatusReporter {
   private sentDetails: StatusDetails | null = null;
   /** Aborted to send the next heartbeat without waiting for the interval. */
   private intervalController = new AbortController();
+  private isUploadReportScheduled = false;
 
   constructor(private readonly context: SessionContext) {
     this.sequence = context.sessionNumber * SEQUENCES_PER_SESSION;
@@ -47,11 +55,13 @@ export class StatusReporter {
 
   /** Subscribes to changes, and resolves once the server has accepted the first heartbeat. */
   async start(): Promise<void> {
-    const { booth, printerSource, screen, displayMonitor, location, signal } = this.context;
+    const { booth, printerSource, screen, displayMonitor, location, uploadQueue, signal } =
+      this.context;
     const unsubscribers = [
       ...[booth, this.context.templates, printerSource, screen, displayMonitor].map((source) =>
         source?.onChange(() => void this.handleChange()),
       ),
+      uploadQueue.onChange(() => void this.handleUploadChange()),
       location.onChange(() => this.intervalController.abort()),
     ];
     signal.addEventListener('abort', () => {
@@ -83,6 +93,16 @@ export class StatusReporter {
     if (!areDetailsSent || !isStateSent) this.intervalController.abort();
   }
 
+  private async handleUploadChange(): Promise<void> {
+    if (this.isUploadReportScheduled) return;
+    const { uploadQueue, signal } = this.context;
+    this.isUploadReportScheduled = true;
+    await sleep(UPLOAD_REPORT_DELAY_MS, signal);
+    this.isUploadReportScheduled = false;
+    const isSent = isDeepStrictEqual(uploadQueue.getStatus(), this.sentDetails?.uploads);
+    if (!isSent) this.intervalController.abort();
+  }
+
   private async postHeartbeat(client: ServerClient): Promise<void> {
     const { boothId, location, serverClock } = this.context;
     this.sentDetails = await this.readDetails();
@@ -101,7 +121,7 @@ export class StatusReporter {
   }
 
   private async readDetails(): Promise<StatusDetails> {
-    const { screen, displayMonitor, lock } = this.context;
+    const { screen, displayMonitor, lock, uploadQueue } = this.context;
     const printer = await readPrinterReport(this.context);
     const unlockedUntil = lock.getUnlockedUntil();
     return {
@@ -110,6 +130,7 @@ export class StatusReporter {
       screen: screen.getSize(),
       isDisplayDown: displayMonitor?.isDown(),
       unlockedUntil: unlockedUntil === null ? undefined : new Date(unlockedUntil).toISOString(),
+      uploads: uploadQueue.getStatus(),
     };
   }
 }

@@ -14,6 +14,7 @@ import {
   getFormErrors,
   locationFormSchema,
   pairFormSchema,
+  photosFormSchema,
   printerFormSchema,
   rollFormSchema,
   settingsFormSchema,
@@ -63,6 +64,7 @@ export function createSetupApi(dependencies: SetupDependencies): Router {
       location: agent.location.getStatus(),
       template: agent.templates.getReport().current,
       overlayPath: dependencies.overlayPath,
+      uploads: agent.getUploadOverview(),
       localApi: dependencies.getLocalApiStatus(),
       displayStatus: dependencies.getDisplayStatus(),
     };
@@ -129,6 +131,11 @@ export function createSetupApi(dependencies: SetupDependencies): Router {
     .post('/roll', async (request, response) => {
       const { capacity, remainingPrints } = rollFormSchema.parse(request.body);
       await printerMonitor.loadRoll(capacity, remainingPrints);
+      response.json(await getStatus());
+    })
+    .post('/photos', async (request, response) => {
+      const { outputDirectories } = await photosFormSchema.parseAsync(request.body);
+      await agent.setOutputDirectories(outputDirectories);
       response.json(await getStatus());
     })
     .post('/location', async (request, response) => {

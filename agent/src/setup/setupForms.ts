@@ -15,6 +15,7 @@ import { printerChoiceSchema } from '../printer/printerChoice';
 import { ServerError, type ServerErrorCode } from '../server/serverError';
 import { serverUrlSchema } from '../server/serverUrl';
 import { executablePathSchema } from '../software/executablePath';
+import { outputDirectoriesSchema } from '../uploads/outputDirectoriesSchema';
 import type { FormErrors } from './setupProtocol';
 
 const MAX_ROLL_CAPACITY = 5000;
@@ -61,6 +62,8 @@ export const rollFormSchema = z
     path: ['remainingPrints'],
     message: REMAINING_TEXT,
   });
+
+export const photosFormSchema = z.object({ outputDirectories: outputDirectoriesSchema });
 
 export const locationFormSchema = z.object({
   coordinates: z.string().transform((text, context) => {

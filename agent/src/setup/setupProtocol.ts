@@ -5,6 +5,7 @@ import type { AgentStatus } from '../createAgent';
 import type { DisplayWindowStatus } from '../display/displayWindow';
 import type { LocationStatus } from '../location/locationTracker';
 import type { PrinterOverview } from '../printer/printerMonitor';
+import type { UploadOverview } from '../uploads/openUploadServices';
 import type { SetupRestriction } from './setupAccess';
 
 export interface LocalApiStatus {
@@ -25,6 +26,7 @@ export interface SetupStatus extends AgentStatus {
   isKeepingAwake: boolean;
   printer: PrinterOverview;
   location: LocationStatus;
+  uploads: UploadOverview;
   template: TemplateSummary | null;
   overlayPath: string;
   localApi: LocalApiStatus;

@@ -1,4 +1,4 @@
-import { mkdir, readdir, readFile, rename, rm } from 'node:fs/promises';
+import { appendFile, mkdir, readdir, readFile, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 
 import pLimit, { type LimitFunction } from 'p-limit';
@@ -17,6 +17,10 @@ const LOCKED_FILE_RETRY_OPTIONS: RetryOptions = {
   shouldRetry: ({ error }) => ['EPERM', 'EBUSY', 'EACCES'].includes(getErrorCode(error) ?? ''),
 };
 
+export function retryWhileLocked<Result>(operation: () => Promise<Result>): Promise<Result> {
+  return pRetry(operation, LOCKED_FILE_RETRY_OPTIONS);
+}
+
 export interface WriteOptions {
   /** Every write survives a crash of the agent. A durable one also survives a power cut. */
   isDurable: boolean;
@@ -29,6 +33,8 @@ export interface Storage {
   readBytes(fileName: string): Promise<Uint8Array | null>;
   /** Replaces the file atomically. Writes and removals of one file complete in call order. */
   write(fileName: string, content: string | Uint8Array, options: WriteOptions): Promise<void>;
+  /** Creates the file if it does not exist. A crash can leave a part of `text` written. */
+  append(fileName: string, text: string): Promise<void>;
   rename(fileName: string, newFileName: string): Promise<void>;
   /** Does nothing if the file does not exist. */
   remove(fileName: string): Promise<void>;
@@ -58,20 +64,20 @@ export async function createFileStorage(directory: string): Promise<Storage> {
     readBytes,
     write: (fileName, content, { isDurable }) =>
       getWriteQueue(fileName)(() =>
-        pRetry(
-          () =>
-            writeFileAtomic(getPath(fileName), Buffer.from(content), {
-              mode: OWNER_ONLY_FILE_MODE,
-              fsync: isDurable,
-            }),
-          LOCKED_FILE_RETRY_OPTIONS,
+        retryWhileLocked(() =>
+          writeFileAtomic(getPath(fileName), Buffer.from(content), {
+            mode: OWNER_ONLY_FILE_MODE,
+            fsync: isDurable,
+          }),
         ),
+      ),
+    append: (fileName, text) =>
+      getWriteQueue(fileName)(() =>
+        retryWhileLocked(() => appendFile(getPath(fileName), text, { mode: OWNER_ONLY_FILE_MODE })),
       ),
     rename: (fileName, newFileName) => rename(getPath(fileName), getPath(newFileName)),
     remove: (fileName) =>
-      getWriteQueue(fileName)(() =>
-        pRetry(() => rm(getPath(fileName), { force: true }), LOCKED_FILE_RETRY_OPTIONS),
-      ),
+      getWriteQueue(fileName)(() => retryWhileLocked(() => rm(getPath(fileName), { force: true }))),
     listFileNames: () => readdir(directory),
   };
 }

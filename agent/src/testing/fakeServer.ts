@@ -10,12 +10,14 @@ import {
   type MessageReceiptRequest,
   type PairRequest,
   type PollRequest,
+  type StatsRequest,
 } from '@boothline/domain';
 
 import type { ServerClient, ServerClientFactory } from '../server/serverClient';
 import { ServerError, type ServerErrorCode } from '../server/serverError';
 import { FakeTemplateServer } from '../templates/testing/fakeTemplateServer';
 import { sleep } from '../time/sleep';
+import { FakeAlbum } from './fakeAlbum';
 
 const SERVER_EPOCH = Date.parse('2027-06-12T18:00:00Z');
 
@@ -26,6 +28,8 @@ export class FakeServer {
   readonly polls: PollRequest[] = [];
   readonly results: (CommandResultRequest & { id: string })[] = [];
   readonly receipts: (MessageReceiptRequest & { id: string })[] = [];
+  readonly statsRequests: StatsRequest[] = [];
+  readonly album = new FakeAlbum();
   config: Omit<BoothConfig, 'serverTime'> = {
     name: 'Mirror 1',
     counterVisible: true,
@@ -36,8 +40,11 @@ export class FakeServer {
     shutdownPinHash: null,
     staffPinHash: null,
     events: [],
+    albumEvents: [],
   };
   readonly templates = new FakeTemplateServer();
+  /** The booth that the next pairing yields. */
+  boothId = 'booth1';
   configRequestCount = 0;
   /** How long each method takes to answer, where it supports a delay. */
   delaysMs: Partial<Record<'sendHeartbeat' | 'fetchConfig' | 'downloadImage', number>> = {};
@@ -84,7 +91,7 @@ export class FakeServer {
     pair: async (request) => {
       this.pairRequests.push(request);
       this.throwIfFailing('pair');
-      return { boothId: 'booth1', agentToken: 'secretToken' };
+      return { boothId: this.boothId, agentToken: 'secretToken' };
     },
     sendHeartbeat: async (request) => {
       this.heartbeats.push(request);
@@ -139,6 +146,24 @@ export class FakeServer {
       if (this.delaysMs.downloadImage) await sleep(this.delaysMs.downloadImage, signal);
       this.throwIfFailing('downloadImage');
       return Buffer.from(url);
+    },
+    beginUpload: async (request) => {
+      this.throwIfFailing('beginUpload');
+      return this.album.beginUpload(request);
+    },
+    putFilePart: async (filePath, part) => {
+      this.throwIfFailing('putFilePart');
+      await this.album.putFilePart(filePath, part, signal);
+    },
+    completeUpload: async ({ uploadId }) => {
+      const response = this.album.completeUpload(uploadId);
+      this.throwIfFailing('completeUpload');
+      return response;
+    },
+    sendStats: async (request) => {
+      this.throwIfFailing('sendStats');
+      this.statsRequests.push(request);
+      return {};
     },
   });
 

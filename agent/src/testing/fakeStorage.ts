@@ -18,6 +18,10 @@ export class FakeStorage implements Storage {
     this.files.set(fileName, content);
   }
 
+  append(fileName: string, text: string) {
+    return this.write(fileName, `${this.files.get(fileName) ?? ''}${text}`);
+  }
+
   async rename(fileName: string, newFileName: string) {
     this.files.set(newFileName, this.files.get(fileName)!);
     this.files.delete(fileName);

@@ -44,6 +44,9 @@ function createBoothCard(boothId) {
     const controls = { [input.name]: readInput(input) };
     submitForm(card, () => requestJson(`booths/${boothId}`, 'PATCH', controls));
   });
+  card.elements.guestSession.addEventListener('click', () =>
+    submitForm(card, () => requestJson(`booths/${boothId}/guest-sessions`, 'POST', {})),
+  );
   return boothList.appendChild(card);
 }
 
@@ -60,11 +63,12 @@ function renderBooth(booth) {
   displayLink.href = booth.displayUrl ?? '';
 
   const values = { ...booth, ...printer };
-  for (const input of card.elements) {
+  for (const input of card.querySelectorAll('input, select')) {
     if (input.type === 'checkbox') input.checked = values[input.name];
     else if (input !== document.activeElement) input.value = values[input.name] ?? '';
   }
   card.elements.isSoftwareRunning.disabled = !booth.isPoweredOn;
+  card.elements.guestSession.disabled = !booth.isPoweredOn;
 }
 
 function renderBooths(booths) {

@@ -77,6 +77,7 @@
             </select>
           </label>
         </div>
+        <button type="button" name="guestSession">Guest session</button>
         <a class="display-link" target="_blank" rel="noreferrer">Open the booth’s display</a>
         <p class="notice danger" role="alert" hidden></p>
       </form>

@@ -111,3 +111,33 @@ legend {
   flex: none;
   width: 96px;
 }
+.file-list {
+  display: grid;
+  gap: 8px;
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+.file-list:empty {
+  display: none;
+}
+.file-list li {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+}
+.file-list li > :first-child {
+  overflow-wrap: anywhere;
+}
+.file-list li > :last-child {
+  flex: none;
+}
+#directory-list li {
+  padding: 10px 12px 10px 16px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+}
+#refused-files {
+  margin-top: 8px;
+}

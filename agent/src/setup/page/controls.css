@@ -13,6 +13,7 @@ h3 {
 }
 input,
 select,
+textarea,
 button {
   min-height: 48px;
   border: 1px solid transparent;
@@ -23,21 +24,27 @@ button {
   outline-offset: 1px;
 }
 input,
-select {
+select,
+textarea {
   width: 100%;
   padding: 0 16px;
   border-radius: 12px;
   background: var(--muted);
   color: var(--text);
 }
+textarea {
+  padding-block: 12px;
+  field-sizing: content;
+  resize: vertical;
+}
 select {
   /* Moves the native arrow in from the edge. */
   border-right-width: 12px;
 }
-input::placeholder {
+::placeholder {
   color: var(--muted-text);
 }
-input[aria-invalid='true'] {
+:is(input, textarea)[aria-invalid='true'] {
   border-color: var(--danger);
   outline-color: var(--danger);
 }

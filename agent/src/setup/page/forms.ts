@@ -5,7 +5,7 @@ function showErrors(form: HTMLFormElement, errors: FormErrors): void {
   for (const element of form.querySelectorAll<HTMLElement>('[data-error]')) {
     element.textContent = errors[element.dataset.error ?? ''] ?? '';
   }
-  for (const input of form.querySelectorAll('input')) {
+  for (const input of form.querySelectorAll<HTMLInputElement>('input, textarea')) {
     input.setAttribute('aria-invalid', String(input.name in errors));
   }
   form.querySelector<HTMLElement>('[aria-invalid=true]')?.focus();

@@ -152,6 +152,39 @@
           </div>
         </form>
 
+        <form id="photos-form" class="card" autocomplete="off" spellcheck="false" novalidate>
+          <div class="title-row">
+            <h2>Photos</h2>
+            <span id="upload-state" class="badge" role="status"></span>
+          </div>
+          <p id="upload-summary" class="hint"></p>
+          <div id="refusal-warning" class="notice" hidden>
+            <strong id="refusal-title"></strong>
+            <ul id="refused-files" class="file-list"></ul>
+          </div>
+          <ul id="directory-list" class="file-list"></ul>
+          <div class="field">
+            <label for="output-directories">Photo folders</label>
+            <textarea
+              id="output-directories"
+              name="outputDirectories"
+              rows="2"
+              placeholder="For example, C:\dslrBooth"
+              aria-describedby="output-directories-error output-directories-hint"
+            ></textarea>
+            <p id="output-directories-error" class="error" data-error="outputDirectories"></p>
+            <p id="output-directories-hint" class="hint">
+              Where the booth software saves finished photos, one folder per line. For dslrBooth,
+              C:\dslrBooth covers the Prints and Singles of every event. Boothline never changes or
+              deletes these files.
+            </p>
+          </div>
+          <p class="error" data-error="form" role="alert"></p>
+          <div class="actions">
+            <button type="submit">Save folders</button> <span class="saved" role="status"></span>
+          </div>
+        </form>
+
         <form id="printer-form" class="card" autocomplete="off" spellcheck="false" novalidate>
           <div class="title-row">
             <h2>Printer</h2>
@@ -304,7 +337,8 @@
               </button>
             </div>
             <p id="base-url-hint" class="hint">
-              Add /view, /session or /print?copies=2. Keep both addresses to yourself.
+              Add /view, /session or /print?copies=2&amp;file=photo.jpg. Keep both addresses to
+              yourself.
             </p>
           </div>
         </div>

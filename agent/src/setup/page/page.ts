@@ -22,6 +22,9 @@ const FORM_FILLERS: Record<string, (status: SetupStatus) => void> = {
     getInput('program').value = softwarePath ?? '';
     getInput('autostart').checked = isAutostartEnabled;
   },
+  photos({ uploads }) {
+    getInput('output-directories').value = uploads.directories.map(({ path }) => path).join('\n');
+  },
   printer({ printer }) {
     for (const input of document.querySelectorAll<HTMLInputElement>('[name=sourceId]')) {
       input.checked = input.value === printer.choice.sourceId;

@@ -6,6 +6,7 @@ import { renderLocalApi } from './localApiCard';
 import { renderLocation } from './renderLocation';
 import { renderPrinter } from './renderPrinter';
 import { renderTemplate } from './renderTemplate';
+import { renderUploads } from './renderUploads';
 
 export const AGENT_UNREACHABLE_TEXT = 'Boothline is not running on this PC. Open it again.';
 
@@ -59,6 +60,7 @@ export function renderStatus(status: SetupStatus): void {
   setVisible('sleep-warning', !status.isKeepingAwake);
   setVisible('display-warning', status.displayStatus in DISPLAY_WARNINGS);
   setText('display-warning-text', DISPLAY_WARNINGS[status.displayStatus] ?? '');
+  renderUploads(status.uploads);
   renderPrinter(status.printer);
   renderTemplate(status);
   renderLocalApi(status.localApi);

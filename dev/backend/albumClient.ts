@@ -72,6 +72,10 @@ export async function createSharedAlbum(
     timeZone: 'Europe/London',
     boothIds: [boothId],
     albumEnabled: true,
+    customerPhone: null,
+    address: null,
+    notes: null,
+    templateId: null,
     ...eventFields,
   });
   const sharing = { eventId, shareEnabled: true, expiresAt: null };

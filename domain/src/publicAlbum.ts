@@ -7,7 +7,8 @@ export const PUBLIC_PAGE_SIZE = 60;
 /** Everything that a visitor with the link learns about the event. */
 export interface AlbumSummary {
   eventName: string;
-  operatorName: string;
+  /** Null until the operator has named their company. */
+  operatorName: string | null;
   startsAt: number;
   timeZone: string;
   photoCount: number;

@@ -6,6 +6,7 @@ import JSZip from 'jszip';
 
 import { createSharedAlbum } from '../../dev/backend/albumClient';
 import { createTestJpeg, readSampleClip } from '../../dev/testing/testMedia';
+import { AppDriver } from '../support/appDriver';
 import { expect, test } from '../support/fixtures';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -46,7 +47,11 @@ test('a guest views and downloads an album', async ({ page, backend, owner }, te
     await expectLoadedImage(page.getByRole('img', { name: /^Photo taken/ }).first());
     // PhotoSwipe binds its keys when the opening animation ends.
     await expect(page.getByRole('dialog')).toBeFocused();
+    await new AppDriver(page, backend, backend.url).swipe(-280);
+    await expect(page.getByText('2 of 3')).toBeVisible();
     await page.keyboard.press('ArrowRight');
+    await expect(page.getByText('3 of 3')).toBeVisible();
+    await page.keyboard.press('ArrowLeft');
     await expect(page.getByText('2 of 3')).toBeVisible();
     const original = await downloadFile(
       page,
@@ -54,6 +59,8 @@ test('a guest views and downloads an album', async ({ page, backend, owner }, te
     );
     expect(original.name).toMatch(/^Zoë-李-b-Wedding-b_[\d_-]{19}_\w{6}\.jpg$/);
     expect(original.bytes).toEqual(photos[1]);
+    await getButton(page, 'Zoom').tap();
+    await expect(page.getByRole('dialog')).toHaveClass(/zoomed-in/);
     await page.goBack();
     await expect(getTiles(page).nth(1)).toBeFocused();
   });
@@ -81,6 +88,7 @@ test('a guest views and downloads an album', async ({ page, backend, owner }, te
     await page.unroute('**/clips/*/original');
 
     const { name, bytes } = await downloadFile(page, getButton(page, 'Try again'));
+    // For inspection with another ZIP reader.
     await writeFile(testInfo.outputPath('album.zip'), bytes);
     expect(name).toBe('Zoë-李-b-Wedding-b.zip');
     const entries = Object.values((await JSZip.loadAsync(bytes, { checkCRC32: true })).files);
@@ -105,6 +113,17 @@ test('an open album follows its event and its link', async ({ page, backend, own
     await page.clock.fastForward(15_000);
     await expect(page.getByText('150 photos')).toBeVisible();
     await expectLoadedImage(getTiles(page).first().locator('img'));
+  });
+
+  await test.step('the lightbox continues into the next page, and returns to its last photo', async () => {
+    await getTiles(page).first().tap();
+    await expect(async () => {
+      for (let count = 0; count < 10; count++) await page.keyboard.press('ArrowRight');
+      await expect(page.getByText(/^(6[1-9]|7\d) of 150/)).toBeVisible({ timeout: 1 });
+    }).toPass({ intervals: [0] });
+    await page.keyboard.press('Escape');
+    await expect(page.locator('button:focus')).toBeInViewport();
+    expect(await page.evaluate(() => scrollY)).toBeGreaterThan(4000);
   });
 
   await test.step('scrolling loads each page and keeps few tiles', async () => {

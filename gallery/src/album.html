@@ -10,7 +10,7 @@
     <link rel="icon" href="/assets/icon.svg" />
     <link rel="stylesheet" href="/assets/styles.css" />
     <meta property="og:title" content="{{title}}" />
-    <meta property="og:description" content="Photos by {{operatorName}}" />
+    <meta property="og:description" content="{{credit}}" />
     <link
       rel="preload"
       href="/assets/playfair-display-latin-wght-normal.woff2"
@@ -23,8 +23,8 @@
     <div id="page">
       <header id="cover" class="cover">
         <div class="cover-text">
-          <p class="cover-operator">Photos by <bdi>{{operatorName}}</bdi></p>
-          <h1 dir="auto">{{title}}</h1>
+          <p class="cover-operator">{{credit}}</p>
+          <h1 id="title" dir="auto">{{title}}</h1>
           <p id="cover-details" class="cover-details"></p>
         </div>
         <p id="live-badge" class="live-badge" hidden>Live</p>
@@ -45,7 +45,7 @@
         <section id="clips" role="tabpanel" aria-labelledby="clips-tab" hidden></section>
       </main>
       <footer>
-        <p>Photos by <bdi>{{operatorName}}</bdi></p>
+        <p>{{credit}}</p>
         <p>Anyone with this link can see the album.</p>
       </footer>
     </div>

@@ -4,7 +4,13 @@ import { getMediaUrl } from './albumApi';
 import { createElement, getElement } from './dom';
 import { formatCount, formatDate } from './format';
 
+const LONG_NAME_LENGTH = 32;
+
 export function renderCoverText(summary: AlbumSummary): void {
+  const title = getElement('title');
+  title.textContent = summary.eventName;
+  title.classList.toggle('long', summary.eventName.length > LONG_NAME_LENGTH);
+
   const details = [formatDate(summary.startsAt, summary.timeZone)];
   if (summary.photoCount > 0) details.push(formatCount(summary.photoCount, 'photo'));
   if (summary.clipCount > 0) details.push(formatCount(summary.clipCount, 'message'));

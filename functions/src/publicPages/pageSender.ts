@@ -35,9 +35,10 @@ export class PageSender {
   constructor(private readonly dependencies: Dependencies) {}
 
   async sendAlbum(response: Response, data: InitialAlbumData): Promise<void> {
+    const { eventName, operatorName } = data.summary;
     const values: Record<string, string> = {
-      title: escapeHtml(data.summary.eventName),
-      operatorName: escapeHtml(data.summary.operatorName),
+      title: escapeHtml(eventName),
+      credit: operatorName === null ? '' : escapeHtml(`Photos by ${operatorName}`),
       // No `<` remains, so that no text can end the script element which holds the JSON.
       data: JSON.stringify(data).replaceAll('<', '\\u003c'),
     };

@@ -16,6 +16,11 @@ const OPTIONS: PhotoSwipeOptions = {
   bgOpacity: 1,
   wheelToZoom: true,
   returnFocus: false,
+  // A large screen has room to keep the photo clear of the controls.
+  paddingFn: ({ x, y }) => {
+    const margin = x >= 860 && y >= 600 ? 76 : 0;
+    return { top: margin, bottom: margin / 2, left: margin, right: margin };
+  },
   // Slides have the size of the original but show its preview, so zoom is relative to the screen.
   secondaryZoomLevel: ({ fit }) => fit * 2.5,
   maxZoomLevel: ({ fit }) => fit * 4,

@@ -66,11 +66,13 @@ small {
 }
 
 html {
-  scrollbar-gutter: stable;
   background: var(--background);
 }
-html:has(dialog[open]) {
-  overflow: hidden;
+/* With a mouse, hiding the scrollbar would resize the grid behind the dialog. */
+@media (pointer: coarse) {
+  html:has(dialog[open]) {
+    overflow: hidden;
+  }
 }
 
 body {

@@ -53,6 +53,10 @@
   text-align: left;
   text-wrap: balance;
 }
+.cover h1.long {
+  font-size: clamp(1.625rem, 1rem + 3vw, 3.25rem);
+  line-height: 1.15;
+}
 .cover-operator {
   font-size: 0.75rem;
   font-weight: 600;

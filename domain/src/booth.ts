@@ -55,6 +55,10 @@ export interface Booth<Time = number> {
   uploads?: UploadStatus;
   /** Absent until the agent has reported it. */
   templates?: BoothTemplates;
+  /** Free space where photos are saved, rounded down. Absent until the agent has reported it. */
+  freeDiskBytes?: number;
+  /** The booth has every change to its settings and events up to this time. */
+  configReceivedAt?: Time;
   pairedAt: Time;
   /** Identifies the `createPairingCode` call whose code paired this booth last. */
   pairingId: string;

@@ -32,6 +32,8 @@ export interface Event<Time = number> extends Interval<Time> {
   /** When `templateId` was last set to a template. */
   templateAssignedAt?: Time;
   albumEnabled: boolean;
+  /** When the times or the booths last changed. Compare it with a booth's `configReceivedAt`. */
+  scheduledAt?: Time;
 }
 
 /** Whether this runtime knows the zone. A phone's zone table may be older than the server's. */

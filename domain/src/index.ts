@@ -26,6 +26,7 @@ export * from './pin';
 export * from './printer';
 export * from './printerErrors';
 export * from './publicAlbum';
+export * from './readiness';
 export * from './stats';
 export * from './team';
 export * from './templates';

@@ -14,11 +14,13 @@ import type { MessageColor } from '../theme/palette';
 import { accountErrorStrings, accountStrings } from './account';
 import { albumErrorStrings, albumStrings } from './albums';
 import { templateErrorStrings, templateStrings } from './templates';
+import { eventNightStrings } from './eventNight';
 
 /** Every text that the app shows, grouped by screen. */
 export const strings = {
   ...albumStrings,
   ...templateStrings,
+  ...eventNightStrings,
 
   common: {
     appName: 'Boothline',
@@ -471,7 +473,6 @@ export const strings = {
     boothCount: (count: number): string => `${count} booths`,
     noBooth: 'No booth',
     noBoothDetail: 'Its booth was deleted from the fleet',
-    scheduleQueued: 'Hasn’t received its latest schedule yet',
     details: 'Customer and venue',
     sections: { gallery: 'Gallery', guestbook: 'Guestbook', stats: 'Stats', details: 'Details' },
     customer: 'Customer',

@@ -19,6 +19,7 @@ import { AlbumLinkScreen } from '../screens/albums/AlbumLinkScreen';
 import { AlertSettingsScreen } from '../screens/alerts/AlertSettingsScreen';
 import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { MutedBoothsScreen } from '../screens/alerts/MutedBoothsScreen';
+import { ActivityScreen } from '../screens/booths/ActivityScreen';
 import { AddBoothScreen } from '../screens/booths/AddBoothScreen';
 import { BoothDetailScreen } from '../screens/booths/BoothDetailScreen';
 import { CounterScreen } from '../screens/booths/CounterScreen';
@@ -26,6 +27,8 @@ import { EditBoothScreen } from '../screens/booths/EditBoothScreen';
 import { LockScreen } from '../screens/booths/LockScreen';
 import { MessagesScreen } from '../screens/booths/MessagesScreen';
 import { PinScreen } from '../screens/booths/PinScreen';
+import { BulkCommandScreen } from '../screens/bulk/BulkCommandScreen';
+import { BulkMessageScreen } from '../screens/bulk/BulkMessageScreen';
 import { EventDetailScreen } from '../screens/events/EventDetailScreen';
 import {
   AddEventScreen,
@@ -89,6 +92,25 @@ export function RootNavigator(): ReactElement {
           options={{ headerShown: false, title: strings.fleet.title }}
         />
         <Stack.Screen name="BoothDetail" component={BoothDetailScreen} />
+        <Stack.Screen
+          name="Activity"
+          component={ActivityScreen}
+          options={{ title: strings.activity.title }}
+        />
+        <Stack.Screen
+          name="BulkCommand"
+          component={BulkCommandScreen}
+          options={({ route }) => ({
+            title: strings.bulk.commandTitle(route.params.boothIds.length),
+          })}
+        />
+        <Stack.Screen
+          name="BulkMessage"
+          component={BulkMessageScreen}
+          options={({ route }) => ({
+            title: strings.bulk.messageTitle(route.params.boothIds.length),
+          })}
+        />
         <Stack.Screen
           name="Account"
           component={AccountScreen}

@@ -30,9 +30,12 @@ export type RootStackParamList = {
   TemplateGenerator: undefined;
   TemplateEditor: { templateId: string };
   RenameTemplate: { templateId: string };
-  /** With `boothId`, that booth starts chosen. */
-  SendTemplate: { templateId: string; boothId?: string };
+  /** The booths of `boothIds` start chosen. */
+  SendTemplate: { templateId: string; boothIds?: string[] };
   TemplatesSent: { boothId: string };
+  Activity: { boothId: string };
+  BulkCommand: { boothIds: string[] };
+  BulkMessage: { boothIds: string[] };
   BoothGroup: { boothIds: string[] };
   Alerts: undefined;
   AlertSettings: undefined;

@@ -1,11 +1,13 @@
 import { type Clock, systemClock } from '@boothline/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { type ActivityService, createActivityService } from './activity/activityService';
 import { type AlbumService, createAlbumService } from './albums/albumService';
 import type { MediaSharing } from './albums/mediaSharing';
 import { type AlertService, createAlertService } from './alerts/alertService';
 import { type AuthService, createAuthService } from './auth/authService';
 import { type BoothService, createBoothService } from './booths/boothService';
+import { type BulkService, createBulkService } from './bulk/bulkService';
 import { type CommandService, createCommandService } from './commands/commandService';
 import { type ConnectionService, createConnectionService } from './connection/connectionService';
 import { createDeviceMonitor, type DeviceMonitor } from './connection/deviceMonitor';
@@ -47,10 +49,12 @@ export interface PhoneAdapters {
 
 /** Everything that the app needs from outside: the backend and the phone. */
 export interface Services extends PhoneAdapters {
+  activity: ActivityService;
   albums: AlbumService;
   alerts: AlertService;
   auth: AuthService;
   booths: BoothService;
+  bulk: BulkService;
   commands: CommandService;
   connection: ConnectionService;
   events: EventService;
@@ -70,10 +74,12 @@ export interface Services extends PhoneAdapters {
 export function createServices(firebase: FirebaseClient, adapters: PhoneAdapters): Services {
   return {
     ...adapters,
+    activity: createActivityService(firebase),
     albums: createAlbumService(firebase),
     alerts: createAlertService(firebase),
     auth: createAuthService(firebase),
     booths: createBoothService(firebase),
+    bulk: createBulkService(firebase),
     commands: createCommandService(firebase),
     connection: createConnectionService(firebase),
     events: createEventService(firebase),

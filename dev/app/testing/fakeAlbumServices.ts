@@ -85,6 +85,7 @@ export function createFakeAlbumServices(
       subscribeToBuckets: jest.fn((_orgId, _filter, observer) =>
         sources.statBuckets.subscribe(observer),
       ),
+      getRecentBuckets: jest.fn(async () => []),
       subscribeToStartedEvents: (_orgId, _now, observer) => events.subscribe(observer),
     },
     mediaSharing: {

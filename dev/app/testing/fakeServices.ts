@@ -22,6 +22,7 @@ import { FakeMapSurface } from '../FakeMapSurface';
 import { FakePushDevice } from '../fakePushDevice';
 import { createFakeAlbumServices, type FakeAlbumOptions } from './fakeAlbumServices';
 import { createFakeAccountServices, type FakeAccountOptions } from './fakeAccountServices';
+import { createFakeEventNightServices } from './fakeEventNightServices';
 import { FakeSource } from './fakeSource';
 import { createFakeTemplateServices } from './fakeTemplateServices';
 
@@ -78,9 +79,11 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
 
   const albumFakes = createFakeAlbumServices(options, sources.events);
   const templateFakes = createFakeTemplateServices(options.templates);
+  const eventNightFakes = createFakeEventNightServices(sources.alerts);
   const pushDevice = new FakePushDevice();
   const services: Services = {
     ...albumFakes.services,
+    ...eventNightFakes.services,
     ...templateFakes.services,
     pushDevice,
     pushRegistration: { register: jest.fn(async () => {}), unregister: jest.fn(async () => {}) },
@@ -212,6 +215,7 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
   return {
     services: jest.mocked(services),
     sources,
+    eventNightSources: eventNightFakes.sources,
     albumSources: albumFakes.sources,
     templateSources: templateFakes.sources,
     files: templateFakes.files,

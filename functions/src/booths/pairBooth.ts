@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_COUNTER_LABEL, type PairRequest, type PairResponse } from '@boothline/domain';
-import { Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { deriveAgentToken } from '../agentApi/agentToken';
 import { clearOfflineAlerts } from '../alerts/offlineAlerts';
@@ -74,7 +74,11 @@ async function redeemPairingCode(
     if (!booth.exists) {
       throw new AgentError('pairingCodeNotFound', 'code belongs to a deleted booth');
     }
-    batch.update(refs.booth, pairedFields, requireUnchanged(booth));
+    batch.update(
+      refs.booth,
+      { ...pairedFields, configReceivedAt: FieldValue.delete() },
+      requireUnchanged(booth),
+    );
     await clearOfflineAlerts(batch, refs, booth.data(), now);
     await cancelUnfinishedCommands(batch, refs, now);
     // The status of an earlier refresh describes the previous PC.

@@ -28,6 +28,16 @@ function getStateReport(
   return { state: BOOTH_STATE_AFTER_COMMAND[command.type], sequence };
 }
 
+/** A refresh fetches the config after it was created, and so includes every change up to then. */
+function isConfigReceived(
+  booth: StoredBooth | undefined,
+  { type, createdAt }: StoredCommand,
+  { status }: CommandResultRequest,
+): boolean {
+  const isNewer = !booth?.configReceivedAt || createdAt > booth.configReceivedAt;
+  return type === 'lockRefresh' && status === 'done' && isNewer;
+}
+
 function getBoothUpdate(
   booth: StoredBooth | undefined,
   command: StoredCommand,
@@ -37,6 +47,7 @@ function getBoothUpdate(
   const report = getStateReport(command, result);
   return {
     ...(report && !isReportStale(booth, report) && getStateUpdate(report, now)),
+    ...(isConfigReceived(booth, command, result) && { configReceivedAt: command.createdAt }),
     // After a timeout, any `restartDeadline` belongs to a later Restart.
     ...(command.type === 'restart' && !command.timedOut && { restartDeadline: null }),
   };

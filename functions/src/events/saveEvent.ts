@@ -59,6 +59,17 @@ async function reserveBooth(
   batch.update(refs.booth, { eventRevision: FieldValue.increment(1) }, requireUnchanged(booth));
 }
 
+function hasScheduleChanged(
+  previous: Event<Timestamp> | undefined,
+  event: Event<Timestamp>,
+): boolean {
+  return (
+    !previous?.startsAt.isEqual(event.startsAt) ||
+    !previous.endsAt.isEqual(event.endsAt) ||
+    event.boothIds.some((boothId) => !previous.boothIds.includes(boothId))
+  );
+}
+
 async function writeEvent(
   dependencies: Dependencies,
   { orgId, userId }: Member,
@@ -77,8 +88,14 @@ async function writeEvent(
     event.boothIds.map((boothId) => reserveBooth(firestore, batch, boothId, write)),
   );
   const assignment = await assignEventTemplate(firestore, event, previous, clock.now());
-  if (previous) batch.update(snapshot.ref, { ...event, ...assignment }, requireUnchanged(snapshot));
-  else batch.create(snapshot.ref, { ...event, ...assignment });
+  const fields = {
+    ...event,
+    ...assignment,
+    // Equal to the `createdAt` of this batch's refreshes.
+    ...(hasScheduleChanged(previous, event) && { scheduledAt: FieldValue.serverTimestamp() }),
+  };
+  if (previous) batch.update(snapshot.ref, fields, requireUnchanged(snapshot));
+  else batch.create(snapshot.ref, fields);
   for (const boothId of new Set([...event.boothIds, ...(previous?.boothIds ?? [])])) {
     queueLockRefresh(firestore, batch, { orgId, boothId }, userId);
   }

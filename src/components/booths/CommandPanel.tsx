@@ -7,7 +7,7 @@ import {
   type StartPayload,
 } from '@boothline/domain';
 import { type ReactElement, useState } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useBoothCommands } from '../../hooks/useBoothCommands';
 import { useIsOffline } from '../../hooks/useConnection';
@@ -22,14 +22,8 @@ import { UnlockSheet } from '../lock/UnlockSheet';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Notice } from '../ui/Notice';
 import { CommandOutcome } from './CommandOutcome';
-import { COMMAND_STYLES, CommandTile, type CommandTileState } from './CommandTile';
+import { COMMAND_STYLES, CommandTiles, type CommandTileState } from './CommandTile';
 
-const TILE_PAIRS: ControlCommandType[][] = [
-  ['start', 'stop'],
-  ['restart', 'shutdown'],
-];
-/** Below this width, at the default text size, "Shutdown" does not fit one of four tiles. */
-const SINGLE_ROW_MIN_WIDTH = 375;
 const POWER_COMMANDS = ['restart', 'shutdown'] as const;
 
 function hasEffect(type: ControlCommandType, status: BoothStatus): boolean {
@@ -45,7 +39,6 @@ interface CommandPanelProps {
 
 /** The four command tiles, their confirmations, and how the latest command went. */
 export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
   const now = useServerNow();
   const isAppOffline = useIsOffline();
   const { latestCommand, error, sendCommand } = useBoothCommands(booth.id);
@@ -102,23 +95,9 @@ export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement
     return latestCommand && <CommandOutcome command={latestCommand} now={now} />;
   }
 
-  const isSingleRow = width / fontScale >= SINGLE_ROW_MIN_WIDTH;
   return (
     <View className="gap-3">
-      <View className={isSingleRow ? 'flex-row gap-2' : 'gap-2'}>
-        {TILE_PAIRS.map((pair) => (
-          <View key={pair.join()} className={`flex-row gap-2 ${isSingleRow ? 'flex-1' : ''}`}>
-            {pair.map((type) => (
-              <CommandTile
-                key={type}
-                type={type}
-                state={getTileState(type)}
-                onPress={() => handleTilePress(type)}
-              />
-            ))}
-          </View>
-        ))}
-      </View>
+      <CommandTiles getState={getTileState} onPress={handleTilePress} />
       {renderOutcome()}
       <UnlockNotice booth={booth} now={now} />
       <UnlockSheet

@@ -1,7 +1,7 @@
 import type { ControlCommandType } from '@boothline/domain';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { strings } from '../../locales/en';
 import { gradients } from '../../theme/palette';
@@ -16,6 +16,13 @@ export const COMMAND_STYLES = {
   shutdown: { icon: 'power', gradient: gradients.red },
 } satisfies Record<ControlCommandType, { icon: IconName; gradient: readonly string[] }>;
 
+const TILE_PAIRS: ControlCommandType[][] = [
+  ['start', 'stop'],
+  ['restart', 'shutdown'],
+];
+/** Below this width, at the default text size, "Shutdown" does not fit one of four tiles. */
+const SINGLE_ROW_MIN_WIDTH = 375;
+
 /** An `unreachable` tile looks disabled, but answers a tap with the reason. */
 export type CommandTileState = 'enabled' | 'inProgress' | 'unreachable' | 'disabled';
 
@@ -25,7 +32,7 @@ interface CommandTileProps {
   onPress(): void;
 }
 
-export function CommandTile({ type, state, onPress }: CommandTileProps): ReactElement {
+function CommandTile({ type, state, onPress }: CommandTileProps): ReactElement {
   const { icon, gradient } = COMMAND_STYLES[type];
   const isColored = state === 'enabled' || state === 'inProgress';
   const color = isColored ? 'onAction' : 'onMuted';
@@ -55,5 +62,32 @@ export function CommandTile({ type, state, onPress }: CommandTileProps): ReactEl
         {strings.commands.names[type]}
       </Text>
     </Pressable>
+  );
+}
+
+interface CommandTilesProps {
+  getState(type: ControlCommandType): CommandTileState;
+  onPress(type: ControlCommandType): void;
+}
+
+/** The four tiles, in one row or in two. */
+export function CommandTiles({ getState, onPress }: CommandTilesProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= SINGLE_ROW_MIN_WIDTH;
+  return (
+    <View className={isSingleRow ? 'flex-row gap-2' : 'gap-2'}>
+      {TILE_PAIRS.map((pair) => (
+        <View key={pair.join()} className={`flex-row gap-2 ${isSingleRow ? 'flex-1' : ''}`}>
+          {pair.map((type) => (
+            <CommandTile
+              key={type}
+              type={type}
+              state={getState(type)}
+              onPress={() => onPress(type)}
+            />
+          ))}
+        </View>
+      ))}
+    </View>
   );
 }

@@ -1,11 +1,17 @@
-import { containsTime, type Interval } from '@boothline/domain';
+import { containsTime, DAY_MS, type Event } from '@boothline/domain';
 import type { ReactElement } from 'react';
 
 import { strings } from '../../locales/en';
+import { EventReadinessBadge } from '../readiness/ReadinessBadge';
 import { Badge } from '../ui/Badge';
 
-/** "Live" or "Ended", and nothing for an event that has not begun. */
-export function EventBadge({ event, now }: { event: Interval; now: number }): ReactElement | null {
+/** Today's paper level says nothing about an event that is further away. */
+const READINESS_HORIZON_MS = 7 * DAY_MS;
+
+/** "Live" or "Ended", and the readiness of an event in the coming week. */
+export function EventBadge({ event, now }: { event: Event; now: number }): ReactElement | null {
   if (containsTime(event, now)) return <Badge label={strings.events.live} tone="success" />;
-  return now >= event.endsAt ? <Badge label={strings.events.ended} tone="neutral" /> : null;
+  if (now >= event.endsAt) return <Badge label={strings.events.ended} tone="neutral" />;
+  const isSoon = event.startsAt - now <= READINESS_HORIZON_MS;
+  return isSoon ? <EventReadinessBadge event={event} now={now} /> : null;
 }

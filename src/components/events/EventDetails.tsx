@@ -4,10 +4,12 @@ import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
-import { useBooth, useLatestRefresh } from '../../hooks/useBooth';
+import { useBooth } from '../../hooks/useBooth';
 import { useStatusTime } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import { STATUS_TONES, StatusBadge } from '../booths/BoothStatus';
+import { BulkLinks } from '../bulk/BulkActions';
+import { ReadinessSection } from '../readiness/ReadinessSection';
 import { ListGroup, ListRow } from '../ui/List';
 import { Text } from '../ui/Text';
 
@@ -21,7 +23,6 @@ function BoothRow({ boothId }: { boothId: string }): ReactElement | null {
   const navigation = useNavigation();
   const statusTime = useStatusTime();
   const { data: booth } = useBooth(boothId);
-  const refresh = useLatestRefresh(boothId);
   if (!booth) return null;
 
   const status = getBoothStatus(booth, statusTime);
@@ -30,7 +31,6 @@ function BoothRow({ boothId }: { boothId: string }): ReactElement | null {
       icon="camera"
       tone={STATUS_TONES[status]}
       title={booth.name}
-      detail={refresh && refresh.status !== 'done' ? strings.events.scheduleQueued : undefined}
       accessory={<StatusBadge status={status} />}
       onPress={() => navigation.navigate('BoothDetail', { boothId })}
     />
@@ -38,19 +38,30 @@ function BoothRow({ boothId }: { boothId: string }): ReactElement | null {
 }
 
 /** An event's booths, customer and notes. */
-export function EventDetails({ event }: { event: Event }): ReactElement {
+export function EventDetails({ event, now }: { event: Event; now: number }): ReactElement {
   const { boothIds, customerPhone, address, notes } = event;
   const text = strings.events;
+  const hasEnded = now >= event.endsAt;
   return (
     <>
-      <ListGroup title={text.booths}>
-        {boothIds.length === 0 && (
-          <ListRow icon="warning" tone="warning" title={text.noBooth} detail={text.noBoothDetail} />
-        )}
-        {boothIds.map((boothId) => (
-          <BoothRow key={boothId} boothId={boothId} />
-        ))}
-      </ListGroup>
+      {boothIds.length > 0 && !hasEnded ? (
+        <ReadinessSection event={event} now={now} />
+      ) : (
+        <ListGroup title={text.booths}>
+          {boothIds.length === 0 && (
+            <ListRow
+              icon="warning"
+              tone="warning"
+              title={text.noBooth}
+              detail={text.noBoothDetail}
+            />
+          )}
+          {boothIds.map((boothId) => (
+            <BoothRow key={boothId} boothId={boothId} />
+          ))}
+        </ListGroup>
+      )}
+      {boothIds.length > 1 && <BulkLinks boothIds={boothIds} />}
       <ListGroup title={text.details}>
         <ListRow icon="person" title={event.customerName} detail={text.customer} />
         {customerPhone !== null && (

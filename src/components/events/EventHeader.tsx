@@ -2,6 +2,7 @@ import type { Album, Event, StatCounts } from '@boothline/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
 import { formatConversion, formatCount } from '../../locales/format';
 import { formatDuration, formatEventDays, formatEventHours } from '../../locales/formatEvent';
@@ -11,6 +12,7 @@ import { WaitingUploads } from '../albums/UploadNotices';
 import { CARD_CLASS_NAME } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { EventBadge } from './EventBadge';
+import { canAddOvertime, OvertimeButtons } from './OvertimeButtons';
 
 interface EventHeaderProps {
   event: WithId<Event>;
@@ -47,6 +49,7 @@ function EventFigures({ album, total }: Pick<EventHeaderProps, 'album' | 'total'
 
 /** What Event Detail shows above every section. */
 export function EventHeader({ event, album, total, now }: EventHeaderProps): ReactElement {
+  const isOwner = useIsOwner();
   const hasStarted = event.startsAt <= now;
   return (
     <>
@@ -59,6 +62,7 @@ export function EventHeader({ event, album, total, now }: EventHeaderProps): Rea
         </View>
         <Text color="secondary">{`${formatEventDays(event)}, ${formatEventHours(event)} · ${formatDuration(event)}`}</Text>
       </View>
+      {isOwner && canAddOvertime(event, now) && <OvertimeButtons event={event} now={now} />}
       {hasStarted && <EventFigures album={album} total={total} />}
       <ShareAlbumButtons event={event} album={album} now={now} />
       {hasStarted && event.albumEnabled && <WaitingUploads boothIds={event.boothIds} />}

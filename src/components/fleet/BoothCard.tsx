@@ -19,7 +19,6 @@ import { formatEventTime } from '../../locales/formatEvent';
 import type { WithId } from '../../services/subscription';
 import { OnlineDot, StatusBadge } from '../booths/BoothStatus';
 import { PrinterLevels } from '../booths/PrinterLevels';
-import { CARD_CLASS_NAME } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -50,14 +49,19 @@ function PrintCounter({ booth, printer }: { booth: Booth; printer: PrinterStatus
 interface BoothCardProps {
   boothId: string;
   status: BoothStatus;
+  /** Undefined outside the selection mode. */
+  isSelected?: boolean;
   onPress(boothId: string): void;
+  onLongPress?(boothId: string): void;
 }
 
 /** Reads its own booth, so that a heartbeat renders this card and no other. */
 export const BoothCard = memo(function BoothCard({
   boothId,
   status,
+  isSelected,
   onPress,
+  onLongPress,
 }: BoothCardProps): ReactElement | null {
   const { data: booth } = useBooth(boothId);
   const printer = usePrinterStatus(boothId);
@@ -68,9 +72,11 @@ export const BoothCard = memo(function BoothCard({
 
   return (
     <Pressable
-      role="button"
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
       onPress={() => onPress(boothId)}
-      className={`${CARD_CLASS_NAME} mb-3 gap-2.5 p-4 active:opacity-70`}
+      onLongPress={onLongPress && (() => onLongPress(boothId))}
+      className={`mb-3 gap-2.5 rounded-2xl border bg-surface p-4 active:opacity-70 ${isSelected ? 'border-primary' : 'border-border'}`}
     >
       <View className="flex-row items-center gap-3">
         <View className="flex-1 gap-0.5">
@@ -85,6 +91,13 @@ export const BoothCard = memo(function BoothCard({
           </Text>
         </View>
         <StatusBadge status={status} />
+        {isSelected !== undefined && (
+          <Icon
+            name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+            color={isSelected ? 'primary' : 'secondary'}
+            size={24}
+          />
+        )}
       </View>
       {printer && (
         <View className="flex-row items-end gap-4">

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
+import { View } from 'react-native';
 
+import { useIsOffline } from '../../hooks/useConnection';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
+import { useSelection } from '../../hooks/useSelection';
+import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
 import {
   type FleetEntry,
@@ -11,16 +15,18 @@ import {
   needsAttention,
   searchByName,
 } from '../../services/booths/fleetFilter';
+import { BoothSelectionBar } from '../bulk/BulkActions';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
+import { IconButton } from '../ui/IconButton';
 import { AttentionPanel } from './AttentionPanel';
 import { BoothCard } from './BoothCard';
 import { FleetToolbar } from './FleetToolbar';
 
-/** The bottom padding lets the last card scroll clear of the floating button. */
-const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 80 };
+/** The bottom padding lets the last card scroll clear of the selection bar. */
+const CONTENT_STYLE = { paddingHorizontal: 20, paddingBottom: 132 };
 
-/** The attention panel, the search field, the status chips and the cards that match them. */
+/** The attention panel, the search field, the status chips, the cards and their selection. */
 export const FleetList = memo(function FleetList({
   entries,
 }: {
@@ -28,6 +34,9 @@ export const FleetList = memo(function FleetList({
 }): ReactElement {
   const navigation = useNavigation();
   const refreshControl = useRefreshControl();
+  const isOwner = useIsOwner();
+  const isOffline = useIsOffline();
+  const selection = useSelection();
   const [filter, setFilter] = useState<FleetFilter>('all');
   const [searchText, setSearchText] = useState<string | null>(null);
 
@@ -41,9 +50,14 @@ export const FleetList = memo(function FleetList({
     (boothId: string) => navigation.navigate('BoothDetail', { boothId }),
     [navigation],
   );
-  const renderItem = useCallback<ListRenderItem<FleetEntry>>(
-    ({ item }) => <BoothCard boothId={item.id} status={item.status} onPress={openBooth} />,
-    [openBooth],
+  const renderItem: ListRenderItem<FleetEntry> = ({ item }) => (
+    <BoothCard
+      boothId={item.id}
+      status={item.status}
+      isSelected={selection.isActive ? selection.selectedIds.has(item.id) : undefined}
+      onPress={selection.isActive ? selection.toggleItem : openBooth}
+      onLongPress={selection.toggleItem}
+    />
   );
 
   function showAllBooths(): void {
@@ -65,6 +79,9 @@ export const FleetList = memo(function FleetList({
         entries={foundEntries}
         filter={filter}
         searchText={searchText}
+        onSelectStart={
+          entries.length > 1 && !selection.isActive ? () => selection.selectItems([]) : undefined
+        }
         onFilterChange={setFilter}
         onSearchTextChange={setSearchText}
       />
@@ -82,18 +99,39 @@ export const FleetList = memo(function FleetList({
   );
 
   return (
-    <FlashList
-      data={visibleEntries}
-      renderItem={renderItem}
-      keyExtractor={(entry) => entry.id}
-      ListHeaderComponent={header}
-      ListEmptyComponent={noMatch}
-      contentContainerStyle={CONTENT_STYLE}
-      // Anchoring would hide a booth that moves to the top of the list.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      refreshControl={refreshControl}
-    />
+    <>
+      <FlashList
+        data={visibleEntries}
+        renderItem={renderItem}
+        keyExtractor={(entry) => entry.id}
+        ListHeaderComponent={header}
+        ListEmptyComponent={noMatch}
+        contentContainerStyle={CONTENT_STYLE}
+        // Anchoring would hide a booth that moves to the top of the list.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+      />
+      {selection.isActive ? (
+        <BoothSelectionBar
+          boothIds={entries.map(({ id }) => id).filter((id) => selection.selectedIds.has(id))}
+          visibleIds={visibleEntries.map(({ id }) => id)}
+          selection={selection}
+        />
+      ) : (
+        isOwner &&
+        !isOffline && (
+          <View className="absolute bottom-4 right-5">
+            <IconButton
+              variant="floating"
+              icon="add"
+              label={strings.fleet.addBooth}
+              onPress={() => navigation.navigate('AddBooth', {})}
+            />
+          </View>
+        )
+      )}
+    </>
   );
 });

@@ -18,6 +18,8 @@ interface FleetToolbarProps {
   filter: FleetFilter;
   /** Null while the search field is closed. */
   searchText: string | null;
+  /** Undefined when there is nothing to select. */
+  onSelectStart: (() => void) | undefined;
   onFilterChange(filter: FleetFilter): void;
   onSearchTextChange(searchText: string | null): void;
 }
@@ -26,6 +28,7 @@ export function FleetToolbar({
   entries,
   filter,
   searchText,
+  onSelectStart,
   onFilterChange,
   onSearchTextChange,
 }: FleetToolbarProps): ReactElement {
@@ -70,6 +73,9 @@ export function FleetToolbar({
             label={strings.fleet.search}
             onPress={() => onSearchTextChange('')}
           />
+        )}
+        {onSelectStart && (
+          <IconButton icon="checkmark-done" label={strings.bulk.select} onPress={onSelectStart} />
         )}
         <View role="radiogroup" className="flex-row gap-2">
           {chips.map(({ value, count }) => (

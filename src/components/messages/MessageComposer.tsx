@@ -1,22 +1,16 @@
-import {
-  type Booth,
-  isBoothOnline,
-  MESSAGE_MAX_LENGTH,
-  messageTextSchema,
-} from '@boothline/domain';
+import { MESSAGE_MAX_LENGTH, messageTextSchema, type ScreenSize } from '@boothline/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 
+import type { Action } from '../../hooks/useAction';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useImageUpload } from '../../hooks/useImages';
-import { useSendMessage } from '../../hooks/useMessages';
-import { useStatusTime } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import { playSuccessHaptic } from '../../services/haptics';
-import type { WithId } from '../../services/subscription';
+import type { MessageContent } from '../../services/messages/messageService';
 import { type MessageColor, messageColors } from '../../theme/palette';
 import { DiscardGuard } from '../layout/DiscardGuard';
 import { ImageUploadStatus } from '../layout/ImageUploadStatus';
@@ -29,10 +23,19 @@ import { MessagePreview } from './MessagePreview';
 
 const resolver = zodResolver(z.object({ text: messageTextSchema }));
 
-export function MessageComposer({ booth }: { booth: WithId<Booth> }): ReactElement {
+interface MessageComposerProps {
+  /** The size to preview at. Null for 16:9. */
+  screen: ScreenSize | null;
+  isBoothOffline: boolean;
+  send: Action<MessageContent>;
+}
+
+export function MessageComposer({
+  screen,
+  isBoothOffline,
+  send,
+}: MessageComposerProps): ReactElement {
   const isAppOffline = useIsOffline();
-  const isOnline = isBoothOnline(booth, useStatusTime());
-  const send = useSendMessage(booth.id);
   const [color, setColor] = useState<MessageColor>('violet');
   const [imageKey, setImageKey] = useState<string | null>(null);
   const upload = useImageUpload('message', setImageKey);
@@ -67,7 +70,7 @@ export function MessageComposer({ booth }: { booth: WithId<Booth> }): ReactEleme
   return (
     <>
       <MessagePreview
-        screen={booth.screen}
+        screen={screen}
         text={field.value}
         bgColor={messageColors[color]}
         imageUri={upload.previewUri}
@@ -98,7 +101,7 @@ export function MessageComposer({ booth }: { booth: WithId<Booth> }): ReactEleme
       </View>
       <ImageUploadStatus upload={upload} />
       <ColorPicker color={color} onChange={setColor} />
-      {!isOnline && (
+      {isBoothOffline && (
         <Notice
           tone="warning"
           icon="cloud-offline"

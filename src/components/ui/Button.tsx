@@ -10,6 +10,7 @@ const VARIANTS = {
   primary: { className: 'min-h-[52px] rounded-xl bg-action px-5', color: 'onAction' },
   destructive: { className: 'min-h-[52px] rounded-xl bg-destructive px-5', color: 'onAction' },
   secondary: { className: 'min-h-[52px] rounded-xl bg-muted px-5', color: 'content' },
+  tinted: { className: 'min-h-11 rounded-xl bg-primaryTint px-4', color: 'primary' },
   pill: { className: 'min-h-14 rounded-full bg-content px-5', color: 'surface' },
   outlinePill: { className: 'min-h-14 rounded-full border border-border px-5', color: 'content' },
   link: { className: 'min-h-11 min-w-11 px-2', color: 'primary' },

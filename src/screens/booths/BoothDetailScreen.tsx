@@ -1,6 +1,7 @@
 import { type Booth, getBoothStatus, isOnlineStatus, MINUTE_MS } from '@boothline/domain';
 import { type ReactElement, useLayoutEffect } from 'react';
 
+import { RecentActivity } from '../../components/activity/RecentActivity';
 import { RefusedUploads, WaitingUploads } from '../../components/albums/UploadNotices';
 import { PushPrompt } from '../../components/alerts/PushPrompt';
 import { BoothLinks } from '../../components/booths/BoothLinks';
@@ -39,6 +40,7 @@ function BoothDetail({ booth }: { booth: WithId<Booth> }): ReactElement {
       <BoothEventCards boothId={booth.id} now={now} />
       <PushPrompt isHiddenWhenDenied />
       <BoothLinks booth={booth} now={now} />
+      <RecentActivity boothId={booth.id} now={now} />
       <ListGroup title={strings.booth.about}>
         <ListRow title={strings.booth.system} value={booth.os} />
         <ListRow

@@ -1,4 +1,4 @@
-import { getMessageStatus, type MessageStatus, SECOND_MS } from '@boothline/domain';
+import { getMessageStatus, isBoothOnline, type MessageStatus, SECOND_MS } from '@boothline/domain';
 import { type ReactElement, useLayoutEffect } from 'react';
 
 import { BoothLoader } from '../../components/booths/BoothLoader';
@@ -11,8 +11,8 @@ import { ErrorNotice } from '../../components/ui/Notice';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { useBooth } from '../../hooks/useBooth';
 import { useIsOffline, useRefresh } from '../../hooks/useConnection';
-import { useMessages } from '../../hooks/useMessages';
-import { useServerNow } from '../../hooks/useNow';
+import { useMessages, useSendMessage } from '../../hooks/useMessages';
+import { useServerNow, useStatusTime } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import { formatMessageStatus } from '../../locales/format';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -70,6 +70,8 @@ function SentMessages({ boothId }: { boothId: string }): ReactElement | null {
 export function MessagesScreen({ navigation, route }: RootScreenProps<'Messages'>): ReactElement {
   const { boothId } = route.params;
   const name = useBooth(boothId).data?.name;
+  const statusTime = useStatusTime();
+  const send = useSendMessage(boothId);
 
   useLayoutEffect(() => {
     navigation.setOptions({
@@ -83,7 +85,11 @@ export function MessagesScreen({ navigation, route }: RootScreenProps<'Messages'
         {(booth) => (
           <ScreenContent>
             <DisplayDownNotice booth={booth} />
-            <MessageComposer booth={booth} />
+            <MessageComposer
+              screen={booth.screen}
+              isBoothOffline={!isBoothOnline(booth, statusTime)}
+              send={send}
+            />
             <SentMessages boothId={boothId} />
           </ScreenContent>
         )}

@@ -60,7 +60,7 @@ function EventSections({ event, deleteEvent }: EventSectionsProps): ReactElement
         <StatsPanel {...stats} />
       ) : (
         <>
-          <EventDetails event={event} />
+          <EventDetails event={event} now={now} />
           <EventTemplate event={event} now={now} />
           {isOwner && <EventActions event={event} now={now} deleteEvent={deleteEvent} />}
         </>

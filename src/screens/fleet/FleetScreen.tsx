@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@boothline/domain';
 import { useNavigation } from '@react-navigation/native';
 import { getHours } from 'date-fns';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 
 import { AlertsButton } from '../../components/alerts/AlertsButton';
 import { EmptyFleet } from '../../components/fleet/EmptyFleet';
@@ -13,37 +13,17 @@ import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { Avatar } from '../../components/ui/Avatar';
 import { IconButton } from '../../components/ui/IconButton';
-import { useIsOffline } from '../../hooks/useConnection';
 import { useFleet } from '../../hooks/useFleet';
 import { useNow } from '../../hooks/useNow';
 import { useOrganization } from '../../hooks/useOrganization';
-import { useIsOwner, useSession } from '../../hooks/useSession';
+import { useSession } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
 import { useServices } from '../../providers/ServicesProvider';
 
 function FleetContent(): ReactElement {
-  const navigation = useNavigation();
   const { entries, error } = useFleet();
-  const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
-
   if (error || !entries) return <QueryFallback error={error} skeleton={<FleetSkeleton />} />;
-  if (entries.length === 0) return <EmptyFleet />;
-  return (
-    <>
-      <FleetList entries={entries} />
-      {isOwner && !isOffline && (
-        <View className="absolute bottom-4 right-5">
-          <IconButton
-            variant="floating"
-            icon="add"
-            label={strings.fleet.addBooth}
-            onPress={() => navigation.navigate('AddBooth', {})}
-          />
-        </View>
-      )}
-    </>
-  );
+  return entries.length === 0 ? <EmptyFleet /> : <FleetList entries={entries} />;
 }
 
 export function FleetScreen(): ReactElement {

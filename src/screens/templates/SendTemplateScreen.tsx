@@ -9,7 +9,15 @@ export function SendTemplateScreen({
   navigation,
   route,
 }: RootScreenProps<'SendTemplate'>): ReactElement {
-  const { templateId, boothId } = route.params;
+  const { templateId, boothIds = [] } = route.params;
+
+  /** Returns to the screen that lists this send. The fleet and an event have no such list. */
+  function showDeliveries(): void {
+    const previousName = navigation.getState().routes.at(-2)?.name;
+    if (previousName === 'TemplateDetail' || previousName === 'TemplatesSent') navigation.goBack();
+    else navigation.replace('TemplateDetail', { templateId });
+  }
+
   return (
     <Screen>
       <TemplateLoader templateId={templateId}>
@@ -17,8 +25,8 @@ export function SendTemplateScreen({
           <SendForm
             templateId={templateId}
             template={item.saved ?? item}
-            initialBoothIds={boothId ? [boothId] : []}
-            onSent={navigation.goBack}
+            initialBoothIds={boothIds}
+            onSent={showDeliveries}
           />
         )}
       </TemplateLoader>

@@ -108,7 +108,9 @@ export function TemplatesSentScreen({
       </BoothLoader>
       {isPicking && (
         <TemplatePicker
-          onSelect={(templateId) => navigation.navigate('SendTemplate', { templateId, boothId })}
+          onSelect={(templateId) =>
+            navigation.navigate('SendTemplate', { templateId, boothIds: [boothId] })
+          }
           onClose={() => setIsPicking(false)}
         />
       )}

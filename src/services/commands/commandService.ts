@@ -29,10 +29,7 @@ export interface ControlCommand extends Command {
   expiresAt: number;
 }
 
-export type NewCommand = Pick<
-  ControlCommand,
-  'boothId' | 'type' | 'payload' | 'createdBy' | 'expiresAt'
->;
+export type NewCommand = Pick<Command, 'boothId' | 'type' | 'payload' | 'createdBy' | 'expiresAt'>;
 
 export interface CommandService {
   /** Reports the booth's latest command as a list of at most one, including an unsent one. */
@@ -55,7 +52,7 @@ export interface CommandService {
 }
 
 /** Returns exactly the fields that the rules accept in a new command. */
-export function toCommandDocument(command: Pick<Command, keyof NewCommand>): DocumentData {
+export function toCommandDocument(command: NewCommand): DocumentData {
   return {
     ...command,
     status: 'pending',

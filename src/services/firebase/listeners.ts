@@ -14,7 +14,7 @@ import { toAppError } from './firebaseErrors';
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
 /** Converts timestamps to epoch milliseconds, so that a document survives JSON. */
-function readDocument<Data>(snapshot: DocumentSnapshot): WithId<Data> {
+export function readDocument<Data>(snapshot: DocumentSnapshot): WithId<Data> {
   const fields = Object.entries(snapshot.data({ serverTimestamps: 'estimate' }) ?? {}).map(
     ([key, value]) => [key, value instanceof Timestamp ? value.toMillis() : value],
   );

@@ -8,6 +8,8 @@ import type {
   PrinterStatus,
 } from '@boothline/domain';
 
+import { type ActivityEntry, createActivityQuery } from '../activity/activityQuery';
+import type { ActivityPage } from '../activity/activityService';
 import { type AlbumQueries, createAlbumQueries } from '../albums/albumQueries';
 import type { Session } from '../auth/authService';
 import type { LiveQuery } from '../cache/liveQueries';
@@ -31,6 +33,9 @@ export interface SessionQueries extends AlbumQueries, EventQueries, StatsQueries
   getAlerts(count: number): LiveQuery<WithId<Alert>[]>;
   getLatestCommand(boothId: string): LiveQuery<WithId<ControlCommand>[]>;
   getLatestRefresh(boothId: string): LiveQuery<WithId<Command>[]>;
+  getActivity(page: ActivityPage): LiveQuery<ActivityEntry[]>;
+  getBulkCommands(expiresAt: number): LiveQuery<DocumentMap<ControlCommand>>;
+  getBulkMessages(expiresAt: number): LiveQuery<DocumentMap<BoothMessage>>;
   getMessages(boothId: string): LiveQuery<WithId<BoothMessage>[]>;
 }
 
@@ -76,6 +81,15 @@ export function createSessionQueries(
     getAlerts: (count) => ({
       queryKey: [orgId, 'alerts', count],
       subscribe: (observer) => services.alerts.subscribeToAlerts(session, count, observer),
+    }),
+    getActivity: (page) => createActivityQuery(services.activity, session, page),
+    getBulkCommands: (expiresAt) => ({
+      queryKey: [orgId, 'bulkCommands', expiresAt],
+      subscribe: (observer) => services.bulk.subscribeToCommands(session, expiresAt, observer),
+    }),
+    getBulkMessages: (expiresAt) => ({
+      queryKey: [orgId, 'bulkMessages', expiresAt],
+      subscribe: (observer) => services.bulk.subscribeToMessages(session, expiresAt, observer),
     }),
     getMessages: (boothId) => ({
       queryKey: [orgId, 'messages', boothId],

@@ -6,14 +6,25 @@ import {
   type Interval,
   type StatBucket,
 } from '@boothline/domain';
-import { collection, limit, orderBy, query, Timestamp, where } from 'firebase/firestore';
+import {
+  collection,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
 
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { subscribeToList } from '../firebase/listeners';
+import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import { readDocument, subscribeToList } from '../firebase/listeners';
 import type { Observer, Unsubscribe, WithId } from '../subscription';
 
 /** Older events lead to their stats from the calendar. */
 const STARTED_EVENT_LIMIT = 200;
+/** The hours of about forty events. */
+const RECENT_BUCKET_LIMIT = 200;
 
 /** A null `boothId` means all booths. */
 export type StatsFilter = { boothId: string | null } & ({ eventId: string } | { range: Interval });
@@ -25,6 +36,8 @@ export interface StatsService {
     filter: StatsFilter,
     observer: Observer<FleetStatBucket[]>,
   ): Unsubscribe;
+  /** Returns the latest hours in which any booth was used. */
+  getRecentBuckets(orgId: string): Promise<StatBucket[]>;
   /** Reports the latest events that started before `now`, newest first. */
   subscribeToStartedEvents(
     orgId: string,
@@ -50,6 +63,14 @@ export function createStatsService({ firestore }: FirebaseClient): StatsService 
         query(collection(firestore, path), ...boothFilter, ...periodFilter),
         observer,
       );
+    },
+
+    async getRecentBuckets(orgId) {
+      const buckets = collection(firestore, getCollectionPath(orgId, 'statBuckets'));
+      const { docs } = await getDocsFromServer(
+        query(buckets, orderBy('hourStart', 'desc'), limit(RECENT_BUCKET_LIMIT)),
+      ).catch(rethrowAsAppError);
+      return docs.map(readDocument<StatBucket>);
     },
 
     subscribeToStartedEvents: (orgId, now, observer) =>

@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { BulkBooth } from '../../hooks/useBulk';
+import { strings } from '../../locales/en';
+import { BULK_OUTCOMES, type BulkOutcome, type BulkResult } from '../../services/bulk/bulkResults';
+import { CardList } from '../layout/CardList';
+import { ListRow, type ListRowProps } from '../ui/List';
+import { StatusLine } from '../ui/StatusLine';
+
+export const OUTCOME_STYLES: Record<BulkOutcome, Pick<ListRowProps, 'icon' | 'tone'>> = {
+  failed: { icon: 'alert-circle', tone: 'danger' },
+  skipped: { icon: 'cloud-offline', tone: 'warning' },
+  waiting: { icon: 'time', tone: 'primary' },
+  done: { icon: 'checkmark', tone: 'success' },
+};
+
+interface BulkResultListProps {
+  /** Names the action, such as "Stop". */
+  title: string;
+  booths: BulkBooth[];
+  getResult(booth: BulkBooth): BulkResult;
+  /** Scrolls with the list, above it. */
+  header: ReactNode;
+  onOpenBooth(boothId: string): void;
+}
+
+/** How a bulk action went on each booth, with those that need attention first. */
+export function BulkResultList({
+  title,
+  booths,
+  getResult,
+  header,
+  onOpenBooth,
+}: BulkResultListProps): ReactElement {
+  const results = booths.map((booth) => ({ ...booth, ...getResult(booth) }));
+  const groups = BULK_OUTCOMES.map((outcome) => ({
+    outcome,
+    rows: results.filter((result) => result.outcome === outcome),
+  })).filter(({ rows }) => rows.length > 0);
+  const summary = [...groups]
+    .reverse()
+    .map(({ outcome, rows }) => `${rows.length} ${strings.bulk.outcomes[outcome]}`)
+    .join(' · ');
+
+  return (
+    <CardList
+      items={groups.flatMap(({ rows }) => rows)}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          {header}
+          <StatusLine
+            text={`${title}: ${summary}`}
+            isDone={groups.every(({ outcome }) => outcome !== 'waiting')}
+          />
+        </View>
+      }
+      renderRow={({ id, name, outcome, detail }) => (
+        <ListRow
+          {...OUTCOME_STYLES[outcome]}
+          title={name}
+          detail={detail}
+          onPress={() => onOpenBooth(id)}
+        />
+      )}
+    />
+  );
+}

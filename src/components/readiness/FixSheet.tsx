@@ -1,0 +1,92 @@
+import {
+  type Booth,
+  type BoothStatus,
+  type CheckResult,
+  getPrinterAlertText,
+  isOnlineStatus,
+  type PrinterReport,
+  type ReadinessCheck,
+} from '@boothline/domain';
+import { type ReactElement, useState } from 'react';
+
+import { useIsOffline } from '../../hooks/useConnection';
+import { useResendConfig } from '../../hooks/useReadiness';
+import { strings } from '../../locales/en';
+import type { WithId } from '../../services/subscription';
+import { Button } from '../ui/Button';
+import { IconTile } from '../ui/Icon';
+import { ErrorNotice, Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
+import { StatusLine } from '../ui/StatusLine';
+import { Text } from '../ui/Text';
+
+const text = strings.readiness;
+
+interface FixSheetProps {
+  booth: WithId<Booth>;
+  status: BoothStatus;
+  printer: PrinterReport | null;
+  check: ReadinessCheck;
+  result: CheckResult;
+  title: string;
+  onClose(): void;
+}
+
+function getAdvice({ booth, printer, check, result }: FixSheetProps): string {
+  if (result === 'passed') return text.fixed;
+  if (result === 'unknown') return text.unknownAdvice[check];
+  if (check === 'printer' && printer) {
+    return getPrinterAlertText('printerError', booth.name, printer).message;
+  }
+  return text.advice[check];
+}
+
+function ResendButton({ boothId }: { boothId: string }): ReactElement {
+  const isOffline = useIsOffline();
+  const resend = useResendConfig(boothId);
+  const [isSent, setIsSent] = useState(false);
+  return (
+    <>
+      <ErrorNotice error={resend.error} />
+      {isSent && <StatusLine text={strings.delivery.sending} isDone={false} />}
+      <Button
+        icon="sync"
+        label={text.resend}
+        isLoading={resend.isRunning}
+        isDisabled={isOffline}
+        onPress={() => resend.run(undefined, () => setIsSent(true))}
+      />
+    </>
+  );
+}
+
+/** Says how to pass a check, does what can be done from the phone, and follows the result. */
+export function FixSheet(props: FixSheetProps): ReactElement {
+  const { booth, status, check, result, title, onClose } = props;
+  const isPassed = result === 'passed';
+  const isOnline = isOnlineStatus(status);
+  const canResend = check === 'schedule' || check === 'template';
+
+  return (
+    <Sheet isOpen onClose={onClose}>
+      <IconTile
+        name={isPassed ? 'checkmark-circle' : 'construct'}
+        tone={isPassed ? 'success' : 'warning'}
+      />
+      <Text role="heading" variant="figure">
+        {title}
+      </Text>
+      <Text color="secondary">{getAdvice(props)}</Text>
+      {!isPassed && !isOnline && (
+        <Notice
+          tone="warning"
+          icon="cloud-offline"
+          title={text.offlineTitle(booth.name)}
+          message={text.offlineMessage}
+        />
+      )}
+      {!isPassed && isOnline && canResend && <ResendButton boothId={booth.id} />}
+      <Button variant="secondary" label={strings.common.done} onPress={onClose} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,56 @@
+import { HOUR_MS } from '@boothline/domain';
+import { screen } from '@testing-library/react-native';
+
+import {
+  createBooth,
+  createEvent,
+  createPrinterStatus,
+} from '../../../dev/app/testing/testDocuments';
+import { applyChange, getButton, openTab, pressButton, renderApp } from '../../testing/renderApp';
+
+const PREPARED_FIELDS = {
+  configReceivedAt: 2,
+  freeDiskBytes: 80e9,
+  uploads: { waitingCount: 0, refusedCount: 0, refusedFiles: [] },
+};
+
+async function openCalendar(boothFields: object, printerFields: object | null = {}) {
+  const startsAt = Date.now() + HOUR_MS;
+  const fake = await renderApp({
+    booths: [createBooth(boothFields)],
+    printerStatuses: printerFields ? [createPrinterStatus(printerFields)] : [],
+    events: [createEvent({ startsAt, endsAt: startsAt + 2 * HOUR_MS, scheduledAt: 2 })],
+  });
+  await openTab('Calendar');
+  return fake;
+}
+
+test.each([
+  ['Ready', PREPARED_FIELDS, {}],
+  ['2 to fix', PREPARED_FIELDS, { error: 'Paper jam', remainingPrints: 119 }],
+  ['Unknown', { configReceivedAt: 2 }, null],
+])('the calendar shows "%s"', async (expectedText, boothFields, printerFields) => {
+  await openCalendar(boothFields, printerFields);
+  expect(getButton(/Garden Wedding/)).toHaveTextContent(new RegExp(`${expectedText}$`));
+});
+
+test('a missing schedule is sent again from its line, which then passes', async () => {
+  const { services, putBooth } = await openCalendar({ ...PREPARED_FIELDS, configReceivedAt: 1 });
+  await pressButton(/Garden Wedding/);
+  await pressButton(/Schedule not received/);
+  await pressButton('Send again');
+  expect(services.commands.sendCommand).toHaveBeenCalledWith(
+    'org1',
+    expect.objectContaining({ boothId: 'booth1', type: 'lockRefresh' }),
+  );
+
+  await applyChange(() => putBooth(createBooth(PREPARED_FIELDS)));
+  expect(screen.getByRole('heading', { name: 'Schedule received' })).toBeOnTheScreen();
+});
+
+test('the fix of an offline booth is to switch it on', async () => {
+  await openCalendar({ online: false, state: 'offline' });
+  await pressButton(/Garden Wedding/);
+  await pressButton(/Schedule not received/);
+  expect(screen.getByText('Mirror 1 is offline')).toBeOnTheScreen();
+});

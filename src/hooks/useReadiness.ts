@@ -1,0 +1,93 @@
+import {
+  ASSUMED_PRINTS_PER_HOUR,
+  type BoothReadiness,
+  type Event,
+  getBoothReadiness,
+  getUsualPrintRate,
+  HOUR_MS,
+} from '@boothline/domain';
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices } from '../providers/ServicesProvider';
+import { useSessionScope } from '../providers/SessionProvider';
+import { type Action, useAction } from './useAction';
+import { useIsLive } from './useConnection';
+import { useLiveQuery } from './useLiveQuery';
+
+export interface EventReadiness {
+  /** In the order of the event's `boothIds`. */
+  booths: (BoothReadiness & { boothId: string })[];
+  printsPerHour: number;
+  /** The company has too little history for a rate of its own. */
+  isRateAssumed: boolean;
+}
+
+/** Returns undefined while loading, and null if the rate is unknown. */
+function useUsualPrintRate(): number | null | undefined {
+  const { stats } = useServices();
+  const { orgId } = useSessionScope().session;
+  const { data, isLoading } = useQuery({
+    queryKey: [orgId, 'usualPrintRate'],
+    queryFn: async () => getUsualPrintRate(await stats.getRecentBuckets(orgId)),
+    enabled: useIsLive(),
+    staleTime: HOUR_MS,
+    gcTime: Infinity,
+  });
+  return isLoading ? undefined : (data ?? null);
+}
+
+/** Returns undefined until loaded. A heartbeat that changes no result does not render again. */
+export function useEventReadiness(event: Event, now: number): EventReadiness | undefined {
+  const { queries } = useSessionScope();
+  const usualRate = useUsualPrintRate();
+  const { boothIds, templateId } = event;
+
+  const { data: booths } = useLiveQuery(queries.booths, (fleet) =>
+    boothIds.flatMap((boothId) => {
+      const booth = fleet[boothId];
+      if (!booth) return [];
+      const { configReceivedAt, templates, freeDiskBytes, uploads } = booth;
+      return { boothId, configReceivedAt, templates, freeDiskBytes, uploads };
+    }),
+  );
+  const { data: printers } = useLiveQuery(queries.printerStatuses, (statuses) =>
+    Object.fromEntries(boothIds.map((boothId) => [boothId, statuses[boothId]])),
+  );
+  const { data: template } = useLiveQuery(queries.templates, (templates) => {
+    const saved = templates[templateId ?? ''];
+    return saved ? { templateId: saved.id, revision: saved.revision } : null;
+  });
+  if (!booths || usualRate === undefined) return undefined;
+
+  const printsPerHour = usualRate ?? ASSUMED_PRINTS_PER_HOUR;
+  return {
+    printsPerHour,
+    isRateAssumed: usualRate === null,
+    booths: booths.map((booth) => ({
+      boothId: booth.boothId,
+      ...getBoothReadiness({
+        event,
+        booth,
+        printer: printers?.[booth.boothId] ?? null,
+        template: templateId === null ? null : template,
+        printsPerHour,
+        now,
+      }),
+    })),
+  };
+}
+
+/** Makes the booth fetch its schedule and templates, at once or when it is back online. */
+export function useResendConfig(boothId: string): Action<void> {
+  const { commands } = useServices();
+  const { session } = useSessionScope();
+  return useAction(() =>
+    commands.sendCommand(session.orgId, {
+      boothId,
+      type: 'lockRefresh',
+      payload: {},
+      createdBy: session.userId,
+      expiresAt: null,
+    }),
+  );
+}

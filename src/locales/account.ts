@@ -26,7 +26,7 @@ export const accountErrorStrings = {
   passkeyMissing:
     'This phone has no Boothline passkey. Sign in with a code, then add one in Account.',
   passkeyDuplicate: 'This phone already has a passkey for your account.',
-  passkeyFailed: 'Your phone couldn’t use a passkey. Check that it has a screen lock.',
+  passkeyFailed: 'Your phone couldn’t do that. Check that it has a screen lock, and try again.',
 } satisfies Record<AccountErrorCode | PasskeyDeviceErrorCode, string>;
 
 export const accountStrings = {

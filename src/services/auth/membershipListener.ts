@@ -4,7 +4,6 @@ import {
   getUserPath,
   type Member,
   type Role,
-  SECOND_MS,
   type User,
 } from '@boothline/domain';
 import { doc, type Firestore } from 'firebase/firestore';
@@ -31,58 +30,57 @@ export interface UnaffiliatedUser {
 /** Null if access has ended without a recorded reason. */
 export type Membership = Session | UnaffiliatedUser | null;
 
-/**
- * The server deletes a Member and updates its User in one write, but the two listeners report it
- * in either order. The User has the reason, or the next organization, so it gets this long.
- */
-export const USER_UPDATE_TIMEOUT_MS = 3 * SECOND_MS;
+const PURGED_USER: User = { email: '', orgId: null, departure: { reason: 'deletionRequested' } };
 
 export function subscribeToMembership(
   firestore: Firestore,
   userId: string,
   onChange: (membership: Membership) => void,
 ): Unsubscribe {
+  let unsubscribeFromUser: Unsubscribe | undefined;
   let unsubscribeFromMember: Unsubscribe | undefined;
-  let revocationTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function stopMemberListener(): void {
-    clearTimeout(revocationTimer);
+  function stopListeners(): void {
+    unsubscribeFromUser?.();
     unsubscribeFromMember?.();
   }
 
-  function handleMember(member: Member | null): void {
-    clearTimeout(revocationTimer);
-    if (member?.status === 'active') {
-      onChange({ userId, email: member.email, orgId: member.orgId, role: member.role });
-    } else {
-      revocationTimer = setTimeout(() => onChange(null), USER_UPDATE_TIMEOUT_MS);
-    }
+  /**
+   * The write that deletes a Member also gives its User the reason or the next organization. The
+   * open User listener may report that late, so a new one reads it.
+   */
+  function handleMember(orgId: string, member: Member | null): void {
+    if (member?.status !== 'active') return listenToUser(orgId);
+    onChange({ userId, email: member.email, orgId, role: member.role });
   }
 
-  const unsubscribeFromUser = subscribeToDocument<User>(doc(firestore, getUserPath(userId)), {
-    onData(user, isLive) {
-      if (!isLive) return;
-      stopMemberListener();
-      if (!user) return onChange(null);
-      const { email, orgId, departure } = user;
-      if (orgId === null) return onChange({ userId, email, orgId, departure });
-      unsubscribeFromMember = subscribeToDocument<Member>(
-        doc(firestore, getCollectionPath(orgId, 'members'), userId),
-        {
-          onData: handleMember,
-          onError(error) {
-            if (hasErrorCode(error, 'refused')) handleMember(null);
-          },
-        },
-      );
-    },
-    onError(error) {
-      if (hasErrorCode(error, 'refused')) onChange(null);
-    },
-  });
+  function listenToMember(orgId: string): void {
+    const memberRef = doc(firestore, getCollectionPath(orgId, 'members'), userId);
+    unsubscribeFromMember = subscribeToDocument<Member>(memberRef, {
+      onData: (member) => handleMember(orgId, member),
+      onError(error) {
+        if (hasErrorCode(error, 'refused')) handleMember(orgId, null);
+      },
+    });
+  }
 
-  return () => {
-    unsubscribeFromUser();
-    stopMemberListener();
-  };
+  function listenToUser(revokedOrgId?: string): void {
+    stopListeners();
+    unsubscribeFromUser = subscribeToDocument<User>(doc(firestore, getUserPath(userId)), {
+      onData(user, isLive) {
+        if (!isLive) return;
+        unsubscribeFromMember?.();
+        const { email, orgId, departure } = user ?? PURGED_USER;
+        if (orgId === null) onChange({ userId, email, orgId, departure });
+        else if (orgId === revokedOrgId) onChange(null);
+        else listenToMember(orgId);
+      },
+      onError(error) {
+        if (hasErrorCode(error, 'refused')) onChange(null);
+      },
+    });
+  }
+
+  listenToUser();
+  return stopListeners;
 }

@@ -10,8 +10,7 @@ function handlePromptError(error: Error & { code?: unknown }): null {
   const description = `${error.name} ${String(error.code)} ${error.message}`;
   if (/User_?Cancelled|NotAllowedError/i.test(description)) return null;
   if (/NoCredentials/.test(description)) throw new AppError('passkeyMissing', description);
-  // 1006 is ASAuthorizationError.matchedExcludedCredential.
-  const isDuplicate = /InvalidStateError|error 1006\b/.test(description);
+  const isDuplicate = /InvalidStateError/.test(description);
   throw new AppError(isDuplicate ? 'passkeyDuplicate' : 'passkeyFailed', description);
 }
 

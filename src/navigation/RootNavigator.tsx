@@ -55,7 +55,11 @@ function createLinking(): LinkingOptions<RootStackParamList> {
     prefixes: [createURL('/')],
     config: {
       initialRouteName: 'Tabs',
-      screens: { Tabs: { screens: { Fleet: '' } }, BoothDetail: 'booths/:boothId' },
+      screens: {
+        Tabs: { screens: { Fleet: '' } },
+        BoothDetail: 'booths/:boothId',
+        EventDetail: 'events/:eventId',
+      },
     },
   };
 }

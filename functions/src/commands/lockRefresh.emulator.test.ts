@@ -27,7 +27,10 @@ test('neither expires nor times out', async ({ agent, clock, host, owner }) => {
   }
 });
 
-test('its result changes nothing about the booth', async ({ agent, clock }) => {
+test('its result records the receipt of the config, and nothing else about the booth', async ({
+  agent,
+  clock,
+}) => {
   const refreshId = await agent.receiveCommand('lockRefresh');
   const expectedBooth = await agent.getBooth();
   clock.advance(1000);
@@ -35,7 +38,13 @@ test('its result changes nothing about the booth', async ({ agent, clock }) => {
   await agent.sendResult(refreshId, { state: 'running' });
 
   expect(await listStatuses(agent)).toEqual(['done']);
-  expect(await agent.getBooth()).toEqual(expectedBooth);
+  const configReceivedAt = (await agent.getCommand(refreshId)).createdAt;
+  expect(await agent.getBooth()).toEqual({ ...expectedBooth, configReceivedAt });
+});
+
+test('a failed result records no receipt', async ({ agent }) => {
+  await agent.sendResult(await agent.receiveCommand('lockRefresh'), { status: 'failed' });
+  expect(await agent.getBooth()).not.toHaveProperty('configReceivedAt');
 });
 
 test('of 200, only the newest precedes a control command', async ({ agent, owner }) => {

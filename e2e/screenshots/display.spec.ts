@@ -1,10 +1,11 @@
 import { MINUTE_MS } from '@boothline/domain';
-import { test as base, type Browser, type Page } from '@playwright/test';
+import { test as base, type Browser } from '@playwright/test';
 
 import type { DisplayContent } from '../../agent/src/display/displayModel';
 import { getBarAspectRatio, getDisplayView } from '../../agent/src/display/displayView';
 import {
   COUNTER,
+  GUESTBOOK,
   MESSAGE,
   NEXT_EVENT,
   NOW,
@@ -12,9 +13,8 @@ import {
 } from '../../agent/src/display/testing/fakeDisplayModel';
 import { SETUP_URL, startTestDisplay } from '../../agent/src/display/testing/testDisplay';
 import { getPlacement } from '../../agent/src/display/window/placement';
+import { captureDisplay, DISPLAY_SCREENS } from '../support/displayScreenshots';
 
-const SCREENS = { landscape: { width: 1280, height: 720 }, portrait: { width: 720, height: 1280 } };
-const RENDER_DELAY_MS = 200;
 const IMAGE_KEY = 'image';
 const LONG_TEXT =
   'Dear guests,\nthe last shuttle to the hotel leaves from the main gate at 23:30. Please collect your photo strips from the table by the door, and leave one in the guestbook for the happy couple!';
@@ -43,6 +43,7 @@ const FULL_SCREEN_CONTENTS: Record<string, Partial<DisplayContent>> = {
 const GUEST_BAR_CONTENTS: Record<string, Partial<DisplayContent>> = {
   counter: { counter: COUNTER },
   shutdown: { counter: COUNTER, isShutdownPinEnabled: true },
+  guestbook: { guestbook: GUESTBOOK, counter: COUNTER, isShutdownPinEnabled: true },
   staff: { isStaffPinEnabled: true },
 };
 
@@ -58,15 +59,6 @@ async function drawSampleImage(browser: Browser) {
   return bytes;
 }
 
-/** Writes `screenshots/display-NAME-landscape.png` and `screenshots/display-NAME-portrait.png`. */
-async function captureDisplay(page: Page, name: string) {
-  for (const [orientation, size] of Object.entries(SCREENS)) {
-    await page.setViewportSize(size);
-    await page.waitForTimeout(RENDER_DELAY_MS);
-    await page.screenshot({ path: `screenshots/display-${name}-${orientation}.png`, scale: 'css' });
-  }
-}
-
 const test = base.extend<{ display: Awaited<ReturnType<typeof startTestDisplay>> }>({
   display: async ({ browser, page }, use) => {
     const display = await startTestDisplay();
@@ -76,7 +68,7 @@ const test = base.extend<{ display: Awaited<ReturnType<typeof startTestDisplay>>
     await display.stop();
   },
 });
-test.use({ isMobile: false, viewport: SCREENS.landscape });
+test.use({ isMobile: false, viewport: DISPLAY_SCREENS.landscape });
 
 for (const [name, content] of Object.entries(FULL_SCREEN_CONTENTS)) {
   test(name, async ({ page, display }) => {
@@ -89,7 +81,7 @@ for (const [name, content] of Object.entries(FULL_SCREEN_CONTENTS)) {
 for (const [name, content] of Object.entries(GUEST_BAR_CONTENTS)) {
   test(`guest bar: ${name}`, async ({ page, display: { model } }) => {
     model.update(content);
-    const aspectRatio = getBarAspectRatio(getDisplayView(model.getContent(), false, NOW));
+    const aspectRatio = getBarAspectRatio(getDisplayView(model.getContent(), null, NOW));
     const { width, height } = getPlacement('guestBar', aspectRatio, { width: 1920, height: 1080 });
     await page.setViewportSize({ width, height });
     await page.locator('#guestBar').screenshot({ path: `screenshots/display-bar-${name}.png` });

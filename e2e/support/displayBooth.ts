@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { buildDisplayPage } from '../../agent/src/display/buildDisplayPage';
+import { CAPTURE_PERMISSIONS } from '../../agent/src/display/testing/fakeCapture';
 import { createSimulatedBooth, type SimulatedBooth } from '../../dev/booths/simulatedBooth';
 import { test as base } from './fixtures';
 
@@ -25,6 +26,7 @@ export const test = base.extend<{ displayBooth: DisplayBooth }>({
     const context = await browser.newContext({
       viewport: { width: 1280, height: 720 },
       isMobile: false,
+      permissions: CAPTURE_PERMISSIONS,
     });
 
     async function openDisplay() {

@@ -1,4 +1,5 @@
 import {
+  CLIP_CONTENT_TYPES,
   documentIdSchema,
   IMAGE_CONTENT_TYPE,
   pinSchema,
@@ -7,6 +8,7 @@ import {
 import express, { type ErrorRequestHandler, type RequestHandler, type Router } from 'express';
 import { z } from 'zod';
 
+import { captureDevicesSchema } from '../guestbook/guestbookSettings';
 import type { Logger } from '../logger';
 import type { DisplayModel } from './displayModel';
 import type { DisplayPresenter } from './displayPresenter';
@@ -15,8 +17,13 @@ import type { PinResponse } from './displayProtocol';
 const RECONNECT_DELAY_MS = 500;
 
 const messageRequestSchema = z.object({ id: documentIdSchema });
-const padRequestSchema = z.object({ isOpen: z.boolean() });
+const overlayRequestSchema = z.object({ isOpen: z.boolean() });
 const pinRequestSchema = z.object({ pin: pinSchema });
+const clipRequestSchema = z.object({
+  contentType: z.enum(CLIP_CONTENT_TYPES),
+  durationSec: z.coerce.number().int().min(0),
+  ageMs: z.coerce.number().int().min(0),
+});
 
 export interface DisplayApiDependencies {
   model: DisplayModel;
@@ -40,6 +47,7 @@ export function createDisplayApi(
     response.on('close', () => {
       unsubscribe();
       presenter.setPadOpen(false);
+      presenter.setGuestbookOpen(false);
     });
   };
 
@@ -78,7 +86,21 @@ export function createDisplayApi(
       response.sendStatus(204);
     })
     .post('/pad', (request, response) => {
-      presenter.setPadOpen(padRequestSchema.parse(request.body).isOpen);
+      presenter.setPadOpen(overlayRequestSchema.parse(request.body).isOpen);
+      response.sendStatus(204);
+    })
+    .post('/guestbook', (request, response) => {
+      presenter.setGuestbookOpen(overlayRequestSchema.parse(request.body).isOpen);
+      response.sendStatus(204);
+    })
+    .post('/capture-devices', (request, response) => {
+      model.reportCaptureDevices(captureDevicesSchema.parse(request.body));
+      response.sendStatus(204);
+    })
+    .post('/clips', async (request, response) => {
+      const contentType = request.get('Content-Type');
+      const details = clipRequestSchema.parse({ ...request.query, contentType });
+      await model.saveClip({ ...details, content: request });
       response.sendStatus(204);
     })
     .post('/pin', async (request, response) => {

@@ -1,6 +1,9 @@
-import type { Clock, ScreenSize } from '@boothline/domain';
+import type { Readable } from 'node:stream';
+
+import type { ClipContentType, Clock, ScreenSize } from '@boothline/domain';
 
 import type { ChangeSource } from '../changeEmitter';
+import type { CaptureDevices, GuestbookSettings } from '../guestbook/guestbookSettings';
 
 export interface DisplayLock {
   /** Null unless `readImage` has the bytes. */
@@ -21,10 +24,12 @@ export interface DisplayMessage {
 export interface DisplayContent {
   /** Null while the booth is unlocked. */
   lock: DisplayLock | null;
-  /** Covers the lock. An open PIN pad covers the message and delays `reportMessageShown`. */
+  /** Covers the lock. An open PIN pad or recorder covers it and delays `reportMessageShown`. */
   message: DisplayMessage | null;
   /** Null while the counter is hidden or unknown. */
   counter: { value: number; label: string } | null;
+  /** Null unless the guestbook is on and a clip recorded now would reach an album. */
+  guestbook: GuestbookSettings | null;
   isShutdownPinEnabled: boolean;
   isStaffPinEnabled: boolean;
   /** The end of the lockout that follows too many wrong PINs. */
@@ -39,6 +44,14 @@ export type PinOutcome =
   | { type: 'wrong' | 'lockedOut' | 'shuttingDown' | 'shutdownFailed' }
   | { type: 'staff'; setupUrl: string };
 
+export interface DisplayClip {
+  content: Readable;
+  contentType: ClipContentType;
+  durationSec: number;
+  /** The time since the recording began. */
+  ageMs: number;
+}
+
 /** What the booth display shows, and what it reports. `onChange` follows each change of content. */
 export interface DisplayModel extends ChangeSource, Clock {
   getContent(): DisplayContent;
@@ -52,4 +65,8 @@ export interface DisplayModel extends ChangeSource, Clock {
   submitPin(pin: string): Promise<PinOutcome>;
   /** Called with physical pixels when the page loads and when the screen changes. */
   reportScreenSize(size: ScreenSize): void | Promise<void>;
+  /** Called when the page loads and when a device is plugged in or out. */
+  reportCaptureDevices(devices: CaptureDevices): void;
+  /** Resolves once the clip is on disk and queued for upload. */
+  saveClip(clip: DisplayClip): Promise<void>;
 }

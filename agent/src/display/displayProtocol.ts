@@ -1,5 +1,6 @@
 import { SECOND_MS, type PinKind } from '@boothline/domain';
 
+import type { GuestbookSettings } from '../guestbook/guestbookSettings';
 import type { PinOutcome } from './displayModel';
 
 export const PAD_IDLE_TIMEOUT_MS = 30 * SECOND_MS;
@@ -18,7 +19,11 @@ export interface MessageView {
   imageUrl: string | null;
 }
 
-export type DisplayScreen = 'none' | 'guestBar' | 'lock' | 'message' | 'pinPad' | 'shuttingDown';
+export type DisplayScreen =
+  'none' | 'guestBar' | 'lock' | 'message' | 'guestbook' | 'pinPad' | 'shuttingDown';
+
+/** A screen that a tap opens above the model's content. */
+export type DisplayOverlay = 'pinPad' | 'guestbook';
 
 /** The data of each server-sent event of `GET /api/views`. */
 export interface DisplayView {
@@ -26,6 +31,8 @@ export interface DisplayView {
   lock: LockView | null;
   message: MessageView | null;
   counter: { value: number; label: string } | null;
+  /** Null while no new recording may start. An open recorder stays open until the page closes it. */
+  guestbook: GuestbookSettings | null;
   /** What the button that opens the pad offers. The pad accepts both PINs either way. */
   offeredPin: PinKind | null;
   lockoutRemainingMs: number;

@@ -23,6 +23,22 @@
 #counter-label {
   font-size: 23vh;
 }
+#open-guestbook {
+  display: flex;
+  flex: none;
+  justify-content: center;
+  gap: 14vh;
+  width: 300vh;
+  background: var(--brand);
+  color: var(--on-brand);
+  font-size: 33vh;
+  font-weight: 700;
+  white-space: nowrap;
+}
+#open-guestbook svg {
+  font-size: 46vh;
+  stroke-width: 2;
+}
 #guestBar .pad-button {
   flex: none;
   width: 100vh;

@@ -10,6 +10,9 @@
   <body>
     <section id="guestBar" class="screen" hidden>
       <p id="counter"><strong id="counter-value"></strong><span id="counter-label"></span></p>
+      <button id="open-guestbook">
+        <svg><use href="#microphone-icon" /></svg>Guestbook
+      </button>
       <button class="pad-button" data-pin="shutdown" aria-label="Shut down">
         <svg><use href="#power-icon" /></svg>
       </button>
@@ -40,6 +43,50 @@
       <img id="message-image" alt="" hidden />
       <div id="message-box"><p id="message-text" dir="auto"></p></div>
       <p class="hint">Tap anywhere to close</p>
+    </section>
+
+    <section id="guestbook" class="screen" hidden>
+      <div id="recorder-choice">
+        <button id="choose-video">
+          <svg><use href="#camera-icon" /></svg>
+          <strong>Video</strong><span>Say it to the camera</span>
+        </button>
+        <button id="choose-audio">
+          <svg><use href="#microphone-icon" /></svg>
+          <strong>Voice</strong><span>Sound only</span>
+        </button>
+      </div>
+      <div id="recorder-stage">
+        <video id="recorder-player" disablepictureinpicture></video>
+        <div id="level-meter" role="meter" aria-label="Sound level" aria-valuemax="1"></div>
+        <p id="recorder-countdown" role="timer"></p>
+        <div id="recorder-spinner"></div>
+        <div id="recorder-icon">
+          <svg><use id="recorder-icon-use" /></svg>
+        </div>
+        <div id="recorder-timeline">
+          <button id="recorder-play" aria-label="Play">
+            <svg><use href="#play-icon" /></svg>
+          </button>
+          <button id="recorder-pause" aria-label="Pause">
+            <svg><use href="#pause-icon" /></svg>
+          </button>
+          <progress id="recorder-progress" aria-labelledby="recorder-time"></progress>
+          <span id="recorder-time"></span>
+        </div>
+      </div>
+      <div id="recorder-panel">
+        <div id="recorder-prompt" aria-live="polite">
+          <p class="eyebrow">Guestbook</p>
+          <h1 id="recorder-title"></h1>
+          <p id="recorder-detail"></p>
+        </div>
+        <div id="recorder-actions">
+          <button id="recorder-primary"></button>
+          <button id="recorder-secondary"></button>
+          <button id="recorder-tertiary"></button>
+        </div>
+      </div>
     </section>
 
     <section id="pinPad" class="screen" hidden>
@@ -96,6 +143,22 @@
       </symbol>
       <symbol id="delete-icon" viewBox="0 0 24 24">
         <path d="M8 5h12a1.5 1.5 0 0 1 1.5 1.5v11a1.5 1.5 0 0 1-1.5 1.5H8l-6-7zm3 4 6 6m0-6-6 6" />
+      </symbol>
+      <symbol id="camera-icon" viewBox="0 0 24 24">
+        <rect x="2.5" y="6" width="13.5" height="12" rx="2.5" />
+        <path d="m16 10.5 5.5-3v9l-5.5-3" />
+      </symbol>
+      <symbol id="microphone-icon" viewBox="0 0 24 24">
+        <rect x="9" y="2.5" width="6" height="12" rx="3" />
+        <path d="M5.5 11.5a6.5 6.5 0 0 0 13 0M12 18v3.5" />
+      </symbol>
+      <symbol id="play-icon" viewBox="0 0 24 24"><path d="M8 5v14l11-7z" /></symbol>
+      <symbol id="pause-icon" viewBox="0 0 24 24"><path d="M7 5h3v14H7zm7 0h3v14h-3z" /></symbol>
+      <symbol id="heart-icon" viewBox="0 0 24 24">
+        <path d="M12 20.5 4.4 13a5 5 0 0 1 7.1-7.1l.5.6.5-.6a5 5 0 0 1 7.1 7.1z" />
+      </symbol>
+      <symbol id="warning-icon" viewBox="0 0 24 24">
+        <path d="M12 3 2.5 19.5h19zm0 6.5v4.5m0 2.7v.1" />
       </symbol>
       <symbol id="check-icon" viewBox="0 0 24 24"><path d="m4.5 13 5 5 10-12" /></symbol>
     </svg>

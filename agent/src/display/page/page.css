@@ -2,6 +2,8 @@
 @import '@fontsource-variable/playfair-display/wght.css';
 @import '../../setup/page/tokens.css';
 @import './guestBar.css';
+@import './guestbook/guestbook.css';
+@import './guestbook/stage.css';
 @import './lock.css';
 @import './message.css';
 @import './pinPad.css';

@@ -1,5 +1,7 @@
 import { setText, setVisible } from '../../setup/page/dom';
 import type { DisplayView } from '../displayProtocol';
+import { reportCaptureDevices } from './guestbook/captureDevices';
+import { connectGuestbook, updateGuestbook } from './guestbook/guestbookScreen';
 import { connectMessageScreen, renderMessage } from './messageScreen';
 import { connectPinPad, updatePinPad } from './pinPad';
 import { postToAgent } from './postToAgent';
@@ -28,12 +30,14 @@ function showView(newView: DisplayView): void {
   for (const button of document.querySelectorAll<HTMLElement>('.pad-button')) {
     button.hidden = button.dataset.pin !== view.offeredPin;
   }
+  setVisible('open-guestbook', Boolean(view.guestbook));
   setVisible('counter', view.counter !== null);
   setText('counter-value', view.counter?.value.toLocaleString() ?? '');
   setText('counter-label', view.counter?.label ?? '');
   if (view.lock) void renderLock(view.lock);
   renderCurrentMessage();
   updatePinPad(view);
+  updateGuestbook(view);
 }
 
 function reportScreenSize(): void {
@@ -48,6 +52,8 @@ for (const type of BLOCKED_EVENTS) {
 }
 connectMessageScreen();
 connectPinPad();
+connectGuestbook();
+navigator.mediaDevices.addEventListener('devicechange', reportCaptureDevices);
 addEventListener('resize', renderCurrentMessage);
 document.addEventListener('visibilitychange', renderCurrentMessage);
 // Chromium's `Screen` is an `EventTarget`, which TypeScript's DOM library does not declare.
@@ -55,4 +61,5 @@ document.addEventListener('visibilitychange', renderCurrentMessage);
 
 const views = new EventSource('/api/views');
 views.addEventListener('open', reportScreenSize);
+views.addEventListener('open', reportCaptureDevices);
 views.addEventListener('message', ({ data }) => showView(JSON.parse(data)));

@@ -1,7 +1,8 @@
-import { MINUTE_MS, PIN_MIN_LENGTH, SECOND_MS } from '@boothline/domain';
+import { MINUTE_MS, PIN_MIN_LENGTH } from '@boothline/domain';
 
 import { getElement, setText, setVisible } from '../../setup/page/dom';
 import type { DisplayView, PinResponse } from '../displayProtocol';
+import { formatCountdown } from './formatCountdown';
 
 export interface PadState {
   digits: string;
@@ -14,11 +15,6 @@ const ERROR_TEXTS: Partial<Record<NonNullable<PadState['outcome']>, string>> = {
   shutdownFailed: "The booth couldn't shut down.\nPlease call the booth company.",
   failed: "That didn't work. Try again.",
 };
-
-function formatCountdown(durationMs: number): string {
-  const secondCount = Math.ceil(durationMs / SECOND_MS);
-  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
-}
 
 function getErrorText({ outcome }: PadState, lockoutRemainingMs: number): string | undefined {
   if (lockoutRemainingMs > 0) {

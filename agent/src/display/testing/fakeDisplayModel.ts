@@ -1,7 +1,16 @@
+import { buffer } from 'node:stream/consumers';
+
 import type { ScreenSize } from '@boothline/domain';
 
 import { ChangeEmitter } from '../../changeEmitter';
-import type { DisplayContent, DisplayMessage, DisplayModel, PinOutcome } from '../displayModel';
+import type { CaptureDevices, GuestbookSettings } from '../../guestbook/guestbookSettings';
+import type {
+  DisplayClip,
+  DisplayContent,
+  DisplayMessage,
+  DisplayModel,
+  PinOutcome,
+} from '../displayModel';
 
 /** 16:00 in London. */
 export const NOW = Date.parse('2027-06-12T15:00:00Z');
@@ -10,6 +19,7 @@ export const EMPTY_CONTENT: DisplayContent = {
   lock: null,
   message: null,
   counter: null,
+  guestbook: null,
   isShutdownPinEnabled: false,
   isStaffPinEnabled: false,
   pinLockoutEndsAt: null,
@@ -18,6 +28,12 @@ export const EMPTY_CONTENT: DisplayContent = {
 };
 export const PLAIN_LOCK = { imageKey: null, nextEvent: null };
 export const COUNTER = { value: 128, label: 'Prints tonight' };
+export const GUESTBOOK: GuestbookSettings = {
+  isEnabled: true,
+  cameraLabel: '',
+  microphoneLabel: '',
+  timeLimitSec: 30,
+};
 export const NEXT_EVENT = {
   name: 'Garden Wedding',
   startsAt: Date.parse('2027-06-12T17:00:00Z'),
@@ -35,6 +51,9 @@ export class FakeDisplayModel extends ChangeEmitter implements DisplayModel {
   readonly images = new Map<string, Uint8Array>();
   readonly shownIds: string[] = [];
   readonly submittedPins: string[] = [];
+  readonly clips: (Omit<DisplayClip, 'content'> & { bytes: Buffer })[] = [];
+  captureDevices: CaptureDevices | null = null;
+  saveError: Error | null = null;
   screenSize: ScreenSize | null = null;
   pinOutcome: PinOutcome = { type: 'wrong' };
   private content = EMPTY_CONTENT;
@@ -71,5 +90,15 @@ export class FakeDisplayModel extends ChangeEmitter implements DisplayModel {
 
   reportScreenSize(size: ScreenSize) {
     this.screenSize = size;
+  }
+
+  reportCaptureDevices(devices: CaptureDevices) {
+    this.captureDevices = devices;
+  }
+
+  async saveClip({ content, ...details }: DisplayClip) {
+    const bytes = await buffer(content);
+    if (this.saveError) throw this.saveError;
+    this.clips.push({ ...details, bytes });
   }
 }

@@ -3,6 +3,7 @@ import { afterAll, beforeAll, onTestFinished } from 'vitest';
 
 import playwrightConfig from '../../../../playwright.config';
 import type { DisplayContent } from '../displayModel';
+import { CAPTURE_PERMISSIONS } from './fakeCapture';
 import { startTestDisplay } from './testDisplay';
 
 export const SCREEN = { width: 1280, height: 720 };
@@ -18,7 +19,12 @@ export function setUpDisplayPage() {
 
   return async (content: Partial<DisplayContent>, viewport = SCREEN) => {
     const display = await startTestDisplay(content);
-    const page = await browser.newPage({ viewport, screen: SCREEN, hasTouch: true });
+    const page = await browser.newPage({
+      viewport,
+      screen: SCREEN,
+      hasTouch: true,
+      permissions: CAPTURE_PERMISSIONS,
+    });
     onTestFinished(() => page.close().then(display.stop));
     await page.clock.install();
     await page.goto(display.url);

@@ -8,7 +8,8 @@ import { silentLogger } from '../../../../dev/booths/silentLogger';
 import { runProgram } from '../../system/runProgram';
 import { createTemporaryDirectory } from '../../testing/temporaryFiles';
 import type { DisplayContent } from '../displayModel';
-import { COUNTER, MESSAGE, PLAIN_LOCK } from '../testing/fakeDisplayModel';
+import { FAKE_CAMERA_LABEL } from '../testing/fakeCapture';
+import { COUNTER, GUESTBOOK, MESSAGE, PLAIN_LOCK } from '../testing/fakeDisplayModel';
 import { startTestDisplay } from '../testing/testDisplay';
 import {
   BOOTH_SOFTWARE_TITLE,
@@ -22,6 +23,7 @@ import {
 } from '../testing/x11Session';
 import { createBrowserDisplayWindow } from './browserDisplayWindow';
 import { WINDOW_TITLE } from './desktop';
+import { x11Desktop } from './x11Desktop';
 
 const BAR_BUTTON_POINT = [SCREEN.width - 20, SCREEN.height - 20] as const;
 
@@ -42,7 +44,9 @@ async function findBrowserPids(profileDirectory: string, argument = '') {
 
 async function openDisplay(content: Partial<DisplayContent>) {
   const profileDirectory = await createTemporaryDirectory();
-  const window = createBrowserDisplayWindow({ profileDirectory, logger: silentLogger });
+  const browserArguments = [...x11Desktop.browserArguments, '--use-fake-device-for-media-stream'];
+  const desktop = { ...x11Desktop, browserArguments };
+  const window = createBrowserDisplayWindow({ profileDirectory, desktop, logger: silentLogger });
   const display = await startTestDisplay(content, window);
   onTestFinished(display.stop);
   await pollValue(() => window.getStatus()).toBe('open');
@@ -63,6 +67,26 @@ test('keeps the guest bar above a full-screen program that has the focus', async
   await runXdotool('click', 1);
   expect(await readCenterTitle()).toBe(BOOTH_SOFTWARE_TITLE);
   expect(await readFocusedTitle()).toBe(BOOTH_SOFTWARE_TITLE);
+});
+
+test('has capture permission, so it lists cameras by label while it is hidden', async () => {
+  const { model } = await openDisplay({});
+  await pollValue(() => model.captureDevices?.cameraLabels).toEqual([FAKE_CAMERA_LABEL]);
+});
+
+test('opens the guestbook from the guest bar, and returns to the booth software', async () => {
+  await startBoothSoftware();
+  await openDisplay({ guestbook: GUESTBOOK });
+  await pollValue(readBarTitle).toBe(WINDOW_TITLE);
+  // The page may still be loading at the first click.
+  await pollValue(async () => {
+    await readBarTitle();
+    await runXdotool('click', 1);
+    return readCenterTitle();
+  }).toBe(WINDOW_TITLE);
+  await pollValue(readFocusedTitle).toBe(WINDOW_TITLE);
+  await runXdotool('key', 'Escape');
+  await pollValue(readCenterTitle).toBe(BOOTH_SOFTWARE_TITLE);
 });
 
 test('shows a message from the hidden mode, then returns the screen and the focus', async () => {

@@ -6,6 +6,7 @@ import { createBrowserDisplayWindow } from './browserDisplayWindow';
 import type { Desktop } from './desktop';
 
 vi.mock('../../time/sleep');
+vi.mock('./grantCapture', () => ({ grantCapture: async () => {} }));
 
 function showWindow(desktop: Partial<Desktop>) {
   const delaysMs: number[] = [];

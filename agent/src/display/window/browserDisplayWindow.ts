@@ -6,6 +6,7 @@ import { sleep } from '../../time/sleep';
 import type { DisplayMode, DisplayWindow, DisplayWindowStatus } from '../displayWindow';
 import { findBrowser, launchBrowser } from './browserProcess';
 import type { Desktop, NativeWindow } from './desktop';
+import { grantCapture } from './grantCapture';
 import { getPlacement } from './placement';
 import { createWindowsDesktop } from './windowsDesktop';
 import { x11Desktop } from './x11Desktop';
@@ -68,11 +69,15 @@ class BrowserDisplayWindow implements DisplayWindow {
 
   /** Settles when the window has ended, or at once if this PC cannot open one. */
   private async open(url: string, closeSignal: AbortSignal): Promise<void> {
-    const { desktop, profileDirectory } = this.options;
+    const { desktop, profileDirectory, logger } = this.options;
     const browserPath = await findBrowser(desktop.browserPrograms);
     if (!browserPath) return this.reportFailure('browserMissing');
     if (!(await desktop.isSupported())) return this.reportFailure('unsupportedDesktop');
 
+    // The lock and the PIN pad must open even if this write fails.
+    await grantCapture(profileDirectory, url).catch((error: unknown) =>
+      logger.error('Granting capture permission to the display failed', error),
+    );
     const browser = await launchBrowser(browserPath, [
       ...desktop.browserArguments,
       `--user-data-dir=${profileDirectory}`,

@@ -7,6 +7,7 @@ import pTimeout from 'p-timeout';
 import { createDisplayModel } from './createDisplayModel';
 import type { AgentDependencies } from './dependencies';
 import type { DisplayModel } from './display/displayModel';
+import type { Guestbook } from './guestbook/guestbook';
 import type { LocationTracker } from './location/locationTracker';
 import { openBoothServices } from './openBoothServices';
 import { PAIRING_STORE, type Pairing } from './pairingStore';
@@ -42,6 +43,7 @@ export interface AgentStatus {
 
 export interface Agent {
   readonly location: Pick<LocationTracker, 'getStatus' | 'setManualCoordinates'>;
+  readonly guestbook: Pick<Guestbook, 'getStatus' | 'saveSettings'>;
   readonly setupAccess: SetupAccess;
   readonly templates: Pick<TemplateController, 'getReport'>;
   /** Null without `clipDirectory`. */
@@ -147,6 +149,7 @@ export async function createAgent(dependencies: AgentDependencies): Promise<Agen
 
   return {
     location,
+    guestbook: services.guestbook,
     setupAccess: createSetupAccess(services),
     templates: services.templates,
     createDisplayModel: (setupUrl) => createDisplayModel({ ...services, power, setupUrl, logger }),

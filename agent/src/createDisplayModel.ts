@@ -13,7 +13,7 @@ interface DisplayModelDependencies extends BoothServices {
 }
 
 export function createDisplayModel(dependencies: DisplayModelDependencies): DisplayModel {
-  const { serverClock, config, images, lock, pins, messages, counter, screen, booth } =
+  const { serverClock, config, images, lock, pins, messages, counter, screen, booth, guestbook } =
     dependencies;
   const isShuttingDown = (): boolean => booth.getState() === 'offline';
   const getCachedKey = (imageKey: string | null): string | null =>
@@ -42,6 +42,7 @@ export function createDisplayModel(dependencies: DisplayModelDependencies): Disp
       lock: getLock(),
       message: getMessage(),
       counter: counter.getCounter(),
+      guestbook: guestbook.getActiveSettings(),
       isShutdownPinEnabled: Boolean(config.get()?.shutdownPinHash),
       isStaffPinEnabled: Boolean(config.get()?.staffPinHash),
       pinLockoutEndsAt: lockoutRemainingMs > 0 ? serverClock.now() + lockoutRemainingMs : null,
@@ -74,7 +75,7 @@ export function createDisplayModel(dependencies: DisplayModelDependencies): Disp
     now: () => serverClock.now(),
     onChange(listener) {
       // `booth` also emits each change of the lock, and with it of the config and the clock.
-      const sources = [booth, images, pins, messages, counter];
+      const sources = [booth, images, pins, messages, counter, guestbook];
       const unsubscribers = sources.map((source) => source.onChange(listener));
       return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
     },
@@ -84,5 +85,7 @@ export function createDisplayModel(dependencies: DisplayModelDependencies): Disp
     dismissMessage: (id) => messages.dismissMessage(id),
     submitPin,
     reportScreenSize: (size) => screen.setSize(size),
+    reportCaptureDevices: (devices) => guestbook.setDevices(devices),
+    saveClip: (clip) => guestbook.saveClip(clip),
   };
 }

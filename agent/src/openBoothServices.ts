@@ -3,6 +3,8 @@ import { COMMAND_STORE, CommandJournal } from './commands/commandJournal';
 import { CONFIG_STORE, ConfigCache } from './config/configCache';
 import { COUNTER_STORE, GuestCounter } from './counter/guestCounter';
 import type { AgentDependencies } from './dependencies';
+import { Guestbook } from './guestbook/guestbook';
+import { GUESTBOOK_STORE } from './guestbook/guestbookSettings';
 import { ImageCache } from './images/imageCache';
 import { LOCATION_STORE, LocationTracker } from './location/locationTracker';
 import { LOCK_STORE, LockController } from './lock/lockController';
@@ -28,6 +30,7 @@ export interface BoothServices extends UploadServices {
   messages: MessageQueue;
   templates: TemplateController;
   counter: GuestCounter;
+  guestbook: Guestbook;
   screen: ScreenTracker;
   booth: BoothController;
   location: LocationTracker;
@@ -87,6 +90,10 @@ export async function openBoothServices(
     messages,
     templates,
     counter: new GuestCounter(await open(COUNTER_STORE), context),
+    guestbook: new Guestbook(await open(GUESTBOOK_STORE), {
+      ...context,
+      clips: uploadServices.clips,
+    }),
     screen: new ScreenTracker(),
     booth: new BoothController(await open(BOOTH_STORE), { ...dependencies, lock }),
     location: new LocationTracker(await open(LOCATION_STORE), context),

@@ -94,6 +94,8 @@ export interface SimulatedBooth {
 
 async function openDisplay(agent: Agent, pageDirectory?: string): Promise<Display | null> {
   if (!pageDirectory) return null;
+  // A simulated booth has no setup page on which to switch the guestbook on.
+  await agent.guestbook.saveSettings({ ...agent.guestbook.getStatus().settings, isEnabled: true });
   return startDisplay({
     model: agent.createDisplayModel(SETUP_URL),
     window: new FakeDisplayWindow(),

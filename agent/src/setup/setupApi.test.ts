@@ -59,7 +59,7 @@ test('reveals no status while it is restricted', async () => {
   expect(await response.json()).toEqual({ restriction: 'staffPin', errors: expect.any(Object) });
 });
 
-test.each(['pair', 'settings', 'printer', 'roll', 'location'])(
+test.each(['pair', 'settings', 'printer', 'roll', 'guestbook', 'location'])(
   'refuses the %s form while it is restricted',
   async (route) => {
     const { postForm } = await startRestrictedSetupApi();

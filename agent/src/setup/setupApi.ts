@@ -4,6 +4,7 @@ import express, { type ErrorRequestHandler, type RequestHandler, type Router } f
 import { version as agentVersion } from '../../package.json';
 import type { Agent } from '../createAgent';
 import type { DisplayWindowStatus } from '../display/displayWindow';
+import { guestbookSettingsSchema } from '../guestbook/guestbookSettings';
 import type { Logger } from '../logger';
 import type { PrinterMonitor } from '../printer/printerMonitor';
 import type { Store } from '../storage/store';
@@ -65,6 +66,7 @@ export function createSetupApi(dependencies: SetupDependencies): Router {
       template: agent.templates.getReport().current,
       overlayPath: dependencies.overlayPath,
       uploads: agent.getUploadOverview(),
+      guestbook: agent.guestbook.getStatus(),
       localApi: dependencies.getLocalApiStatus(),
       displayStatus: dependencies.getDisplayStatus(),
     };
@@ -136,6 +138,10 @@ export function createSetupApi(dependencies: SetupDependencies): Router {
     .post('/photos', async (request, response) => {
       const { outputDirectories } = await photosFormSchema.parseAsync(request.body);
       await agent.setOutputDirectories(outputDirectories);
+      response.json(await getStatus());
+    })
+    .post('/guestbook', async (request, response) => {
+      await agent.guestbook.saveSettings(guestbookSettingsSchema.parse(request.body));
       response.json(await getStatus());
     })
     .post('/location', async (request, response) => {

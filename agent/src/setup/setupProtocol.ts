@@ -3,6 +3,7 @@ import type { TemplateSummary } from '@boothline/domain';
 import type { ActivityEvent } from '../activity/boothActivity';
 import type { AgentStatus } from '../createAgent';
 import type { DisplayWindowStatus } from '../display/displayWindow';
+import type { GuestbookStatus } from '../guestbook/guestbook';
 import type { LocationStatus } from '../location/locationTracker';
 import type { PrinterOverview } from '../printer/printerMonitor';
 import type { UploadOverview } from '../uploads/openUploadServices';
@@ -29,6 +30,7 @@ export interface SetupStatus extends AgentStatus {
   uploads: UploadOverview;
   template: TemplateSummary | null;
   overlayPath: string;
+  guestbook: GuestbookStatus;
   localApi: LocalApiStatus;
   displayStatus: DisplayWindowStatus;
 }

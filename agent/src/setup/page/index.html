@@ -369,6 +369,49 @@
           </div>
         </div>
 
+        <form id="guestbook-form" class="card" autocomplete="off" novalidate>
+          <div class="title-row">
+            <h2>Guestbook</h2>
+            <span id="guestbook-state" class="badge" role="status"></span>
+          </div>
+          <div class="switch-row">
+            <div>
+              <label for="guestbook-enabled">Let guests record messages</label>
+              <p id="guestbook-hint" class="hint">
+                Shows a Guestbook button on the booth during events that have an album.
+              </p>
+            </div>
+            <input
+              id="guestbook-enabled"
+              name="isEnabled"
+              type="checkbox"
+              role="switch"
+              aria-describedby="guestbook-hint"
+            />
+          </div>
+          <div class="field">
+            <label for="camera">Camera</label>
+            <select
+              id="camera"
+              name="cameraLabel"
+              aria-describedby="guestbook-devices-hint"
+            ></select>
+            <p id="guestbook-devices-hint" class="hint"></p>
+          </div>
+          <div class="field">
+            <label for="microphone">Microphone</label>
+            <select id="microphone" name="microphoneLabel"></select>
+          </div>
+          <div class="field">
+            <label for="time-limit">Time limit</label>
+            <select id="time-limit" name="timeLimitSec"></select>
+          </div>
+          <p class="error" data-error="form" role="alert"></p>
+          <div class="actions">
+            <button type="submit">Save guestbook</button> <span class="saved" role="status"></span>
+          </div>
+        </form>
+
         <form id="location-form" class="card" autocomplete="off" spellcheck="false" novalidate>
           <div class="title-row">
             <h2>Location</h2>

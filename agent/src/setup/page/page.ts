@@ -1,6 +1,7 @@
 import type { AccessRefusal, SetupStatus } from '../setupProtocol';
 import { getElement, setText, setVisible } from './dom';
 import { connectForm } from './forms';
+import { fillGuestbookForm, renderGuestbook } from './guestbookCard';
 import { connectCopyButtons } from './localApiCard';
 import { formatCoordinates } from './renderLocation';
 import { AGENT_UNREACHABLE_TEXT, isPaired, renderNotice, renderStatus } from './renderStatus';
@@ -34,6 +35,7 @@ const FORM_FILLERS: Record<string, (status: SetupStatus) => void> = {
     getInput('capacity').value = String(printer.rollCapacity ?? '');
     getInput('remaining').value = '';
   },
+  guestbook: ({ guestbook }) => fillGuestbookForm(guestbook),
   location({ location }) {
     getInput('coordinates').value =
       location.origin === 'manual' ? formatCoordinates(location.position) : '';
@@ -63,6 +65,7 @@ function showRestriction({ restriction }: AccessRefusal): void {
 
 function showStatus(status: SetupStatus): void {
   renderStatus(status);
+  renderGuestbook(status.guestbook);
   const view = isPaired(status) && !isPairingAgain ? 'status' : 'pair';
   if (view === visibleView) return;
   fillInputs(status);

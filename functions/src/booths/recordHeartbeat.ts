@@ -78,6 +78,7 @@ async function writeHeartbeat(
     ...getPositionUpdate(heartbeat, now),
     ...getDisplayUpdate(heartbeat),
     ...(heartbeat.templates && { templates: heartbeat.templates }),
+    ...(heartbeat.freeDiskBytes !== undefined && { freeDiskBytes: heartbeat.freeDiskBytes }),
     ...(heartbeat.uploads && { uploads: heartbeat.uploads }),
   };
   const previousPrinter = printerSnapshot.data();

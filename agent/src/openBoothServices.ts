@@ -3,8 +3,12 @@ import { COMMAND_STORE, CommandJournal } from './commands/commandJournal';
 import { CONFIG_STORE, ConfigCache } from './config/configCache';
 import { COUNTER_STORE, GuestCounter } from './counter/guestCounter';
 import type { AgentDependencies } from './dependencies';
+<<<<<<< Updated upstream
 import { Guestbook } from './guestbook/guestbook';
 import { GUESTBOOK_STORE } from './guestbook/guestbookSettings';
+=======
+import { DiskMonitor } from './disk/diskMonitor';
+>>>>>>> Stashed changes
 import { ImageCache } from './images/imageCache';
 import { LOCATION_STORE, LocationTracker } from './location/locationTracker';
 import { LOCK_STORE, LockController } from './lock/lockController';
@@ -32,6 +36,7 @@ export interface BoothServices extends UploadServices {
   counter: GuestCounter;
   guestbook: Guestbook;
   screen: ScreenTracker;
+  disk: DiskMonitor;
   booth: BoothController;
   location: LocationTracker;
   journal: CommandJournal;
@@ -95,6 +100,7 @@ export async function openBoothServices(
       clips: uploadServices.clips,
     }),
     screen: new ScreenTracker(),
+    disk: new DiskMonitor({ ...context, ...uploadServices }),
     booth: new BoothController(await open(BOOTH_STORE), { ...dependencies, lock }),
     location: new LocationTracker(await open(LOCATION_STORE), context),
     journal: new CommandJournal(await open(COMMAND_STORE)),

@@ -112,3 +112,15 @@ test('an empty and an unavailable public album', async ({ page, backend, owner }
   await page.reload();
   await captureScreen(page, 'public-album-unavailable');
 });
+
+test('a public album whose server fails', async ({ page, backend, album }) => {
+  await page.goto(album.shareUrl);
+  await page.route('**/files', (route) => route.abort());
+  await getButton(page, 'Download all').click();
+  await captureScreen(page, 'public-album-listing-failed');
+
+  const { getUrl } = backend.mediaStore;
+  backend.mediaStore.getUrl = () => Promise.reject(new Error('Signing failed'));
+  await page.reload().finally(() => (backend.mediaStore.getUrl = getUrl));
+  await captureScreen(page, 'public-album-error');
+});

@@ -1,4 +1,5 @@
-import { mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { mkdir, mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -19,11 +20,23 @@ import { buildFunctions } from '../buildFunctions';
 
 let directory, inbox, emulators, hostUrl;
 
+/** Stands in for `npm install`. The workspace's copy of a package wins over the hoisted one. */
+async function linkDependencies() {
+  const manifest = JSON.parse(await readFile(path.join(directory, 'package.json'), 'utf8'));
+  for (const name of ['.bin', ...Object.keys(manifest.dependencies)]) {
+    const workspaceCopy = path.resolve('functions/node_modules', name);
+    const isNested = name !== '.bin' && existsSync(workspaceCopy);
+    const link = path.join(directory, 'node_modules', name);
+    await mkdir(path.dirname(link), { recursive: true });
+    await symlink(isNested ? workspaceCopy : path.resolve('node_modules', name), link, 'junction');
+  }
+}
+
 beforeAll(async () => {
   directory = await mkdtemp(path.join(tmpdir(), 'boothline-functions-'));
   inbox = await startInbox();
   await buildFunctions(directory);
-  await symlink(path.resolve('node_modules'), path.join(directory, 'node_modules'), 'junction');
+  await linkDependencies();
   const unusedUrl = `http://${LOOPBACK_HOST}:${await getFreePort()}`;
   await writeFile(
     path.join(directory, '.env.local'),
@@ -78,4 +91,13 @@ test('the bundle signs in and pairs in the Functions emulator', { timeout: 120_0
   const booths = getCollectionPath(owner.orgId, 'booths');
   const booth = await getDoc(doc(owner.firestore, booths, body.boothId));
   expect(booth.data()).toMatchObject({ name: 'Lobby', state: 'idle', online: true });
+});
+
+test('the bundle serves the public pages and their assets', { timeout: 120_000 }, async () => {
+  const pagesUrl = `${hostUrl}${FUNCTIONS_PATH}/servePublicPages`;
+  const page = await (await fetch(`${pagesUrl}/a/${'x'.repeat(32)}`)).text();
+  expect(page).toContain('Album unavailable');
+
+  const stylesheet = await fetch(pagesUrl + page.match(/\/assets\/styles-\w+\.css/));
+  expect(await stylesheet.text()).toContain('@font-face');
 });

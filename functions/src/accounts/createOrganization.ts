@@ -10,7 +10,7 @@ import type { Caller } from '../requests/defineCallable';
 import { requireUserId } from './membership';
 import { requireActiveUser } from './users';
 
-const DEFAULT_ORGANIZATION_NAME = 'My company';
+export const DEFAULT_ORGANIZATION_NAME = 'My company';
 
 /** Adds a new organization and its owner's Member to `batch`. Returns the organization's ID. */
 export function addOrganization(

@@ -5,6 +5,7 @@ import {
   SHARE_TOKEN_LENGTH,
 } from '@boothline/domain';
 
+import { DEFAULT_ORGANIZATION_NAME } from '../accounts/createOrganization';
 import { getCollection, getCollectionGroup, getOrganizationRef } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { getFileNamePrefix } from './fileNames';
@@ -46,7 +47,7 @@ export async function findSharedAlbum(
   const startsAt = event.startsAt.toMillis();
   const summary: AlbumSummary = {
     eventName: event.name,
-    operatorName: organization.name,
+    operatorName: organization.name === DEFAULT_ORGANIZATION_NAME ? null : organization.name,
     startsAt,
     timeZone: event.timeZone,
     photoCount,

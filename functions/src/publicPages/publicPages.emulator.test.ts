@@ -157,6 +157,12 @@ describe('the page', () => {
     }
   });
 
+  test('credits the operator once the company has a name', async ({ host, owner, album }) => {
+    expect((await describeResponse(album.shareUrl)).body).not.toContain('Photos by');
+    await host.firestore.doc(getOrganizationPath(owner.orgId)).update({ name: '<Flashbox>' });
+    expect((await describeResponse(album.shareUrl)).body).toContain('Photos by &#60;Flashbox&#62;');
+  });
+
   test('offers a retry if the server fails', async ({ host, album }) => {
     vi.spyOn(host.mediaStore, 'getUrl').mockRejectedValueOnce(new Error('Signing failed'));
 

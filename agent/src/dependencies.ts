@@ -23,6 +23,8 @@ export interface AgentDependencies {
   activity?: BoothActivity;
   /** Without it, the display is never reported as down. */
   displayMonitor?: DisplayMonitor;
+  /** Covers `outputDirectories` and the agent's own state. Never rejects; null is unknown. */
+  readFreeDiskBytes?(outputDirectories: string[]): Promise<number | null>;
   createServerClient: ServerClientFactory;
   storage: Storage;
   /** Holds guestbook clips until they are uploaded. Without it, none can be kept. */

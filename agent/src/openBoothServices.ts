@@ -3,12 +3,9 @@ import { COMMAND_STORE, CommandJournal } from './commands/commandJournal';
 import { CONFIG_STORE, ConfigCache } from './config/configCache';
 import { COUNTER_STORE, GuestCounter } from './counter/guestCounter';
 import type { AgentDependencies } from './dependencies';
-<<<<<<< Updated upstream
+import { DiskMonitor } from './disk/diskMonitor';
 import { Guestbook } from './guestbook/guestbook';
 import { GUESTBOOK_STORE } from './guestbook/guestbookSettings';
-=======
-import { DiskMonitor } from './disk/diskMonitor';
->>>>>>> Stashed changes
 import { ImageCache } from './images/imageCache';
 import { LOCATION_STORE, LocationTracker } from './location/locationTracker';
 import { LOCK_STORE, LockController } from './lock/lockController';

@@ -28,6 +28,7 @@ import { runGuestSession, type GuestSessionOptions } from './guestSession';
 import { withIntervalPolling } from './intervalPolling';
 import { silentLogger } from './silentLogger';
 
+const DEFAULT_FREE_DISK_BYTES = 180e9;
 const DEFAULT_REBOOT_DURATION_MS = 5000;
 /** Like a real PC, the booth stays on after accepting a Shutdown, while the agent reports it. */
 const SHUTDOWN_DELAY_MS = 2000;
@@ -45,6 +46,7 @@ export interface SimulatedBoothOptions {
   statusFilePath?: string;
   location?: Coordinates;
   isSoftwareRunning?: boolean;
+  freeDiskBytes?: number;
   rebootDurationMs?: number;
   /** Polls at this fixed interval instead of holding a long poll. */
   pollIntervalMs?: number;
@@ -130,6 +132,7 @@ export async function createSimulatedBooth(
     powerControl,
     printerSource: statusFileSource ?? fakePrinterSource,
     readLocation: async () => options.location ?? null,
+    readFreeDiskBytes: async () => options.freeDiskBytes ?? DEFAULT_FREE_DISK_BYTES,
     activity,
     createServerClient: pollIntervalMs
       ? withIntervalPolling(createClient, pollIntervalMs)

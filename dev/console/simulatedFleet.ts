@@ -13,7 +13,7 @@ import { applyControls, type BoothControls } from './boothControls';
 
 export type BoothSetup = Pick<
   SimulatedBoothOptions,
-  'os' | 'printer' | 'location' | 'isSoftwareRunning'
+  'os' | 'printer' | 'location' | 'isSoftwareRunning' | 'freeDiskBytes'
 >;
 
 export interface FleetBoothSnapshot extends SimulatedBoothSnapshot {

@@ -46,6 +46,10 @@ export const heartbeatRequestSchema = z.object({
   isDisplayDown: z.boolean().optional(),
   /** The end of a timed unlock that is in effect. */
   unlockedUntil: isoTimeSchema.optional(),
+  /** The least free space among the volumes that the booth writes to. */
+  freeDiskBytes: z.int().min(0).optional(),
+  /** The booth software crashed, and the agent has stopped relaunching it. Defaults to false. */
+  hasSoftwareCrashed: z.boolean().optional(),
   uploads: uploadStatusSchema.optional(),
   templates: boothTemplatesSchema.optional(),
   ts: isoTimeSchema,

@@ -51,6 +51,8 @@ export interface Booth<Time = number> {
   screen: ScreenSize | null;
   /** The agent cannot open its window, so the lock screen, messages and the counter are not shown. */
   isDisplayDown: boolean;
+  /** The booth software crashed, and the agent has stopped relaunching it. */
+  hasSoftwareCrashed?: boolean;
   /** Absent until an agent that uploads has reported it. */
   uploads?: UploadStatus;
   /** Absent until the agent has reported it. */

@@ -7,6 +7,7 @@ import { BoothActivity } from '../activity/boothActivity';
 import { createLocalApi, getLocalApiUrls } from '../activity/localApi';
 import { loadLocalApiKey } from '../activity/localApiKey';
 import { createAgent } from '../createAgent';
+import { readFreeDiskBytes } from '../disk/readFreeDiskBytes';
 import { DisplayMonitor } from '../display/displayMonitor';
 import { startDisplay } from '../display/startDisplay';
 import { createBrowserDisplayWindow } from '../display/window/browserDisplayWindow';
@@ -83,6 +84,7 @@ export async function startBooth(
     readLocation: options.shouldDiscover ? platform.readLocation : undefined,
     activity,
     displayMonitor,
+    readFreeDiskBytes: (directories) => readFreeDiskBytes([stateDirectory, ...directories]),
     createServerClient: createHttpServerClient,
     storage,
     clipDirectory: path.join(stateDirectory, CLIP_DIRECTORY_NAME),

@@ -26,7 +26,13 @@ export const UPLOAD_REPORT_DELAY_MS = 3 * SECOND_MS;
 /** The fields that only a heartbeat carries, unlike `state`. */
 type StatusDetails = Pick<
   HeartbeatRequest,
-  'printer' | 'templates' | 'screen' | 'isDisplayDown' | 'unlockedUntil' | 'uploads'
+  | 'printer'
+  | 'templates'
+  | 'screen'
+  | 'isDisplayDown'
+  | 'unlockedUntil'
+  | 'uploads'
+  | 'freeDiskBytes'
 >;
 
 /** Sends a heartbeat at a fixed interval, and whenever its content changes. */
@@ -61,6 +67,7 @@ export class StatusReporter {
       ...[booth, this.context.templates, printerSource, screen, displayMonitor].map((source) =>
         source?.onChange(() => void this.handleChange()),
       ),
+      this.context.disk.onChange(() => void this.handleChange()),
       uploadQueue.onChange(() => void this.handleUploadChange()),
       location.onChange(() => this.intervalController.abort()),
     ];
@@ -131,6 +138,7 @@ export class StatusReporter {
       isDisplayDown: displayMonitor?.isDown(),
       unlockedUntil: unlockedUntil === null ? undefined : new Date(unlockedUntil).toISOString(),
       uploads: uploadQueue.getStatus(),
+      freeDiskBytes: this.context.disk.getFreeBytes(),
     };
   }
 }

@@ -43,7 +43,7 @@ export class DirectoryScanner {
   private status: DirectoryStatus = 'scanning';
   private readonly listings = new Map<string, Listing>();
   private intervalController = new AbortController();
-  private isStopped = false;
+  private readonly stopController = new AbortController();
   private readonly completion: Promise<void>;
 
   constructor(
@@ -58,9 +58,13 @@ export class DirectoryScanner {
   }
 
   stop(): Promise<void> {
-    this.isStopped = true;
+    this.stopController.abort();
     this.intervalController.abort();
     return this.completion;
+  }
+
+  private get isStopped(): boolean {
+    return this.stopController.signal.aborted;
   }
 
   private async repeatScans(): Promise<void> {
@@ -72,7 +76,7 @@ export class DirectoryScanner {
       const isAvailable = this.getStatus() === 'watching';
       const intervalMs = isAvailable ? RESCAN_INTERVAL_MS : UNAVAILABLE_RESCAN_INTERVAL_MS;
       await sleep(intervalMs, this.intervalController.signal);
-      if (!this.isStopped) await sleep(MIN_SCAN_INTERVAL_MS);
+      await sleep(MIN_SCAN_INTERVAL_MS, this.stopController.signal);
     }
     this.closeListings(new Set());
   }

@@ -1,8 +1,9 @@
-import { writeFileSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 
-import { getCollectionPath } from '@boothline/domain';
+import { getCollectionPath, HOUR_MS } from '@boothline/domain';
 
 import { formatStatusFile } from '../../dev/booths/statusFile';
+import { createTestJpeg } from '../../dev/testing/testMedia';
 import { startBuiltAgent } from '../support/builtAgent';
 import { saveEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
@@ -34,7 +35,23 @@ test('setup page', async ({ page, backend, owner }, testInfo) => {
     const booths = await backend.firestore
       .collection(getCollectionPath(owner.orgId, 'booths'))
       .get();
-    await saveEvent(owner, booths.docs[0].id);
+    const outputDirectory = testInfo.outputPath('dslrBooth');
+    const printDirectory = `${outputDirectory}/Garden Wedding/Prints`;
+    mkdirSync(printDirectory, { recursive: true });
+    writeFileSync(`${printDirectory}/20270612_181502.jpg`, await createTestJpeg());
+    writeFileSync(`${printDirectory}/20270612_181744.jpg`, '');
+    await getField('Photo folders').fill(`"${outputDirectory}"\n/media/usb/Booth photos`);
+    await page.getByRole('button', { name: 'Save folders' }).click();
+    // An event that has just ended takes these photos, and leaves the page unrestricted.
+    await saveEvent(owner, booths.docs[0].id, {
+      startsAt: new Date(Date.now() - 3 * HOUR_MS).toISOString(),
+      endsAt: new Date(Date.now() - HOUR_MS / 2).toISOString(),
+      albumEnabled: true,
+    });
+    await expect(page.getByText('Incomplete or damaged')).toBeVisible({ timeout: 30_000 });
+    await captureScreen(page, 'setup-photos');
+
+    await saveEvent(owner, booths.docs[0].id, { startsAt: new Date().toISOString() });
     await expect(page.getByText('Connected', { exact: true })).toBeHidden();
     await captureScreen(page, 'setup-during-event');
   } finally {

@@ -59,10 +59,10 @@ export const accountStrings = {
     emailInvalid: 'Enter an email address like name@example.com.',
     invite: 'Send invitation',
     members: (count: number): string => `Members · ${count}`,
-    you: 'You',
+    you: 'Owner (you)',
     invitations: (count: number): string => `Invited · ${count}`,
     sentAt: (age: string): string => `Sent ${age}`,
-    expired: 'Expired',
+    expired: 'Expired, not accepted',
     invitationPending: (date: string): string =>
       `They haven’t joined yet. The invitation is open until ${date}.`,
     invitationExpired: 'This invitation has expired. Resend it to give them another week.',
@@ -99,7 +99,7 @@ export const accountStrings = {
 
   departure: {
     removedTitle: (company: string): string => `You were removed from ${company}`,
-    removedMessage: 'Its booths and alerts are no longer on this phone.',
+    removedMessage: 'Its data is no longer on this phone.',
     organizationDeletedTitle: (company: string): string => `${company} has closed its account`,
     organizationDeletedMessage: 'Your staff account is being deleted with it.',
     deletionRequestedTitle: 'Your account is being deleted',
@@ -157,8 +157,8 @@ export const accountStrings = {
       },
     },
     personalItem: {
-      title: 'Your account is deleted',
-      detail: 'Your email address, passkeys, alert settings and chats go, and you’re signed out.',
+      title: 'Your details are erased',
+      detail: 'Your email address, passkeys, alert settings and chats. You’re signed out at once.',
     },
     staffItem: (company: string): { title: string; detail: string } => ({
       title: 'The company’s data stays',

@@ -13,7 +13,6 @@ import { SentInvitationSheet } from '../../components/account/SentInvitationShee
 import { ListSkeleton } from '../../components/layout/ListSkeleton';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
-import { Badge } from '../../components/ui/Badge';
 import { ListGroup } from '../../components/ui/List';
 import { Notice } from '../../components/ui/Notice';
 import { useIsOffline } from '../../hooks/useConnection';
@@ -65,12 +64,9 @@ export function TeamScreen(): ReactElement {
                 key={invitation.id}
                 isInvited
                 email={invitation.email}
-                detail={strings.team.sentAt(formatAge(invitation.sentAt, now))}
-                badge={
-                  isInvitationExpired(invitation, now) && (
-                    <Badge tone="warning" label={strings.team.expired} />
-                  )
-                }
+                {...(isInvitationExpired(invitation, now)
+                  ? { detail: strings.team.expired, detailColor: 'warning' }
+                  : { detail: strings.team.sentAt(formatAge(invitation.sentAt, now)) })}
                 onPress={isOffline ? undefined : () => setSelectedInvitation(invitation)}
               />
             ))}
@@ -81,8 +77,7 @@ export function TeamScreen(): ReactElement {
             <PersonRow
               key={member.userId}
               email={member.email}
-              detail={strings.account.roles[member.role]}
-              badge={member.role === 'owner' && <Badge tone="primary" label={strings.team.you} />}
+              detail={member.role === 'owner' ? strings.team.you : strings.account.roles.staff}
               onPress={
                 isOffline || member.role === 'owner' ? undefined : () => setSelectedMember(member)
               }

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { existsSync, mkdtempSync, rmSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 
@@ -122,4 +122,12 @@ it.each([
   fleet = await openSimulatedFleet(host.agentUrl, stateDirectory);
 
   expect(fleet.listBooths()).toMatchObject([{ boothId, ...controls, printer: { paperPct: 40 } }]);
+});
+
+it('runs a guest session only on a booth with power', async () => {
+  const runGuestSession = () => sendRequest('POST', `booths/${boothId}/guest-sessions`, {});
+
+  expect(existsSync((await (await runGuestSession()).json()).photoPath)).toBe(true);
+  await patchBooth({ isPoweredOn: false });
+  expect((await runGuestSession()).status).toBe(404);
 });

@@ -3,7 +3,7 @@ import { spawn, spawnSync, type ChildProcess } from 'node:child_process';
 import path from 'node:path';
 
 import { getErrorMessage } from '../errors';
-import { PRINTER_COMMAND_FILE_NAME, WORKER_FILE_NAME } from './distribution';
+import { PRINTER_COMMAND_FILE_NAME, WORKER_FILE_NAME, WORKER_NODE_OPTIONS } from './distribution';
 import {
   formatOptions,
   parseOptions,
@@ -21,7 +21,8 @@ function startInBackground(options: ProgramOptions): void {
 function startWorker(options: ProgramOptions, isRestart: boolean): ChildProcess {
   const shouldOpenBrowser = options.shouldOpenBrowser && !isRestart;
   const args = formatOptions({ ...options, shouldOpenBrowser });
-  return spawn(process.execPath, [path.join(__dirname, WORKER_FILE_NAME), ...args], {
+  const workerPath = path.join(__dirname, WORKER_FILE_NAME);
+  return spawn(process.execPath, [...WORKER_NODE_OPTIONS, workerPath, ...args], {
     // The worker exits when the IPC channel closes, so it never outlives the supervisor.
     stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
     // Prevents a console window when the supervisor has none.

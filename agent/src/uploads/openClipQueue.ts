@@ -51,8 +51,11 @@ export async function openClipQueue(
   { queue, captureClock, monotonicClock }: ClipDependencies,
 ): Promise<ClipQueue> {
   const draftDirectory = path.join(directory, DRAFT_DIRECTORY_NAME);
-  await retryWhileLocked(() => rm(draftDirectory, { recursive: true, force: true }));
   await mkdir(draftDirectory, { recursive: true, mode: OWNER_ONLY_DIRECTORY_MODE });
+  for (const fileName of await readdir(draftDirectory)) {
+    // A draft that is locked is left to the next start.
+    await rm(path.join(draftDirectory, fileName)).catch(() => undefined);
+  }
 
   const filePaths = (await readdir(directory)).map((fileName) => path.join(directory, fileName));
   for (const { filePath, clip } of queue.journal.getRecords()) {

@@ -59,13 +59,13 @@ export class Uploader {
         if (schedule.failureCount === 0 && failureCount === 0) {
           logger.error(`Uploading ${record.filePath} failed; retrying`, error);
         }
-        // A failure of the link pauses the worker. Any other delays only its own file.
         const isLinkFailure = hasServerErrorCode(error, 'unreachable', 'rateLimited');
         schedule.failureCount++;
         const maxDelayMs = isLinkFailure ? undefined : MAX_FILE_RETRY_DELAY_MS;
         this.delayFile(schedule, getRetryDelayMs(schedule.failureCount, maxDelayMs));
-        const hasFailedBefore = schedule.failureCount > 1 && !isLinkFailure;
-        if (!hasFailedBefore) await sleep(getRetryDelayMs(++failureCount), signal);
+        // A file that keeps failing on a working link must not pause the worker.
+        if (isLinkFailure || schedule.failureCount === 1)
+          await sleep(getRetryDelayMs(++failureCount), signal);
       }
     }
   }

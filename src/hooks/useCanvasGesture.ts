@@ -23,7 +23,7 @@ import type { EditorStore } from '../stores/editorStore';
 /** In points. */
 const SNAP_DISTANCE = 4;
 const TOUCH_RADIUS = 22;
-const DRAG_MIN_DISTANCE = 4;
+const DRAG_MIN_DISTANCE = 8;
 
 export type Drag = SharedValue<DragResult | null>;
 

@@ -111,7 +111,7 @@ export const templateStrings = {
     sendAnyway: 'Send anyway',
     positions: 'Photo positions',
     positionsNote: (width: number, height: number): string =>
-      `Pixels from the top left of a ${width} × ${height} print at 300 dpi.`,
+      `Pixels from the top left, on ${width} × ${height}.`,
     deliveries: 'Sent to',
     noDeliveries: 'Not sent to any booth yet.',
     deliveriesOffline: 'Deliveries appear when you’re back online.',

@@ -9,7 +9,7 @@ export type TextStyle = Pick<TextLayer, 'font' | 'color'> &
   Partial<Pick<TextLayer, 'align' | 'letterSpacing'>> & { isUppercase?: boolean };
 
 /** Two lines are used only if they make the text this much larger. */
-const WRAP_MIN_GAIN = 1.2;
+const WRAP_MIN_GAIN = 1.4;
 
 export function insetFrame({ x, y, width, height }: Frame, insetX: number, insetY = insetX): Frame {
   return { x: x + insetX, y: y + insetY, width: width - 2 * insetX, height: height - 2 * insetY };

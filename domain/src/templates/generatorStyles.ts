@@ -147,7 +147,7 @@ const starlight: TemplateStyle = {
   background: { color: '#5b21b6', bottomColor: '#170a38' },
   slot: { cornerRadius: 24, border: { color: '#5eead4', width: 5 } },
   drawBackdrop: ({ canvas }) => [
-    createOrnament('sparkles', canvas, ['#c4b5fd', '#f0abfc'], { opacity: 0.4 }),
+    createOrnament('sparkles', canvas, ['#c4b5fd', '#f0abfc'], { opacity: 0.3 }),
   ],
   drawCaption: ({ area, text }) =>
     createCaption(insetFrame(area, 12, 8), text, {
@@ -174,7 +174,7 @@ const carnival: TemplateStyle = {
 };
 
 const studio: TemplateStyle = {
-  background: { color: '#2563eb', bottomColor: '#102a72' },
+  background: { color: '#1d4ed8', bottomColor: '#102a72' },
   slot: { border: { color: '#ffffff', width: 4 } },
   drawCaption: ({ area, text }) =>
     createCaption(insetFrame(area, 8, 12), text, {

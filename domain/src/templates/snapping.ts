@@ -64,11 +64,11 @@ function rotateVector({ x, y }: Vector, degrees: number): Vector {
   return { x: x * cosine - y * sine, y: x * sine + y * cosine };
 }
 
-/** Returns the frame's start, centre and end along `axis`. */
+/** Returns the frame's centre, start and end along `axis`. */
 function getAnchors(frame: Frame, axis: Axis): number[] {
   'worklet';
   const length = axis === 'x' ? frame.width : frame.height;
-  return [frame[axis], frame[axis] + length / 2, frame[axis] + length];
+  return [frame[axis] + length / 2, frame[axis], frame[axis] + length];
 }
 
 /** Returns the nearest line of the canvas, the safe area or another layer, and the offset to it. */
@@ -85,7 +85,8 @@ function findSnap(
   for (const line of frames.flatMap((frame) => getAnchors(frame, axis))) {
     for (const anchor of anchors) {
       const distance = Math.abs(line - anchor);
-      const isNearest = snap.line === null || distance < Math.abs(snap.offset);
+      // Of lines that are equally near but for rounding, the first is the canvas's centre.
+      const isNearest = snap.line === null || distance < Math.abs(snap.offset) - 1e-6;
       if (distance <= snapDistance && isNearest) snap = { line, offset: line - anchor };
     }
   }
@@ -135,7 +136,7 @@ function moveLayer(layer: DragLayer, translation: Vector, context: DragContext):
   const moved = { ...layer, x: layer.x + translation.x, y: layer.y + translation.y };
   // The edges of a rotated frame are parallel to no line, so only its centre snaps.
   const getSnapAnchors = (axis: Axis): number[] =>
-    getAnchors(moved, axis).filter((_, index) => layer.rotation === 0 || index === 1);
+    getAnchors(moved, axis).filter((_, index) => layer.rotation === 0 || index === 0);
   const snapX = findSnap(getSnapAnchors('x'), 'x', layer.id, context);
   const snapY = findSnap(getSnapAnchors('y'), 'y', layer.id, context);
   const frame = { ...moved, x: moved.x + snapX.offset, y: moved.y + snapY.offset };

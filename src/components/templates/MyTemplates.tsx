@@ -89,7 +89,7 @@ export function MyTemplates(): ReactElement {
         <TemplateCard
           name={name}
           layout={layout}
-          accessory={<SyncBadge id={id} status={status} />}
+          badge={<SyncBadge id={id} status={status} />}
           onPress={() => navigation.navigate('TemplateDetail', { templateId: id })}
         />
       )}

@@ -19,12 +19,13 @@ interface PrintPreviewProps {
   isTwoUp?: boolean;
 }
 
-/** Returns a wash of the design's darkest colour, which sets the print off in both themes. */
+/** Returns a wash of the design's own colour, or in the dark a grey that sets off a black print. */
 function getBackdropColor({ background, layers }: Layout, isDarkTheme: boolean): string {
+  if (isDarkTheme) return `${palettes.dark.secondary}40`;
   const textColor = layers.find((layer) => layer.type === 'text')?.color;
   const isLightPrint = getContrastRatio(background.color, palettes.light.surface) < 2;
   const color = isLightPrint ? (textColor ?? palettes.light.secondary) : background.color;
-  return color + (isDarkTheme ? '38' : '1c');
+  return `${color}1c`;
 }
 
 /** A print lying on a tinted backdrop. It is decorative: its container carries the label. */

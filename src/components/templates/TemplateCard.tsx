@@ -16,8 +16,10 @@ const SKELETON_CARD_COUNT = 4;
 interface TemplateCardProps {
   name: string;
   layout: Layout;
-  /** Drawn beside the size, such as a badge. */
+  /** Drawn beside the size, such as a price. */
   accessory?: ReactNode;
+  /** Drawn over the preview's corner. */
+  badge?: ReactNode;
   onPress(): void;
 }
 
@@ -26,6 +28,7 @@ export function TemplateCard({
   name,
   layout,
   accessory,
+  badge,
   onPress,
 }: TemplateCardProps): ReactElement {
   const width = useColumnWidth(2);
@@ -48,6 +51,7 @@ export function TemplateCard({
           {accessory}
         </View>
       </View>
+      <View className="absolute left-2 top-2">{badge}</View>
     </Pressable>
   );
 }

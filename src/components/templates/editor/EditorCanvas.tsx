@@ -38,6 +38,7 @@ export function EditorCanvas({ editor }: { editor: EditorStore }): ReactElement 
   return (
     <GestureDetector gesture={gesture}>
       <View
+        testID="editorStage"
         collapsable={false}
         className="flex-1 overflow-hidden bg-muted"
         onLayout={({ nativeEvent }) => setStage(nativeEvent.layout)}

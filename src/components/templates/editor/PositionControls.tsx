@@ -1,5 +1,6 @@
 import {
   CANVAS_DIMENSIONS,
+  type Dimensions,
   type Frame,
   type Layer,
   LAYER_MAX_SIZE,
@@ -9,13 +10,31 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { strings } from '../../../locales/en';
-import { setFrame } from '../../../services/templates/layoutEdits';
+import { setFrame, toDragLayer } from '../../../services/templates/layoutEdits';
 import type { EditorStore } from '../../../stores/editorStore';
 import { Button } from '../../ui/Button';
 import { NumberField } from './NumberField';
 
 const FRAME_FIELDS = ['x', 'y', 'width', 'height'] as const;
 const FRAME_STEP = 6;
+
+/** A slot's range ends at the canvas's edge, so that no number moves it by changing another. */
+function getRange(
+  layer: Layer,
+  canvas: Dimensions,
+  field: keyof Frame,
+): { min: number; max: number } {
+  const { minSize, isConfined } = toDragLayer(layer);
+  const isLength = field === 'width' || field === 'height';
+  if (!isConfined) return { min: isLength ? minSize : -LAYER_MAX_SIZE, max: LAYER_MAX_SIZE };
+  const maxima = {
+    x: canvas.width - layer.width,
+    y: canvas.height - layer.height,
+    width: canvas.width - layer.x,
+    height: canvas.height - layer.y,
+  };
+  return { min: isLength ? minSize : 0, max: maxima[field] };
+}
 
 interface PositionControlsProps {
   editor: EditorStore;
@@ -40,10 +59,7 @@ export function PositionControls({ editor, layout, layer }: PositionControlsProp
             key={field}
             label={text.frame[field]}
             value={layer[field]}
-            min={
-              layer.type === 'slot' || field === 'width' || field === 'height' ? 0 : -LAYER_MAX_SIZE
-            }
-            max={LAYER_MAX_SIZE}
+            {...getRange(layer, canvas, field)}
             step={FRAME_STEP}
             onChange={(value) => changeFrame({ [field]: value }, field)}
           />

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { createFakeServices } from '../../../dev/app/testing/fakeServices';
 import { createBooth } from '../../../dev/app/testing/testDocuments';
@@ -76,6 +77,7 @@ describe('a removed member', () => {
   test('leaves the open app, is told why, and keeps no cache or push token', async () => {
     const { sources, pushDevice } = await renderApp({ role: 'staff', booths: [createBooth()] });
     const unregister = jest.spyOn(pushDevice, 'unregister');
+    const clearImages = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
     await advanceTime(2000);
     await applyChange(() => sources.session.emit(REMOVED_USER));
 
@@ -83,6 +85,7 @@ describe('a removed member', () => {
     expect(getButton('Email me a code')).toBeOnTheScreen();
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(unregister).toHaveBeenCalled();
+    expect(clearImages).toHaveBeenCalled();
   });
 
   test('who signs in again sees the reason, and can delete the account', async () => {

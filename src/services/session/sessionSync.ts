@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { shallow } from 'zustand/shallow';
 
 import type { SessionStore, SignOutCause } from '../../stores/sessionStore';
@@ -51,7 +52,11 @@ export function startSessionSync(services: Services, store: SessionStore): Unsub
   function handleUserId(userId: string | null): void {
     unsubscribeFromSession?.();
     if (userId !== getCurrentSession()?.userId) {
-      if (getCurrentSession()) requestPushRemoval(services).catch(console.warn);
+      if (getCurrentSession()) {
+        requestPushRemoval(services).catch(console.warn);
+        // It holds the album photos that the user has viewed.
+        Image.clearDiskCache().catch(console.warn);
+      }
       store.setState(
         userId ? { status: 'loadingAccount' } : { status: 'signedOut', cause: signOutCause },
         true,

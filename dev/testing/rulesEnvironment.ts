@@ -1,6 +1,7 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel, Timestamp } from 'firebase/firestore';
 
+import { saveRuleCoverage } from './saveRuleCoverage';
 import { getTestEmulators } from './testEmulators';
 
 export const ORG = 'organizations/rules-test';
@@ -62,5 +63,8 @@ export async function startRulesEnvironment() {
     [`${ORG}-other/members/outsider`]: { role: 'owner', status: 'active' },
     [`${ORG}/booths/booth`]: { name: 'Lobby', online: true, lastSeenAt: getRelativeTime(0) },
   });
-  return () => environment.cleanup();
+  return async () => {
+    await saveRuleCoverage(firestoreHost, firestoreProjectId);
+    await environment.cleanup();
+  };
 }

@@ -70,7 +70,7 @@ export const albumStrings = {
     renew: 'Renew expired link',
     message: (eventName: string, url: string): string => `Photos from ${eventName}: ${url}`,
     offTitle: 'This album is private',
-    offMessage: 'Anyone with the link can view and download it, with no account.',
+    offMessage: 'Create a link for your customer to view and download it, with no account.',
     askOwner: 'Ask the account owner for a new link.',
     create: 'Create link',
     qrCode: 'QR code of the album’s link',

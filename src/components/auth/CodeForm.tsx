@@ -1,8 +1,9 @@
 import { SECOND_MS, SIGN_IN_CODE_LENGTH } from '@boothline/domain';
-import { type ReactElement, useEffect, useState } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { useRequestSignInCode, useSignInWithCode } from '../../hooks/useAuthActions';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import { formatCountdown, formatError } from '../../locales/format';
@@ -31,14 +32,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   const [sentAt, setSentAt] = useState(() => deviceClock.now());
   const resendDelayMs = sentAt + RESEND_DELAY_MS - useNow(deviceClock, SECOND_MS);
 
-  useEffect(() => {
-    if (Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onChangeEmail();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onChangeEmail]);
+  useBackButton(onChangeEmail);
 
   function changeCode(nextCode: string): void {
     if (nextCode === code || signIn.isRunning) return;

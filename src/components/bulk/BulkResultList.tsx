@@ -6,6 +6,7 @@ import { strings } from '../../locales/en';
 import { BULK_OUTCOMES, type BulkOutcome, type BulkResult } from '../../services/bulk/bulkResults';
 import { CardList } from '../layout/CardList';
 import { ListRow, type ListRowProps } from '../ui/List';
+import { Notice } from '../ui/Notice';
 import { StatusLine } from '../ui/StatusLine';
 
 export const OUTCOME_STYLES: Record<BulkOutcome, Pick<ListRowProps, 'icon' | 'tone'>> = {
@@ -38,10 +39,11 @@ export function BulkResultList({
     outcome,
     rows: results.filter((result) => result.outcome === outcome),
   })).filter(({ rows }) => rows.length > 0);
-  const summary = [...groups]
-    .reverse()
-    .map(({ outcome, rows }) => `${rows.length} ${strings.bulk.outcomes[outcome]}`)
-    .join(' · ');
+  const outcomes = groups.map(({ outcome }) => outcome);
+  const counts = groups.map(
+    ({ outcome, rows }) => `${rows.length} ${strings.bulk.outcomes[outcome]}`,
+  );
+  const summary = `${title}: ${counts.reverse().join(' · ')}`;
 
   return (
     <CardList
@@ -49,10 +51,11 @@ export function BulkResultList({
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           {header}
-          <StatusLine
-            text={`${title}: ${summary}`}
-            isDone={groups.every(({ outcome }) => outcome !== 'waiting')}
-          />
+          {outcomes.includes('failed') ? (
+            <Notice tone="danger" icon="alert-circle" title={summary} />
+          ) : (
+            <StatusLine text={summary} isDone={!outcomes.includes('waiting')} />
+          )}
         </View>
       }
       renderRow={({ id, name, outcome, detail }) => (

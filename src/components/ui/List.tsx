@@ -1,4 +1,4 @@
-import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 
 import type { Tone } from '../../theme/tones';
@@ -23,7 +23,7 @@ export function ListGroup({
       ) : null}
       <View className={`${CARD_CLASS_NAME} overflow-hidden`}>
         {Children.toArray(children).map((row, index) => (
-          <Fragment key={index}>
+          <Fragment key={isValidElement(row) ? row.key : index}>
             {index > 0 && <View className="mx-4 h-px bg-border" />}
             {row}
           </Fragment>

@@ -37,7 +37,8 @@ export function FleetScreen(): ReactElement {
     <Screen hasNativeHeader={false}>
       <TabHeader title={strings.fleet.title} overline={strings.fleet.greeting(hour)}>
         <IconButton
-          icon="stats-chart"
+          variant="square"
+          icon="stats-chart-outline"
           label={strings.stats.title}
           onPress={() => navigation.navigate('Stats', {})}
         />

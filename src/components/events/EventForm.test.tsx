@@ -4,6 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments';
 import { AppError } from '../../services/appError';
 import {
+  applyChange,
   chooseOption,
   fillField,
   getButton,

@@ -1,5 +1,5 @@
 import { getSlotArrangement, getStandardSlotLayout } from '@boothline/domain';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { FakeServicesOptions } from '../../../dev/app/testing/fakeServices';
 import { createTemplate } from '../../../dev/app/testing/fakeTemplateServices';
@@ -7,6 +7,7 @@ import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments
 import { AppError } from '../../services/appError';
 import {
   applyChange,
+  chooseOption,
   fillField,
   getButton,
   launchApp,
@@ -44,9 +45,9 @@ describe('the generator', () => {
   async function openLastStep() {
     const fake = await openTemplates({ templates: [], events: [createEvent()] });
     await pressButton('New template');
-    await applyChange(() => fireEvent.press(screen.getByRole('radio', { name: '4 photos' })));
+    await chooseOption('4 photos');
     await pressButton('Next');
-    await applyChange(() => fireEvent.press(screen.getByRole('radio', { name: 'Classic' })));
+    await chooseOption('Classic');
     await pressButton('Next');
     return fake.services.templates.saveTemplate;
   }

@@ -7,6 +7,7 @@ import { seedStaffMember } from '../../dev/seed/seedStaffMember';
 import type { AppDriver } from '../support/appDriver';
 import { createEmail, expect } from '../support/fixtures';
 import { captureScreen, SMALL_PHONE, test } from '../support/screenshots';
+import { pairStandInAgent } from '../support/standInAgent';
 import {
   createLogoFile,
   dragOnCanvas,
@@ -203,4 +204,43 @@ test('staff', async ({ app, page, backend, email, owner }) => {
   await app.openTab('Templates');
   await app.tapButton(/^Just married/);
   await captureScreen(page, 'template-staff');
+});
+
+test('states', async ({ app, page, backend, email, owner }) => {
+  await pairStandInAgent(backend, owner, 'Mirror 1');
+  await saveGeneratedTemplate(owner, { ...GARDEN, slotLayoutId: 'portrait1', styleId: 'midnight' });
+  await app.signIn(email);
+  await app.openBooth('Mirror 1');
+  await app.tapButton(/^Templates sent/);
+  await captureScreen(page, 'templates-sent-empty');
+  await app.goBack();
+  await app.goBack();
+  await openEditor(app, GARDEN.title);
+  await app.tapButton('Background');
+  await app.pickFile('Choose image', 'assets/icon.png');
+  await expect(app.getButton('Change image')).toBeEnabled();
+  await captureScreen(page, 'editor-background-image');
+  await app.tapButton('Remove image');
+  await app.tapButton('Done');
+  await app.tapButton('Layers');
+  await chooseOption(page, 'Photo 1');
+  await app.tapButton('Done');
+  await app.tapButton('Delete item');
+  await app.tapButton('Text');
+  await app.getField('Words').fill('Cheers 🎉');
+  await captureScreen(page, 'editor-text-error');
+  await app.tapButton('Delete item');
+  await app.tapButton('Save');
+  await expect(app.getButton('Send to booths')).toBeDisabled();
+  await captureScreen(page, 'template-no-slot');
+  await app.tapButton(/Rename$/);
+  await captureScreen(page, 'template-rename');
+
+  await page.evaluate(() => indexedDB.deleteDatabase('keyval-store'));
+  await app.blockBackend();
+  await app.open();
+  await app.openTab('Templates');
+  await page.screenshot({ path: 'screenshots/templates-loading-light.png' });
+  await expect(app.getText('No connection')).toBeVisible();
+  await captureScreen(page, 'templates-no-connection');
 });

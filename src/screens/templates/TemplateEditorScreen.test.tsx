@@ -225,3 +225,15 @@ test('sign-out names the drafts, keeps them and clears the cache', async () => {
 
   expect([...fake.files.keys()]).toEqual([DRAFT_PATH]);
 });
+
+test('deleting the account deletes the drafts', async () => {
+  const { sources, files } = await openEditor();
+  await pressButton('Photo');
+  const departure = { reason: 'accountDeleted' };
+
+  await applyChange(() =>
+    sources.session.emit({ userId: 'user1', orgId: null, departure } as never),
+  );
+
+  expect([...files.keys()]).toEqual([]);
+});

@@ -3,6 +3,7 @@ import {
   type CallableResponse,
   getCollectionPath,
   getTemplateImageKey,
+  SEND_TEMPLATE_MAX_BOOTH_COUNT,
   type Template,
   type TemplateDelivery,
 } from '@boothline/domain';
@@ -13,7 +14,8 @@ import type { FirebaseClient } from '../firebase/firebaseClient';
 import { subscribeToList, subscribeToMap } from '../firebase/listeners';
 import type { DocumentMap, Observer, Unsubscribe, WithId } from '../subscription';
 
-const DELIVERY_LIST_LIMIT = 100;
+/** Enough for every booth of the largest send. */
+const DELIVERY_LIST_LIMIT = SEND_TEMPLATE_MAX_BOOTH_COUNT;
 
 export interface DeliveryFilter {
   field: 'templateId' | 'boothId';

@@ -13,6 +13,7 @@ import { getPhotoContentType } from './photoNames';
 export const RESCAN_INTERVAL_MS = 30 * SECOND_MS;
 /** A full scan reads every file's size and time, in case the watchers missed a change in place. */
 const RESCANS_PER_FULL_SCAN = (15 * MINUTE_MS) / RESCAN_INTERVAL_MS;
+/** Applies while the directory or its watcher is unavailable. */
 const UNAVAILABLE_RESCAN_INTERVAL_MS = 2 * SECOND_MS;
 const MIN_SCAN_INTERVAL_MS = SECOND_MS / 4;
 /** dslrBooth saves to `<root>/<event>/Prints` and `<root>/<event>/Singles`. */
@@ -73,7 +74,8 @@ export class DirectoryScanner {
       this.intervalController = new AbortController();
       const isFullScan = this.status !== 'watching' || ++rescanCount % RESCANS_PER_FULL_SCAN === 0;
       await this.scanRoot(isFullScan);
-      const isAvailable = this.getStatus() === 'watching';
+      const isAvailable =
+        this.getStatus() === 'watching' && this.listings.get(this.rootDirectory)?.watcher;
       const intervalMs = isAvailable ? RESCAN_INTERVAL_MS : UNAVAILABLE_RESCAN_INTERVAL_MS;
       await sleep(intervalMs, this.intervalController.signal);
       await sleep(MIN_SCAN_INTERVAL_MS, this.stopController.signal);

@@ -5,6 +5,7 @@ import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments
 import { AppError } from '../../services/appError';
 import {
   applyChange,
+  applyChange,
   chooseOption,
   fillField,
   getButton,

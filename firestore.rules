@@ -32,13 +32,16 @@ service cloud.firestore {
     match /users/{userId} {
       // Every field is optional, so an absent one is checked as a valid default.
       function isAlertPrefs(prefs) {
-        let fields = ['paperLow', 'ribbonLow', 'printerError', 'offline', 'thresholdPct', 'mutedBoothIds'];
+        let fields = ['paperLow', 'paperRunOut', 'ribbonLow', 'printerError', 'softwareCrash', 'offline',
+          'thresholdPct', 'mutedBoothIds'];
         let thresholdPct = prefs.get('thresholdPct', 15);
         let mutedBoothIds = prefs.get('mutedBoothIds', []);
         return prefs.keys().hasOnly(fields)
           && prefs.get('paperLow', true) is bool
           && prefs.get('ribbonLow', true) is bool
           && prefs.get('printerError', true) is bool
+          && prefs.get('paperRunOut', true) is bool
+          && prefs.get('softwareCrash', true) is bool
           && prefs.get('offline', true) is bool
           // MIN_THRESHOLD_PCT, MAX_THRESHOLD_PCT
           && thresholdPct is int && thresholdPct >= 5 && thresholdPct <= 50

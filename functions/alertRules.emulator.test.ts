@@ -125,6 +125,8 @@ describe('alertPrefs', () => {
     { ribbonLow: 'yes' },
     { printerError: null },
     { offline: [] },
+    { paperRunOut: 0 },
+    { softwareCrash: 'no' },
     { thresholdPct: MIN_THRESHOLD_PCT - 1 },
     { thresholdPct: MAX_THRESHOLD_PCT + 1 },
     { thresholdPct: 15.5 },

@@ -17,7 +17,7 @@ export {
   type ServerClientFactory,
 } from './server/serverClient';
 export { ServerError, type ServerErrorCode } from './server/serverError';
-export type { BoothSoftware } from './software/boothSoftware';
+export type { BoothSoftware, SoftwareExit } from './software/boothSoftware';
 export { createFileStorage, type Storage } from './storage/storage';
 export { TEMPLATE_DIRECTORY_NAME } from './templates/templateFiles';
 export { sleep } from './time/sleep';

@@ -98,7 +98,7 @@ export async function openBoothServices(
     }),
     screen: new ScreenTracker(),
     disk: new DiskMonitor({ ...context, ...uploadServices }),
-    booth: new BoothController(await open(BOOTH_STORE), { ...dependencies, lock }),
+    booth: new BoothController(await open(BOOTH_STORE), { ...context, lock }),
     location: new LocationTracker(await open(LOCATION_STORE), context),
     journal: new CommandJournal(await open(COMMAND_STORE)),
     async clearOrganizationData() {

@@ -84,6 +84,8 @@ export interface SimulatedBooth {
   setPrinter(report: PrinterReport | null): void;
   /** Launches or closes the software at the booth, without a command. */
   setSoftwareRunning(isRunning: boolean): void;
+  /** Ends the software as a crash does, so that the agent relaunches it. */
+  crashSoftware(): void;
   /** Makes Start fail with `text`. */
   setLaunchError(text: string | null): void;
   setNetworkConnected(isConnected: boolean): void;
@@ -203,6 +205,7 @@ export async function createSimulatedBooth(
     emitActivity: (event) => activity.emitEvent(event),
     setPrinter: (report) => fakePrinterSource.setReport(report),
     setSoftwareRunning: (isRunning) => software.setRunning(isRunning && isPoweredOn),
+    crashSoftware: () => software.setRunning(false, 'crash'),
     setLaunchError(text) {
       software.launchError = text;
     },

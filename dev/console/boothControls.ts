@@ -18,6 +18,8 @@ export const boothControlsSchema = z
     isNetworkConnected: z.boolean(),
     isSoftwareRunning: z.boolean(),
     isLaunchFailing: z.boolean(),
+    /** An action, which is never saved. */
+    crash: z.literal(true),
     paperPct: printerReportSchema.shape.paperPct,
     ribbonPct: printerReportSchema.shape.ribbonPct,
     errorCode: printerErrorCodeSchema.nullable(),
@@ -47,6 +49,7 @@ export async function applyControls(booth: SimulatedBooth, controls: BoothContro
   if (isSoftwareRunning !== undefined) booth.setSoftwareRunning(isSoftwareRunning);
   if (isLaunchFailing !== undefined)
     booth.setLaunchError(isLaunchFailing ? LAUNCH_ERROR_TEXT : null);
+  if (controls.crash) booth.crashSoftware();
   const { printer } = booth.getSnapshot();
   if (printer) booth.setPrinter(applyError(applyLevels(printer, controls), controls));
 }

@@ -70,7 +70,9 @@ it('has the alerts that those reports raise', async () => {
   expect(titles.sort()).toEqual([
     'Glam Booth: paper jam',
     'Mirror 1: paper low',
+    'Mirror 1: paper running out',
     'Mirror 1: ribbon low',
+    'Studio: software keeps closing',
   ]);
 });
 

@@ -14,9 +14,10 @@ import {
   signInOperator,
 } from '../backend/operatorClient';
 import { openSimulatedFleet, type SimulatedFleet } from '../console/simulatedFleet';
-import { DEMO_BOOTHS, type DemoBooth } from './demoBooths';
+import { DEMO_BOOTHS, type DemoBooth, getRemainingPrints } from './demoBooths';
 import { createDemoEvents } from './demoEvents';
 import { seedAlbums } from './seedAlbums';
+import { seedPrintHistory } from './seedPrintHistory';
 import { seedTemplates } from './seedTemplates';
 
 export const DEMO_COMPANY_NAME = 'Golden Hour Booths';
@@ -59,6 +60,17 @@ async function lockBooth(owner: OperatorClient, boothId: string): Promise<void> 
   await waitForDocument(owner, 'booths', { __name__: boothId, state: 'locked' });
 }
 
+/** Crashes the booth's software, and fails each relaunch until the alert is raised. */
+async function crashBooth(
+  owner: OperatorClient,
+  fleet: SimulatedFleet,
+  boothId: string,
+): Promise<void> {
+  await fleet.updateBooth(boothId, { isSoftwareRunning: true, isLaunchFailing: true, crash: true });
+  await waitForDocument(owner, 'alerts', { userId: owner.userId, type: 'softwareCrash' });
+  await fleet.updateBooth(boothId, { isLaunchFailing: false });
+}
+
 async function seedBooth(
   owner: OperatorClient,
   fleet: SimulatedFleet,
@@ -97,7 +109,12 @@ export async function seedDemoCompany(options: DemoCompanyOptions): Promise<Simu
     for (const booth of DEMO_BOOTHS) boothIds.set(booth.name, await seedBooth(owner, fleet, booth));
     for (const event of createDemoEvents(Date.now(), boothIds))
       await owner.call('saveEvent', event);
-    await seedAlbums(owner, stateDirectory);
+    const [mirrorId = '', studioId = ''] = [boothIds.get('Mirror 1'), boothIds.get('Studio')];
+    await seedPrintHistory(addresses, owner, mirrorId, getRemainingPrints('DS620', 14));
+    // The heartbeats of this relaunch compute the forecast without waiting for the interval.
+    await fleet.updateBooth(mirrorId, { crash: true });
+    await Promise.all([crashBooth(owner, fleet, studioId), seedAlbums(owner, stateDirectory)]);
+    await waitForDocument(owner, 'alerts', { userId: owner.userId, type: 'paperRunOut' });
     return fleet;
   } catch (error) {
     await fleet.stop();

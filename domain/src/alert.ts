@@ -2,7 +2,14 @@ import { z } from 'zod';
 
 import { documentIdSchema } from './documentId';
 
-export const ALERT_TYPES = ['paperLow', 'ribbonLow', 'printerError', 'offline'] as const;
+export const ALERT_TYPES = [
+  'paperLow',
+  'paperRunOut',
+  'ribbonLow',
+  'printerError',
+  'softwareCrash',
+  'offline',
+] as const;
 export type AlertType = (typeof ALERT_TYPES)[number];
 
 export const DEFAULT_THRESHOLD_PCT = 15;
@@ -23,7 +30,7 @@ export interface Alert<Time = number> {
   message: string;
   createdAt: Time;
   readAt: Time | null;
-  /** When the cause ended: the roll was changed, the error cleared or the booth came back. */
+  /** When the cause ended: a new roll, no error, or the booth or its software is back. */
   clearedAt: Time | null;
 }
 
@@ -36,8 +43,10 @@ export interface AlertPrefs extends Record<AlertType, boolean> {
 
 export const DEFAULT_ALERT_PREFS: AlertPrefs = {
   paperLow: true,
+  paperRunOut: true,
   ribbonLow: true,
   printerError: true,
+  softwareCrash: true,
   offline: true,
   thresholdPct: DEFAULT_THRESHOLD_PCT,
   mutedBoothIds: [],

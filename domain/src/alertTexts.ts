@@ -1,6 +1,7 @@
-import type { AlertType } from './alert';
+import type { PrinterIssue } from './attention';
 import type { PrinterReport } from './printer';
 import { getPrinterErrorText } from './printerErrors';
+import { MINUTE_MS } from './time';
 
 export interface AlertText {
   title: string;
@@ -27,9 +28,30 @@ export function getOfflineAlertText(boothName: string): AlertText {
   return { title: `${boothName} is offline`, message: 'Check its power and its connection.' };
 }
 
+export function getCrashAlertText(boothName: string): AlertText {
+  return {
+    title: `${boothName}: software keeps closing`,
+    message: 'Reopening it didn’t help. Try Start, or Restart the PC.',
+  };
+}
+
+export function getRunOutAlertTitle(boothName: string): string {
+  return `${boothName}: paper running out`;
+}
+
+/** Gives a duration, because the server does not know the reader's time zone. */
+export function getRunOutAlertText(boothName: string, remainingMs: number): AlertText {
+  const minutes = remainingMs / MINUTE_MS;
+  const roundedMinutes = minutes < 5 ? Math.ceil(minutes) : Math.round(minutes / 5) * 5;
+  return {
+    title: getRunOutAlertTitle(boothName),
+    message: `About ${roundedMinutes} min left at the recent pace, or less if it gets busy.`,
+  };
+}
+
 /** The wording that an Alert, its push and the Fleet's attention panel share. */
 export function getPrinterAlertText(
-  type: Exclude<AlertType, 'offline'>,
+  type: PrinterIssue,
   boothName: string,
   printer: PrinterReport,
 ): AlertText {

@@ -1,9 +1,12 @@
-import { type Booth, isBoothOnline } from './booth';
+import { type Booth, type BoothStatus, isBoothOnline } from './booth';
 import { getLevelSeverity, type PrinterReport } from './printer';
 import { HOUR_MS } from './time';
 
 /** A booth that was unplugged after its event stops needing attention after this time. */
 export const LOST_CONNECTION_ATTENTION_MS = 6 * HOUR_MS;
+
+/** A forecast further away than this is shown on the booth's card only. */
+export const RUN_OUT_ATTENTION_MS = HOUR_MS;
 
 export type PrinterIssue = 'printerError' | 'paperLow' | 'ribbonLow';
 
@@ -25,4 +28,30 @@ export function hasLostConnection(
   if (isBoothOnline(booth, now) || now < (booth.restartDeadline ?? -Infinity)) return false;
   const isUnannounced = booth.online || booth.isConnectionLost;
   return isUnannounced && now - booth.lastSeenAt < LOST_CONNECTION_ATTENTION_MS;
+}
+
+/** Returns the booth's forecast run-out, or null unless it is online and that time is ahead. */
+export function getPaperRunOutTime(
+  booth: Pick<Booth, 'online' | 'lastSeenAt' | 'paperRunsOutAt'>,
+  now: number,
+): number | null {
+  const { paperRunsOutAt = null } = booth;
+  return paperRunsOutAt !== null && now < paperRunsOutAt && isBoothOnline(booth, now)
+    ? paperRunsOutAt
+    : null;
+}
+
+export function isRunOutNear(
+  booth: Pick<Booth, 'online' | 'lastSeenAt' | 'paperRunsOutAt'>,
+  now: number,
+): boolean {
+  return (getPaperRunOutTime(booth, now) ?? Infinity) - now <= RUN_OUT_ATTENTION_MS;
+}
+
+/** A booth that has since been stopped, locked or shut down is not expected to run. */
+export function isCrashUnresolved(
+  booth: Pick<Booth, 'hasSoftwareCrashed'>,
+  status: BoothStatus,
+): boolean {
+  return booth.hasSoftwareCrashed === true && status === 'idle';
 }

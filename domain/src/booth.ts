@@ -53,6 +53,8 @@ export interface Booth<Time = number> {
   isDisplayDown: boolean;
   /** The booth software crashed, and the agent has stopped relaunching it. */
   hasSoftwareCrashed?: boolean;
+  /** Set while the roll is forecast to run out before the current event's end. */
+  paperRunsOutAt?: Time | null;
   /** Absent until an agent that uploads has reported it. */
   uploads?: UploadStatus;
   /** Absent until the agent has reported it. */

@@ -1,8 +1,12 @@
 import {
+  type BoothStatus,
   getBoothStatus,
   getPrinterIssue,
   hasLostConnection,
+  isCrashUnresolved,
   isOnlineStatus,
+  isRunOutNear,
+  type PrinterIssue,
 } from '@boothline/domain';
 import { useMemo } from 'react';
 
@@ -21,6 +25,16 @@ export interface Fleet {
   error: Error | null;
 }
 
+function selectIssue(
+  status: BoothStatus,
+  flags: { isLost: boolean; hasCrashed: boolean; isRunningOut: boolean },
+  printerIssue: PrinterIssue | null,
+): FleetEntry['issue'] {
+  if (!isOnlineStatus(status)) return flags.isLost ? 'offline' : null;
+  if (flags.hasCrashed) return 'softwareCrash';
+  return flags.isRunningOut && printerIssue !== 'printerError' ? 'paperRunOut' : printerIssue;
+}
+
 export function useFleet(): Fleet {
   const { queries } = useSessionScope();
   const statusTime = useStatusTime();
@@ -32,6 +46,8 @@ export function useFleet(): Fleet {
       name: booth.name,
       status: getBoothStatus(booth, statusTime),
       isLost: hasLostConnection(booth, statusTime),
+      hasCrashed: isCrashUnresolved(booth, getBoothStatus(booth, statusTime)),
+      isRunningOut: isRunOutNear(booth, statusTime),
     })),
   );
   const { data: printerIssues } = useLiveQuery(queries.printerStatuses, (printers) =>
@@ -45,11 +61,12 @@ export function useFleet(): Fleet {
 
   const entries = useMemo(() => {
     if (!booths) return undefined;
-    const withIssues = sortByName(booths).map(({ isLost, ...booth }): FleetEntry => {
-      if (isOnlineStatus(booth.status))
-        return { ...booth, issue: printerIssues?.[booth.id] ?? null };
-      return { ...booth, issue: isLost ? 'offline' : null };
-    });
+    const withIssues = sortByName(booths).map(({ id, name, status, ...flags }): FleetEntry => ({
+      id,
+      name,
+      status,
+      issue: selectIssue(status, flags, printerIssues?.[id] ?? null),
+    }));
     return sortByUrgency(withIssues);
   }, [booths, printerIssues]);
   return { entries, error };

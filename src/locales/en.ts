@@ -13,12 +13,14 @@ import type { TimeProblem } from '../services/events/eventForm';
 import type { MessageColor } from '../theme/palette';
 import { accountErrorStrings, accountStrings } from './account';
 import { albumErrorStrings, albumStrings } from './albums';
+import { forecastStrings } from './forecast';
 import { templateErrorStrings, templateStrings } from './templates';
 import { eventNightStrings } from './eventNight';
 
 /** Every text that the app shows, grouped by screen. */
 export const strings = {
   ...albumStrings,
+  ...forecastStrings,
   ...templateStrings,
   ...eventNightStrings,
 
@@ -229,6 +231,8 @@ export const strings = {
     emptyMessage: 'You’ll hear about low paper, printer errors and booths that go offline.',
     cleared: {
       paperLow: (time: string): string => `Refilled at ${time}`,
+      paperRunOut: (time: string): string => `Refilled at ${time}`,
+      softwareCrash: (time: string): string => `Running again at ${time}`,
       ribbonLow: (time: string): string => `Refilled at ${time}`,
       printerError: (time: string): string => `Cleared at ${time}`,
       offline: (time: string): string => `Back online at ${time}`,
@@ -240,6 +244,8 @@ export const strings = {
     types: 'Alert me about',
     byType: {
       paperLow: { title: 'Paper low' },
+      paperRunOut: { title: 'Paper forecast', detail: 'When it won’t last the event' },
+      softwareCrash: { title: 'Software crashes', detail: 'When reopening it doesn’t help' },
       ribbonLow: { title: 'Ribbon low' },
       printerError: { title: 'Printer errors', detail: 'Jams, open covers and faults' },
       offline: { title: 'Booth offline', detail: 'Not when it is shut down' },

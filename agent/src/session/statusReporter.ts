@@ -33,6 +33,7 @@ type StatusDetails = Pick<
   | 'unlockedUntil'
   | 'uploads'
   | 'freeDiskBytes'
+  | 'hasSoftwareCrashed'
 >;
 
 /** Sends a heartbeat at a fixed interval, and whenever its content changes. */
@@ -138,6 +139,7 @@ export class StatusReporter {
       isDisplayDown: displayMonitor?.isDown(),
       unlockedUntil: unlockedUntil === null ? undefined : new Date(unlockedUntil).toISOString(),
       uploads: uploadQueue.getStatus(),
+      hasSoftwareCrashed: this.context.booth.hasSoftwareCrashed(),
       freeDiskBytes: this.context.disk.getFreeBytes(),
     };
   }

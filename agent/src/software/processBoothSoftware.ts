@@ -1,3 +1,4 @@
+import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
@@ -8,11 +9,13 @@ import { ChangeEmitter } from '../changeEmitter';
 import { OperatorError } from '../errors';
 import type { Logger } from '../logger';
 import { sleep } from '../time/sleep';
-import type { BoothSoftware } from './boothSoftware';
+import type { BoothSoftware, SoftwareExit } from './boothSoftware';
 import { launchProcess } from './launchProcess';
 import type { ProcessTable } from './processTable';
 
 const EXIT_POLL_INTERVAL_MS = 25;
+/** A scan can miss a child shortly before Node reports its exit code. */
+const EXIT_CODE_TIMEOUT_MS = SECOND_MS;
 const DEFAULT_STARTUP_PERIOD_MS = 1.5 * SECOND_MS;
 const DEFAULT_EXIT_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -26,11 +29,25 @@ interface ProcessBoothSoftwareOptions {
   exitTimeoutMs?: number;
 }
 
+/** One uninterrupted period in which the software has processes. */
+interface SoftwareRun {
+  executablePath: string | null;
+  /** Null unless this agent launched the software and that process outlasted the startup. */
+  child: ChildProcess | null;
+  isExitRequested: boolean;
+}
+
+function hasExited({ exitCode, signalCode }: ChildProcess): boolean {
+  return exitCode !== null || signalCode !== null;
+}
+
 /** Booth software that runs as a process on this PC, whoever launched it. */
 export class ProcessBoothSoftware extends ChangeEmitter implements BoothSoftware {
   /** Serializes scans with `start` and `stop`, so that no scan publishes a half-done change. */
   private readonly enqueue = pLimit(1);
   private processIds: number[] = [];
+  private run: SoftwareRun | null = null;
+  private lastExit: SoftwareExit = 'unknown';
 
   constructor(private readonly options: ProcessBoothSoftwareOptions) {
     super();
@@ -38,6 +55,10 @@ export class ProcessBoothSoftware extends ChangeEmitter implements BoothSoftware
 
   isRunning(): boolean {
     return this.processIds.length > 0;
+  }
+
+  getLastExit(): SoftwareExit {
+    return this.lastExit;
   }
 
   /** Scans once. A failure keeps the last known state. */
@@ -63,13 +84,17 @@ export class ProcessBoothSoftware extends ChangeEmitter implements BoothSoftware
         throw new OperatorError("No booth software is chosen on the booth PC's setup page.");
       }
       await this.scanProcesses();
-      if (this.isRunning()) return;
+      if (this.run) {
+        this.run.isExitRequested = false;
+        return;
+      }
 
       const child = await launchProcess(executablePath);
       const exit = once(child, 'exit');
       void exit.then(() => this.refresh());
       await Promise.race([exit, sleep(startupPeriodMs)]);
-      await this.scanProcesses();
+      // A launcher that has already exited says nothing about the process that it started.
+      await this.scanProcesses(hasExited(child) ? null : child);
       if (this.isRunning()) return;
 
       const fileName = path.basename(executablePath);
@@ -84,6 +109,7 @@ export class ProcessBoothSoftware extends ChangeEmitter implements BoothSoftware
     return this.enqueue(async () => {
       const { processTable } = this.options;
       await this.scanProcesses();
+      if (this.run) this.run.isExitRequested = true;
       const remainingIds = await this.endProcesses(this.processIds, processTable.requestExit);
       const forcedIds = new Set([...remainingIds, ...(await this.findProcesses())]);
       await this.endProcesses([...forcedIds], processTable.forceExit);
@@ -121,9 +147,27 @@ export class ProcessBoothSoftware extends ChangeEmitter implements BoothSoftware
     return processIds.filter((id) => id !== process.pid && id !== process.ppid);
   }
 
-  private async scanProcesses(): Promise<void> {
+  private async classifyExit(run: SoftwareRun): Promise<SoftwareExit> {
+    const { executablePath, child, isExitRequested } = run;
+    if (isExitRequested || executablePath !== this.options.getExecutablePath()) return 'requested';
+    if (!child) return 'unknown';
+    if (!hasExited(child)) await Promise.race([once(child, 'exit'), sleep(EXIT_CODE_TIMEOUT_MS)]);
+    if (!hasExited(child)) return 'unknown';
+    return child.exitCode === 0 ? 'clean' : 'crash';
+  }
+
+  /** `child` is the process that was just launched, if any. */
+  private async scanProcesses(child: ChildProcess | null = null): Promise<void> {
     const wasRunning = this.isRunning();
-    this.processIds = await this.findProcesses();
+    const executablePath = this.options.getExecutablePath();
+    const processIds = await this.findProcesses();
+    if (processIds.length > 0) {
+      this.run ??= { executablePath, child, isExitRequested: false };
+    } else if (this.run) {
+      this.lastExit = await this.classifyExit(this.run);
+      this.run = null;
+    }
+    this.processIds = processIds;
     if (this.isRunning() !== wasRunning) this.emitChange();
   }
 }

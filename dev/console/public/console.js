@@ -47,6 +47,9 @@ function createBoothCard(boothId) {
   card.elements.guestSession.addEventListener('click', () =>
     submitForm(card, () => requestJson(`booths/${boothId}/guest-sessions`, 'POST', {})),
   );
+  card.elements.crash.addEventListener('click', () =>
+    submitForm(card, () => requestJson(`booths/${boothId}`, 'PATCH', { crash: true })),
+  );
   return boothList.appendChild(card);
 }
 
@@ -68,6 +71,7 @@ function renderBooth(booth) {
     else if (input !== document.activeElement) input.value = values[input.name] ?? '';
   }
   card.elements.isSoftwareRunning.disabled = !booth.isPoweredOn;
+  card.elements.crash.disabled = !booth.isSoftwareRunning;
   card.elements.guestSession.disabled = !booth.isPoweredOn;
 }
 

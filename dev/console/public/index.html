@@ -78,6 +78,7 @@
           </label>
         </div>
         <button type="button" name="guestSession">Guest session</button>
+        <button type="button" name="crash">Crash</button>
         <a class="display-link" target="_blank" rel="noreferrer">Open the booth’s display</a>
         <p class="notice danger" role="alert" hidden></p>
       </form>

@@ -4,7 +4,8 @@ import type { Timestamp, WriteBatch } from 'firebase-admin/firestore';
 import type { StoredBooth } from '../database/documents';
 import type { BoothRefs } from '../database/references';
 import type { Dependencies } from '../dependencies';
-import { raiseAlert, type RaisedAlert } from './raiseAlert';
+import { clearBoothAlerts, raiseBoothAlert } from './boothAlerts';
+import type { RaisedAlert } from './raiseAlert';
 import type { Recipient } from './recipients';
 
 /** Adds to `batch` the offline alert of each recipient who has that type switched on. */
@@ -14,16 +15,8 @@ export function raiseOfflineAlerts(
   recipients: Recipient[],
   booth: { boothId: string; boothName: string },
 ): RaisedAlert[] {
-  return recipients
-    .filter(({ prefs }) => prefs.offline)
-    .map((recipient) =>
-      raiseAlert(dependencies, batch, recipient, {
-        ...getOfflineAlertText(booth.boothName),
-        ...booth,
-        type: 'offline',
-        errorKey: null,
-      }),
-    );
+  const alert = { ...getOfflineAlertText(booth.boothName), ...booth };
+  return raiseBoothAlert(dependencies, batch, recipients, { ...alert, type: 'offline' });
 }
 
 /** Adds to `batch` the end of the offline alerts of a booth that had lost its connection. */
@@ -33,8 +26,5 @@ export async function clearOfflineAlerts(
   booth: StoredBooth | undefined,
   now: Timestamp,
 ): Promise<void> {
-  if (!booth?.isConnectionLost) return;
-  for (const alert of (await refs.openAlerts.get()).docs) {
-    if (alert.get('type') === 'offline') batch.update(alert.ref, { clearedAt: now });
-  }
+  if (booth?.isConnectionLost) await clearBoothAlerts(batch, refs, 'offline', now);
 }

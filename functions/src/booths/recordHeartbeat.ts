@@ -7,6 +7,7 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
+import { updateRunOutAndCrashAlerts } from '../alerts/heartbeatAlerts';
 import { clearOfflineAlerts } from '../alerts/offlineAlerts';
 import { updatePrinterAlerts } from '../alerts/printerAlerts';
 import { pushAlerts } from '../alerts/pushAlerts';
@@ -18,6 +19,7 @@ import { parseTimestamp } from '../database/parseTimestamp';
 import { getBoothRefs } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { AgentError } from '../requests/errors';
+import { getForecastChange } from './paperForecast';
 import { getChangedPrinterStatus } from './printerStatus';
 import { getStateUpdate, isReportStale } from './stateReport';
 
@@ -77,6 +79,7 @@ async function writeHeartbeat(
     ...getStateUpdate(heartbeat, now),
     ...getPositionUpdate(heartbeat, now),
     ...getDisplayUpdate(heartbeat),
+    hasSoftwareCrashed: heartbeat.hasSoftwareCrashed ?? false,
     ...(heartbeat.templates && { templates: heartbeat.templates }),
     ...(heartbeat.freeDiskBytes !== undefined && { freeDiskBytes: heartbeat.freeDiskBytes }),
     ...(heartbeat.uploads && { uploads: heartbeat.uploads }),
@@ -90,18 +93,26 @@ async function writeHeartbeat(
     if (update.counterBaseline !== booth.counterBaseline)
       queueLockRefresh(firestore, batch, credentials);
   }
-  batch.update(refs.booth, update, requireUnchanged(boothSnapshot));
+  const current = printer ?? previousPrinter;
+  const forecast =
+    current && (await getForecastChange(refs, booth, { previous: previousPrinter, current }, now));
+  batch.update(refs.booth, { ...update, ...forecast?.update }, requireUnchanged(boothSnapshot));
 
   await clearOfflineAlerts(batch, refs, booth, now);
-  const raisedAlerts =
+  const change = { booth, heartbeat, forecast, now };
+  const boothAlerts = await updateRunOutAndCrashAlerts(dependencies, batch, change);
+  const printerAlerts =
     printer && canChangeAlerts(previousPrinter, printer)
       ? await updatePrinterAlerts(dependencies, batch, booth, printer)
       : [];
   await batch.commit();
-  return { raisedAlerts };
+  return { raisedAlerts: [...printerAlerts, ...boothAlerts] };
 }
 
-/** A routine heartbeat costs three reads in one round trip, and one write. */
+/**
+ * A routine heartbeat costs three reads in one round trip, and one write.
+ * A booth that is printing also reads its event.
+ */
 export async function recordHeartbeat(
   dependencies: Dependencies,
   heartbeat: HeartbeatRequest,

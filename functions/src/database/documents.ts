@@ -14,10 +14,11 @@ import type {
 import type { Timestamp } from 'firebase-admin/firestore';
 
 import type { AccountDocuments } from '../accounts/accountDocuments';
+import type { ForecastState } from '../booths/paperForecast';
 import type { MediaDocuments } from '../media/mediaDocuments';
 import type { StatDocuments } from '../stats/statDocuments';
 
-export interface StoredBooth extends Booth<Timestamp> {
+export interface StoredBooth extends Booth<Timestamp>, ForecastState {
   /** The highest `sequence` that the paired agent has reported. */
   stateSequence: number | null;
   /**

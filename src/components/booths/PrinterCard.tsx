@@ -10,6 +10,7 @@ import { ListGroup, ListRow } from '../ui/List';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { PrinterLevels } from './PrinterLevels';
+import { RunOutNotice } from './RunOutNotice';
 
 function getPrinterName({ brand, model }: PrinterStatus): string {
   if (model === '') return brand === 'other' ? strings.printer.unknownModel : brand;
@@ -70,6 +71,7 @@ export function PrinterCard({
           message={errorText.advice}
         />
       )}
+      <RunOutNotice boothId={boothId} />
       {levelNote !== null && (
         <Text variant="caption" color="secondary">
           {levelNote}

@@ -1,8 +1,15 @@
-import { type AlertText, getOfflineAlertText, getPrinterAlertText } from '@boothline/domain';
+import {
+  type AlertText,
+  getCrashAlertText,
+  getOfflineAlertText,
+  getPrinterAlertText,
+  getRunOutAlertTitle,
+} from '@boothline/domain';
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { usePrinterStatus } from '../../hooks/useBooth';
+import { useRunOutTime } from '../../hooks/useRunOutTime';
 import { strings } from '../../locales/en';
 import type { AttentionEntry } from '../../services/booths/fleetFilter';
 import { ALERT_STYLES } from '../alerts/alertStyles';
@@ -15,6 +22,12 @@ const MAX_ROW_COUNT = 5;
 
 function useIssueText({ id, name, issue }: AttentionEntry): AlertText {
   const printer = usePrinterStatus(id);
+  const runOutTime = useRunOutTime(id);
+  if (issue === 'softwareCrash') return getCrashAlertText(name);
+  if (issue === 'paperRunOut') {
+    const message = runOutTime === null ? '' : strings.forecast.around(runOutTime);
+    return { title: getRunOutAlertTitle(name), message };
+  }
   return issue === 'offline' || !printer
     ? getOfflineAlertText(name)
     : getPrinterAlertText(issue, name, printer);

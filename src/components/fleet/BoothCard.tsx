@@ -2,6 +2,7 @@ import {
   type Booth,
   type BoothStatus,
   containsTime,
+  isCrashUnresolved,
   isOnlineStatus,
   type PrinterStatus,
   SECOND_MS,
@@ -21,6 +22,7 @@ import { OnlineDot, StatusBadge } from '../booths/BoothStatus';
 import { PrinterLevels } from '../booths/PrinterLevels';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { CardWarning, RunOutWarning } from './CardWarning';
 
 /** An online booth's current or next event, or when an offline one was last seen. */
 function BoothSubtitle({ booth, isOnline }: { booth: WithId<Booth>; isOnline: boolean }): string {
@@ -121,13 +123,12 @@ export const BoothCard = memo(function BoothCard({
           </Text>
         </View>
       )}
+      {isCrashUnresolved(booth, status) && (
+        <CardWarning type="softwareCrash" text={strings.crash.title} />
+      )}
+      {booth.paperRunsOutAt ? <RunOutWarning boothId={boothId} /> : null}
       {isOnline && printer?.error && !printer.isUnreadable ? (
-        <View className="flex-row items-center gap-2 rounded-xl bg-dangerTint px-3 py-2">
-          <Icon name="alert-circle" color="danger" size={17} />
-          <Text variant="captionStrong" color="danger" numberOfLines={2} className="flex-1">
-            {printer.error}
-          </Text>
-        </View>
+        <CardWarning type="printerError" text={printer.error} />
       ) : null}
     </Pressable>
   );

@@ -8,6 +8,7 @@ import { BoothLinks } from '../../components/booths/BoothLinks';
 import { BoothLoader } from '../../components/booths/BoothLoader';
 import { BoothPresence } from '../../components/booths/BoothPresence';
 import { CommandPanel } from '../../components/booths/CommandPanel';
+import { CrashNotice } from '../../components/booths/CrashNotice';
 import { DisplayDownNotice } from '../../components/booths/DisplayDownNotice';
 import { PrinterCard } from '../../components/booths/PrinterCard';
 import { BoothEventCards } from '../../components/events/BoothEventCards';
@@ -32,6 +33,7 @@ function BoothDetail({ booth }: { booth: WithId<Booth> }): ReactElement {
   return (
     <ScreenContent refreshControl={useRefreshControl()}>
       <BoothPresence booth={booth} status={status} />
+      <CrashNotice booth={booth} status={status} />
       <CommandPanel booth={booth} status={status} />
       {(booth.lockEnforced || booth.pinEnabled) && <DisplayDownNotice booth={booth} />}
       <WaitingUploads boothIds={[booth.id]} />

@@ -13,8 +13,16 @@ export interface AttentionEntry extends FleetEntry {
   issue: AlertType;
 }
 
-/** From the most urgent: guests cannot print, may not be served at all, or soon cannot print. */
-const ISSUE_ORDER = ['printerError', 'offline', 'paperLow', 'ribbonLow', null];
+/** From the most urgent: guests cannot use the booth, may not be served at all, or soon cannot print. */
+const ISSUE_ORDER: (AlertType | null)[] = [
+  'softwareCrash',
+  'printerError',
+  'offline',
+  'paperRunOut',
+  'paperLow',
+  'ribbonLow',
+  null,
+];
 
 export const FLEET_FILTERS = [
   'all',

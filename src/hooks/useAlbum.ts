@@ -61,6 +61,12 @@ export function useMediaUrl(key: string): UseQueryResult<string> {
   });
 }
 
+/** `data` is a signed address. Only `refetch` renews it, because a new one restarts the playback. */
+export function useClipUrl(key: string): UseQueryResult<string> {
+  const { albums } = useServices();
+  return useQuery({ queryKey: ['clipUrl', key], queryFn: () => albums.getMediaUrl(key) });
+}
+
 export function useDeleteMedia(collection: MediaCollection): Action<string[]> {
   const { albums } = useServices();
   return useAction((ids: string[]) => albums.deleteMedia(collection, ids), DELETE_TIMEOUT_MS);

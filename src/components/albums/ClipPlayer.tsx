@@ -43,7 +43,9 @@ export function ClipPlayer({ clip, url, onRetry }: ClipPlayerProps): ReactElemen
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  useEffect(() => player.play(), [player]);
+  useEffect(() => {
+    player.play();
+  }, [player]);
 
   if (status === 'error') return <PlaybackFailure onRetry={onRetry} />;
   return (

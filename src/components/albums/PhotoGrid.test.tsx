@@ -1,5 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
+import { Gallery } from 'react-native-zoom-toolkit';
 
 import { createPhotos } from '../../../dev/app/testing/fakeAlbumServices';
 import { createEvent } from '../../../dev/app/testing/testDocuments';
@@ -13,6 +15,17 @@ async function selectPhotos(...times: string[]) {
   for (const time of times.slice(1)) {
     await applyChange(() => fireEvent.press(screen.getByRole('checkbox', { name: RegExp(time) })));
   }
+}
+
+/** Returns the first `onIndexChange`, because `Gallery` captures it in a worklet only on mount. */
+async function openViewer(time: RegExp) {
+  await pressButton(time);
+  const nativeEvent = { layout: { x: 0, y: 0, width: 400, height: 600 } };
+  await applyChange(() =>
+    fireEvent(screen.getByRole('img', { name: time }), 'layout', { nativeEvent }),
+  );
+  const { onIndexChange } = screen.UNSAFE_getByType(Gallery).props;
+  return (index: number) => applyChange(() => onIndexChange(index));
 }
 
 test('a photo appears in the empty gallery when it arrives', async () => {
@@ -111,4 +124,42 @@ test('the viewer moves to the next photo after a deletion, and closes after the 
   await pressButton('Delete');
   await pressButton('Delete this photo');
   expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+});
+
+test('Delete applies to the visible photo after a swipe there and back', async () => {
+  const { services } = await openEvent({ photos: createPhotos(3) });
+  const swipeTo = await openViewer(/20:30/);
+  await swipeTo(1);
+  await swipeTo(0);
+  await pressButton('Delete');
+  await pressButton('Delete this photo');
+  expect(services.albums.deleteMedia).toHaveBeenCalledWith('photos', ['photo0']);
+});
+
+test('the viewer follows a swipe to a photo that loaded after it opened', async () => {
+  const photos = createPhotos(2);
+  const { albumSources } = await openEvent({ photos: photos.slice(0, 1) });
+  const swipeTo = await openViewer(/20:30/);
+  await applyChange(() => albumSources.photos.emit(photos));
+  await swipeTo(1);
+  expect(screen.getByRole('heading', { name: 'Sat 12 Jun, 20:29' })).toBeOnTheScreen();
+});
+
+test('a swipe cancels the confirmation of a deletion', async () => {
+  await openEvent({ photos: createPhotos(2) });
+  const swipeTo = await openViewer(/20:30/);
+  await pressButton('Delete');
+  await swipeTo(1);
+  expect(screen.queryByRole('button', { name: 'Delete this photo' })).toBeNull();
+});
+
+test('the viewer confirms a deletion without a nested modal, and shows its failure', async () => {
+  const { services } = await openEvent({ photos: createPhotos(1) });
+  services.albums.deleteMedia.mockRejectedValue(new AppError('unreachable', ''));
+  await pressButton(/20:30/);
+  await pressButton('Delete');
+  await pressButton('Delete this photo');
+  const modals = screen.UNSAFE_getAllByType(Modal);
+  expect(modals.filter(({ props }) => props.visible !== false)).toHaveLength(1);
+  expect(screen.getByText(/Can’t reach Boothline/)).toBeOnTheScreen();
 });

@@ -5,19 +5,21 @@ import { fitContainer, Gallery, type GalleryRefType } from 'react-native-zoom-to
 
 import type { Action } from '../../hooks/useAction';
 import { useBoothName } from '../../hooks/useBooth';
-import { useMediaExport } from '../../hooks/useMediaExport';
 import { strings } from '../../locales/en';
 import { formatVenueTime } from '../../locales/formatEvent';
 import type { WithId } from '../../services/subscription';
-import { FullScreenModal } from '../layout/FullScreenModal';
-import { DeleteMediaButton } from './DeleteMediaButton';
-import { ExportStatus } from './ExportStatus';
-import { MediaActions } from './MediaActions';
 import { MediaImage } from './MediaImage';
+import { MediaViewer } from './MediaViewer';
 
 const PAGE_GAP = 16;
 /** The next page of photos loads when this many are left. */
 const LOAD_AHEAD_COUNT = 8;
+
+interface Position {
+  /** Null after a swipe, until the next render looks it up by `index`. */
+  photoId: string | null;
+  index: number;
+}
 
 interface PhotoViewerProps {
   event: Event;
@@ -44,7 +46,6 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement | null {
   const { event, initialPhotoId, deletePhotos, onEndReached, onClose } = props;
   const galleryRef = useRef<GalleryRefType>(null);
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
-  const mediaExport = useMediaExport();
 
   // A photo that arrives meanwhile would shift every index, and so end a zoom.
   const [newestTime] = useState(props.photos[0]?.takenAt ?? Infinity);
@@ -54,7 +55,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement | null {
   );
 
   // The viewer follows its photo through the list. Once that is deleted, the next takes its index.
-  const [position, setPosition] = useState({ photoId: initialPhotoId, index: 0 });
+  const [position, setPosition] = useState<Position>({ photoId: initialPhotoId, index: 0 });
   const foundIndex = photos.findIndex(({ id }) => id === position.photoId);
   const index = foundIndex >= 0 ? foundIndex : Math.min(position.index, photos.length - 1);
   const photo = photos[index];
@@ -71,29 +72,18 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement | null {
   }, [index, photos.length, onClose, onEndReached]);
   if (!photo) return null;
 
+  /** Reads no props or state, because `Gallery` calls the `onIndexChange` of its first render. */
   function showPhoto(nextIndex: number): void {
-    const nextPhoto = photos[nextIndex];
-    if (!nextPhoto || nextIndex === index) return;
-    setPosition({ photoId: nextPhoto.id, index: nextIndex });
-    mediaExport.reset();
+    setPosition({ photoId: null, index: Math.max(nextIndex, 0) });
   }
 
   const time = formatVenueTime(photo.takenAt, event.timeZone);
   return (
-    <FullScreenModal
+    <MediaViewer
+      item={photo}
       title={time}
       subtitle={[boothName, photo.printed && strings.gallery.printed].filter(Boolean).join(' · ')}
-      status={<ExportStatus mediaExport={mediaExport} />}
-      actions={
-        <>
-          <MediaActions item={photo} mediaExport={mediaExport} />
-          <DeleteMediaButton
-            ids={[photo.id]}
-            subject={strings.gallery.thisPhoto}
-            deleteMedia={deletePhotos}
-          />
-        </>
-      }
+      deleteMedia={deletePhotos}
       onClose={onClose}
     >
       <View
@@ -116,7 +106,8 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement | null {
             data={photos}
             initialIndex={index}
             gap={PAGE_GAP}
-            keyExtractor={({ id }) => id}
+            // A page captures its index on mount, and ignores the zoom once that has changed.
+            keyExtractor={({ id }, pageIndex) => `${pageIndex}/${id}`}
             renderItem={(item) => renderPhoto(item, frame)}
             onIndexChange={(nextIndex) => {
               galleryIndex.current = nextIndex;
@@ -125,6 +116,6 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement | null {
           />
         )}
       </View>
-    </FullScreenModal>
+    </MediaViewer>
   );
 }

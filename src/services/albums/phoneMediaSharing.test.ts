@@ -15,7 +15,7 @@ const FILE = {
   fileName: 'Photo.jpg',
   contentType: 'image/jpeg',
 } as const;
-const LOCAL_URI = expect.stringMatching(/export\/Photo\.jpg$/);
+const LOCAL_URI = expect.stringMatching(/\/Photo\.jpg$/);
 const downloadFile = jest.spyOn(File, 'downloadFileAsync');
 
 function answerPermission(granted: boolean) {
@@ -54,4 +54,16 @@ test('the same file can be shared twice', async () => {
 test('a failed download is reported as such', async () => {
   downloadFile.mockRejectedValue(new Error('UnableToDownload'));
   await expect(phoneMediaSharing.shareFile(FILE)).rejects.toMatchObject({ code: 'downloadFailed' });
+});
+
+test('a share during a save does not delete the download of the save', async () => {
+  answerPermission(true);
+  let wasFilePresent = false;
+  jest.mocked(Asset.create).mockImplementationOnce(async (uri) => {
+    await phoneMediaSharing.shareFile({ ...FILE, fileName: 'Other.jpg' });
+    wasFilePresent = new File(uri).exists;
+    return {} as never;
+  });
+  await phoneMediaSharing.saveToLibrary(FILE);
+  expect(wasFilePresent).toBe(true);
 });

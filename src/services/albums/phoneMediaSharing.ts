@@ -6,9 +6,10 @@ import { Share } from 'react-native';
 import { AppError } from '../appError';
 import type { MediaSharing, RemoteFile } from './mediaSharing';
 
-/** Replaces the previous download, which the app that it was shared with has read by now. */
-async function downloadFile({ url, fileName }: RemoteFile): Promise<File> {
-  const directory = new Directory(Paths.cache, 'export');
+let saveCount = 0;
+
+/** Replaces whatever `directory` holds. */
+async function downloadFile({ url, fileName }: RemoteFile, directory: Directory): Promise<File> {
   if (directory.exists) directory.delete();
   directory.create();
   return File.downloadFileAsync(url, new File(directory, fileName)).catch((error: unknown) => {
@@ -22,13 +23,18 @@ export const phoneMediaSharing: MediaSharing = {
     if (!(await requestPermissionsAsync(isWriteOnly, [])).granted) {
       throw new AppError('photoAccessDenied', 'The permission to add photos is denied');
     }
-    const file = await downloadFile(remoteFile);
-    await Asset.create(file.uri);
-    file.delete();
+    // A save continues after its screen has closed, so it can overlap with another export.
+    const directory = new Directory(Paths.cache, `save-${++saveCount}`);
+    try {
+      await Asset.create((await downloadFile(remoteFile, directory)).uri);
+    } finally {
+      if (directory.exists) directory.delete();
+    }
   },
 
   async shareFile(remoteFile) {
-    const file = await downloadFile(remoteFile);
+    // The file stays until the next share, because the receiving app may read it later.
+    const file = await downloadFile(remoteFile, new Directory(Paths.cache, 'share'));
     await shareAsync(file.uri, { mimeType: remoteFile.contentType });
   },
 

@@ -68,3 +68,11 @@ describe.each([
     });
   });
 });
+
+test('the timeout of put grows with the size of the object', async () => {
+  const endpoint = await startServer((request, response) => {
+    request.resume().on('end', () => setTimeout(() => response.end(), 20));
+  });
+  const store = createStore({ endpoint, timeoutMs: 1 });
+  await expect(store.put(KEY, new Uint8Array(10_000_000), 'image/jpeg')).resolves.toBeUndefined();
+});

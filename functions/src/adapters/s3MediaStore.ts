@@ -27,6 +27,8 @@ import type { MediaStore, MultipartUpload } from './mediaStore';
 const DEFAULT_TIMEOUT_MS = 10 * SECOND_MS;
 /** For the requests whose duration grows with the size of the object. */
 const TRANSFER_TIMEOUT_MS = 4 * MINUTE_MS;
+/** The lowest rate, 1 MB/s, at which a `put` of any size meets its timeout. */
+const PUT_BYTES_PER_MS = 1000;
 /** The number of concurrent requests of `deletePrefix`. */
 const DELETE_PAGE_SIZE = 50;
 
@@ -39,7 +41,7 @@ export interface S3MediaStoreOptions {
   secretAccessKey: string;
   /** Defaults to true: `endpoint/bucket/key`. With false, the bucket is a subdomain. */
   forcePathStyle?: boolean;
-  /** The limit for one request and its retries, except a download or a multipart completion. */
+  /** The limit for one request and its retries. A request that transfers an object gets more. */
   timeoutMs?: number;
 }
 
@@ -128,7 +130,8 @@ export function createS3MediaStore(options: S3MediaStoreOptions): MediaStore {
   return {
     async put(key, bytes, contentType) {
       const input = { Bucket, Key: key, Body: bytes, ContentType: contentType };
-      await client.send(new PutObjectCommand(input), limitTime());
+      const transferMs = Math.floor(bytes.length / PUT_BYTES_PER_MS);
+      await client.send(new PutObjectCommand(input), limitTime(timeoutMs + transferMs));
     },
 
     getUrl(key, ttlSec, { downloadName } = {}) {

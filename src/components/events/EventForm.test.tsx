@@ -8,7 +8,6 @@ import {
   applyChange,
   chooseOption,
   fillField,
-  getButton,
   openTab,
   pickValue,
   pressButton,

@@ -5,7 +5,6 @@ import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments
 import { AppError } from '../../services/appError';
 import {
   applyChange,
-  applyChange,
   chooseOption,
   fillField,
   openTab,

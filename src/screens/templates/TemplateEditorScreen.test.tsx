@@ -229,7 +229,7 @@ test('sign-out names the drafts, keeps them and clears the cache', async () => {
 test('deleting the account deletes the drafts', async () => {
   const { sources, files } = await openEditor();
   await pressButton('Photo');
-  const departure = { reason: 'accountDeleted' };
+  const departure = { reason: 'deletionRequested' };
 
   await applyChange(() =>
     sources.session.emit({ userId: 'user1', orgId: null, departure } as never),

@@ -28,6 +28,8 @@ const browserMediaSharing: MediaSharing = {
     globalThis.sharedText = text;
     await setStringAsync(text);
   },
+  // A browser's downloads belong to the user, so the app has no copy.
+  clearSharedFile: async () => {},
 };
 
 /** expo-media-library throws when a browser imports it. */
@@ -41,4 +43,5 @@ export const devMediaSharing: MediaSharing = {
   saveToLibrary: async (file) => (await loadMediaSharing()).saveToLibrary(file),
   shareFile: async (file) => (await loadMediaSharing()).shareFile(file),
   shareText: async (text) => (await loadMediaSharing()).shareText(text),
+  clearSharedFile: async () => (await loadMediaSharing()).clearSharedFile(),
 };

@@ -67,6 +67,10 @@ export const eventNightStrings = {
     offlineTitle: (boothName: string): string => `${boothName} is offline`,
     offlineMessage: 'Switch it on and connect it. It catches up by itself.',
     resend: 'Send again',
+    unloadedRate: {
+      line: 'Prints needed not checked',
+      advice: 'Your usual print rate hasn’t loaded. Check your phone’s connection.',
+    },
     usualRate: (rate: number): string => `Prints are planned at your usual ${rate} an hour.`,
     assumedRate: (rate: number): string =>
       `Prints are planned at ${rate} an hour until your own events give a rate.`,
@@ -110,6 +114,7 @@ export const eventNightStrings = {
     pending: 'Pending…',
     done: 'Done',
     unconfirmed: 'The result appears when your phone is back online',
+    unloadedResults: 'Couldn’t load the results. Pull down to try again.',
     skippedOffline: 'Skipped: booth offline',
     messageQueued: 'Booth offline. It shows the message if it’s back within an hour.',
     retry: 'Retry failed booths',
@@ -125,6 +130,7 @@ export const eventNightStrings = {
       sendTemplate: 'Template sent',
       lockRefresh: 'Settings sent',
     } satisfies Record<CommandType, string>,
+    templateWithdrawn: 'Replaced or deleted before the booth confirmed it',
     you: 'you',
     teamMember: 'a team member',
     formerMember: 'a former team member',

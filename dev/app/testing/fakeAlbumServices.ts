@@ -92,6 +92,7 @@ export function createFakeAlbumServices(
       saveToLibrary: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
       shareText: jest.fn(async () => {}),
+      clearSharedFile: jest.fn(async () => {}),
     },
   };
   return { services, sources };

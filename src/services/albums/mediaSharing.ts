@@ -19,6 +19,8 @@ export interface MediaSharing {
   /** Opens the system's share sheet, which can also save to a file. */
   shareFile(file: RemoteFile): Promise<void>;
   shareText(text: string): Promise<void>;
+  /** Deletes the app's copy of the file that was shared last. */
+  clearSharedFile(): Promise<void>;
 }
 
 export type MediaItem = Photo | GuestbookClip;

@@ -67,3 +67,11 @@ test('a share during a save does not delete the download of the save', async () 
   await phoneMediaSharing.saveToLibrary(FILE);
   expect(wasFilePresent).toBe(true);
 });
+
+test('clearSharedFile deletes the file that was shared last', async () => {
+  await phoneMediaSharing.shareFile(FILE);
+  const [[uri]] = jest.mocked(shareAsync).mock.calls;
+  expect(new File(uri).exists).toBe(true);
+  await phoneMediaSharing.clearSharedFile();
+  expect(new File(uri).exists).toBe(false);
+});

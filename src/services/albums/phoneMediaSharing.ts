@@ -6,6 +6,8 @@ import { Share } from 'react-native';
 import { AppError } from '../appError';
 import type { MediaSharing, RemoteFile } from './mediaSharing';
 
+const SHARE_DIRECTORY = 'share';
+
 let saveCount = 0;
 
 /** Replaces whatever `directory` holds. */
@@ -34,11 +36,16 @@ export const phoneMediaSharing: MediaSharing = {
 
   async shareFile(remoteFile) {
     // The file stays until the next share, because the receiving app may read it later.
-    const file = await downloadFile(remoteFile, new Directory(Paths.cache, 'share'));
+    const file = await downloadFile(remoteFile, new Directory(Paths.cache, SHARE_DIRECTORY));
     await shareAsync(file.uri, { mimeType: remoteFile.contentType });
   },
 
   async shareText(message) {
     await Share.share({ message });
+  },
+
+  async clearSharedFile() {
+    const directory = new Directory(Paths.cache, SHARE_DIRECTORY);
+    if (directory.exists) directory.delete();
   },
 };

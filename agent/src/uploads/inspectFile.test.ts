@@ -32,6 +32,11 @@ test('accepts data after the end of a JPEG', async () => {
   expect(await inspectBytes('a.jpg', bytes)).toEqual({ sha256: hashBytes(bytes) });
 });
 
+test('accepts zero padding after the end of a GIF', async () => {
+  const bytes = Buffer.concat([await createNoiseImage().gif().toBuffer(), Buffer.alloc(500)]);
+  expect(await inspectBytes('a.gif', bytes)).toEqual({ sha256: hashBytes(bytes) });
+});
+
 test('does not take the end of an embedded thumbnail for the end of a JPEG', async () => {
   const jpeg = await createTestJpeg();
   const bytes = Buffer.concat([Buffer.from('ffd8ffe10006ffd8ffd9', 'hex'), jpeg.subarray(2, -50)]);

@@ -59,6 +59,14 @@ async function readJpegLayout(file: FileHandle, byteCount: number): Promise<Imag
   return (await containsBytes(file, JPEG_END, position, byteCount)) ? { pixelCount } : 'truncated';
 }
 
+/** Only zero padding may follow `GIF_END`, because those two bytes also occur in image data. */
+async function hasGifEnd(file: FileHandle, byteCount: number): Promise<boolean> {
+  const position = Math.max(0, byteCount - SEARCH_BLOCK_BYTES);
+  const block = await readRange(file, position, byteCount - position);
+  const end = block.findLastIndex((byte) => byte !== 0) + 1;
+  return block.subarray(0, end).subarray(-GIF_END.length).equals(GIF_END);
+}
+
 /** Checks an image's signature and end, and reads its size, without decoding or loading it. */
 export async function readImageLayout(
   file: FileHandle,
@@ -76,6 +84,5 @@ export async function readImageLayout(
     return (await containsBytes(file, PNG_END, 0, byteCount)) ? { pixelCount } : 'truncated';
   }
   const pixelCount = header.readUInt16LE(6) * header.readUInt16LE(8);
-  const isComplete = await containsBytes(file, GIF_END, byteCount - GIF_END.length, byteCount);
-  return isComplete ? { pixelCount } : 'truncated';
+  return (await hasGifEnd(file, byteCount)) ? { pixelCount } : 'truncated';
 }

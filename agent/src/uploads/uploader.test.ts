@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { appendFile, readdir, readFile, writeFile } from 'node:fs/promises';
+import { appendFile, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 
 import { UPLOAD_PART_BYTES } from '@boothline/domain';
 import { expect, test } from 'vitest';
@@ -140,6 +140,15 @@ test('resumes a kept clip at its missing part, even without the journal, then de
   expect(clip).toMatchObject({ kind: 'video', contentType: 'video/mp4', durationSec: 12 });
   expect(Date.parse(clip.capturedAt)).toBe(startedAt);
   expect(await readdir(booth.clipDirectory)).toEqual(['drafts']);
+});
+
+test('a clip whose file is gone stops counting as waiting', async () => {
+  const booth = await createPhotoBooth();
+  await keepClip(booth, randomBytes(7));
+  await rm(booth.clipDirectory, { recursive: true });
+  expect(booth.getOverview().waitingCount).toBe(1);
+  await waitUntil(() => booth.getOverview().waitingCount === 0);
+  expect(booth.album.requests).toEqual([]);
 });
 
 test('uploads photos and runs commands while clips are stalled', async () => {

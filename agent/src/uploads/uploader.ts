@@ -1,5 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from '@boothline/domain';
 
+import { getErrorCode } from '../errors';
 import { hasServerErrorCode } from '../server/serverError';
 import type { SessionContext } from '../session/sessionContext';
 import { getRetryDelayMs } from '../time/retryDelay';
@@ -56,6 +57,12 @@ export class Uploader {
         failureCount = 0;
       } catch (error) {
         if (signal.aborted) return;
+        // No scanner watches the clips, so nothing else notices that one is gone.
+        if (record.clip && getErrorCode(error) === 'ENOENT') {
+          logger.error(`The clip ${record.filePath} no longer exists`, error);
+          uploadQueue.removeFile(record.filePath);
+          continue;
+        }
         if (schedule.failureCount === 0 && failureCount === 0) {
           logger.error(`Uploading ${record.filePath} failed; retrying`, error);
         }

@@ -10,6 +10,10 @@ import { z } from 'zod';
 import type { Dependencies } from '../dependencies';
 import { CallableError, RateLimitError } from './errors';
 import { getCallerAddress } from './getCallerAddress';
+import { rejectUndecodableData } from './rejectUndecodableData';
+
+/** The size of a Firestore document, which bounds the largest request: a template's layout. */
+export const CALLABLE_REQUEST_MAX_BYTES = 1024 * 1024;
 
 export interface Caller {
   /** Null when signed out. */
@@ -30,7 +34,12 @@ export function defineCallable<Name extends CallableName>(
   handler: CallableHandler<Name>,
   options: CallableOptions = {},
 ): HttpsFunction {
-  return onCall(options, async ({ data, auth, rawRequest }) => {
+  const callable = onCall(options, async ({ data, auth, rawRequest }) => {
+    const byteCount = rawRequest.rawBody?.length ?? 0;
+    if (byteCount > CALLABLE_REQUEST_MAX_BYTES) {
+      const message = `The body must be at most ${CALLABLE_REQUEST_MAX_BYTES} bytes, received ${byteCount}`;
+      throw new CallableError('invalidRequest', message);
+    }
     // The client SDK sends null for a call without an argument.
     const parsed = CALLABLE_REQUEST_SCHEMAS[name].safeParse(data ?? {});
     if (!parsed.success) {
@@ -46,4 +55,5 @@ export function defineCallable<Name extends CallableName>(
       throw new CallableError('rateLimited', error.message, { retryAfterSec: error.retryAfterSec });
     }
   });
+  return rejectUndecodableData(callable);
 }

@@ -13,6 +13,8 @@ import {
   WORKER_FILE_NAME,
 } from './src/program/distribution';
 
+const MAX_LINE_LENGTH = 200;
+
 const WINDOWS_LAUNCHER = [
   '@echo off',
   'where /q node || (echo Install Node.js 20.19 or later, then open Boothline again. & pause & exit /b 1)',
@@ -34,6 +36,10 @@ export async function buildAgent(outputDirectory: string, serverUrl: string): Pr
       outfile: getOutputPath(fileName),
       platform: 'node',
       target: 'node20.19',
+      // V8 keeps the source in memory, at two bytes a character if a comment is not Latin-1.
+      // Names stay, for the stack traces in the log.
+      minifyWhitespace: true,
+      lineLimit: MAX_LINE_LENGTH,
       define: { 'process.env.BOOTHLINE_SERVER_URL': JSON.stringify(serverUrl) },
     });
 

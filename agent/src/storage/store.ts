@@ -3,17 +3,21 @@ import type { z } from 'zod';
 import type { Logger } from '../logger';
 import type { Storage, WriteOptions } from './storage';
 
+const DURABLE: WriteOptions = { isDurable: true };
+
 export interface StoreDefinition<Value> {
   fileName: string;
   /** A file with any other `formatVersion` is treated as corrupt. */
   formatVersion: number;
   schema: z.ZodType<Value>;
   initialValue: Value;
+  /** Keeps a copy that replaces a corrupt file. For rare writes that only a person could redo. */
+  hasBackup?: boolean;
 }
 
 /** One validated JSON file, cached in memory. */
 export interface Store<Value> {
-  /** True if the file was invalid when opened, and was renamed to `<fileName>.corrupt`. */
+  /** True if the file was invalid when opened and had no valid backup, so its value is lost. */
   readonly wasCorrupt: boolean;
   get(): Value;
   /** Applies `changes` in memory at once, then writes the file. Durable by default. */
@@ -35,12 +39,29 @@ export async function openStore<Value extends object>(
   definition: StoreDefinition<Value>,
   { storage, logger }: { storage: Storage; logger: Logger },
 ): Promise<Store<Value>> {
-  const { fileName, formatVersion, initialValue } = definition;
+  const { fileName, formatVersion, initialValue, hasBackup } = definition;
+  const backupName = `${fileName}.backup`;
+  const logWriteFailure = (error: unknown): void =>
+    logger.error(`Copying between ${fileName} and ${backupName} failed`, error);
+
+  /** Returns null unless the backup is valid. */
+  async function restoreBackup(): Promise<Value | null> {
+    const backup = (hasBackup && (await storage.read(backupName))) || '';
+    const backupValue = parseContent(backup, definition);
+    if (backupValue === null) return null;
+    logger.info(`Restoring ${fileName} from ${backupName}`);
+    await storage.write(fileName, backup, DURABLE).catch(logWriteFailure);
+    return backupValue;
+  }
+
   const content = await storage.read(fileName);
-  const parsedValue = content === null ? initialValue : parseContent(content, definition);
+  let parsedValue = content === null ? initialValue : parseContent(content, definition);
   if (parsedValue === null) {
     logger.error(`${fileName} is invalid; renaming it to ${fileName}.corrupt`);
     await storage.rename(fileName, `${fileName}.corrupt`);
+    parsedValue = await restoreBackup();
+  } else if (hasBackup && content !== null && content !== (await storage.read(backupName))) {
+    await storage.write(backupName, content, DURABLE).catch(logWriteFailure);
   }
 
   let value = parsedValue ?? initialValue;
@@ -48,9 +69,14 @@ export async function openStore<Value extends object>(
   return {
     wasCorrupt: parsedValue === null,
     get: () => value,
-    update(changes, options = { isDurable: true }) {
+    update(changes, options = DURABLE) {
       value = { ...value, ...changes };
-      lastWrite = storage.write(fileName, JSON.stringify({ formatVersion, ...value }), options);
+      const json = JSON.stringify({ formatVersion, ...value });
+      lastWrite = storage.write(fileName, json, options);
+      if (hasBackup) {
+        const backupWrite = storage.write(backupName, json, options).catch(logWriteFailure);
+        lastWrite = lastWrite.finally(() => backupWrite);
+      }
       return lastWrite;
     },
     flush: () => lastWrite.catch(() => undefined),

@@ -22,6 +22,7 @@ import { createAssociationRoutes } from './passkeys/associationRoutes';
 import { createPublicPages, PUBLIC_PAGES_OPTIONS } from './publicPages/createPublicPages';
 import { registerPushToken, unregisterPushToken } from './push/pushTokenCallables';
 import { defineCallable } from './requests/defineCallable';
+import { deleteOldDocuments } from './retention/deleteOldDocuments';
 import { createTemplateFunctions } from './templates/createTemplateFunctions';
 
 /** Each booth holds one long poll open, so one instance serves many requests at once. */
@@ -34,13 +35,16 @@ const AGENT_API_OPTIONS: HttpsOptions = {
 };
 
 const EVERY_MINUTE = '* * * * *';
+const EVERY_5_MINUTES = '*/5 * * * *';
 const EVERY_15_MINUTES = '*/15 * * * *';
+const EVERY_30_MINUTES = '*/30 * * * *';
 
 type ScheduleName =
   | 'expireCommands'
   | 'supersedeRefreshes'
   | 'detectOfflineBooths'
   | 'checkPushReceipts'
+  | 'deleteOldDocuments'
   | 'deleteUnusedImages';
 
 export type Functions = Record<
@@ -79,9 +83,10 @@ export function createFunctions(dependencies: Dependencies): Functions {
     ),
 
     expireCommands: onSchedule(EVERY_MINUTE, () => expireCommands(dependencies)),
-    supersedeRefreshes: onSchedule(EVERY_MINUTE, () => supersedeRefreshes(dependencies)),
+    supersedeRefreshes: onSchedule(EVERY_5_MINUTES, () => supersedeRefreshes(dependencies)),
     detectOfflineBooths: onSchedule(EVERY_MINUTE, () => detectOfflineBooths(dependencies)),
     checkPushReceipts: onSchedule(EVERY_15_MINUTES, () => dependencies.push.checkReceipts()),
+    deleteOldDocuments: onSchedule(EVERY_30_MINUTES, () => deleteOldDocuments(dependencies)),
     deleteUnusedImages: onSchedule(EVERY_15_MINUTES, () => deleteUnusedImages(dependencies)),
   };
 }

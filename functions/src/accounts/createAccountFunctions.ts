@@ -63,7 +63,7 @@ export function createAccountFunctions(dependencies: Dependencies): AccountFunct
 
     requestDeletion: defineCallable(dependencies, 'requestDeletion', requestDeletion),
     purgeDeletedAccounts: onSchedule(
-      { schedule: '* * * * *', timeoutSeconds: PURGE_TIMEOUT_SEC },
+      { schedule: '*/5 * * * *', timeoutSeconds: PURGE_TIMEOUT_SEC },
       () => purgeDeletedAccounts(dependencies),
     ),
   };

@@ -1,12 +1,9 @@
-import { DAY_MS } from '@boothline/domain';
 import { Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 
 import type { StoredAlert } from '../database/documents';
 import { getCollection } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import type { Recipient } from './recipients';
-
-export const ALERT_TTL_MS = 90 * DAY_MS;
 
 type AlertContent = Pick<StoredAlert, 'boothId' | 'type' | 'title' | 'message' | 'errorKey'>;
 
@@ -36,7 +33,6 @@ export function raiseAlert(
     createdAt: Timestamp.fromMillis(now),
     readAt: null,
     clearedAt: null,
-    deleteAt: Timestamp.fromMillis(now + ALERT_TTL_MS),
   });
   const isMuted = prefs.mutedBoothIds.includes(content.boothId);
   return { ...content, id: alertRef.id, userId, boothName, isMuted };

@@ -21,7 +21,7 @@ import { groupBy } from '../groupBy';
 /** The `createdBy` of a `lockRefresh` that no user caused. */
 const SERVER_AUTHOR = 'server';
 /** Several runs of the schedule, so that a missed run does no harm. */
-const RECENT_WINDOW_MS = 5 * MINUTE_MS;
+const RECENT_WINDOW_MS = 15 * MINUTE_MS;
 
 /** Adds to `batch` the command on which the booth fetches its config. */
 export function queueLockRefresh(

@@ -59,7 +59,7 @@ interface TemporaryDocument {
   deleteAt: Timestamp;
 }
 
-export interface StoredAlert extends Alert<Timestamp>, OpenAlert, TemporaryDocument {}
+export interface StoredAlert extends Alert<Timestamp>, OpenAlert {}
 
 /** `users/{uid}/pushTokens/{hash of token}` */
 export interface PushToken {

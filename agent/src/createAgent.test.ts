@@ -68,8 +68,9 @@ test('keeps its pairing behind a captive portal', async () => {
   expect(agent.getStatus().connection).toBe('connected');
 });
 
-test('reports a corrupt pairing file as its state', async () => {
+test('reports a corrupt pairing file without a backup as its state', async () => {
   const booth = await createPairedBooth();
+  booth.storage.files.delete('pairing.json.backup');
   await booth.restartAgent(() => booth.storage.files.set('pairing.json', '{"formatV'));
   expect(booth.agent.getStatus()).toMatchObject({ connection: 'stateCorrupt', pairing: null });
 });

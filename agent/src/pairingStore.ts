@@ -25,6 +25,7 @@ export type PairingState = z.infer<typeof pairingStateSchema>;
 export const PAIRING_STORE: StoreDefinition<PairingState> = {
   fileName: 'pairing.json',
   formatVersion: 1,
+  hasBackup: true,
   schema: pairingStateSchema,
   initialValue: { pairing: null, isRevoked: false, idempotencySeed: null, sessionCount: 0 },
 };

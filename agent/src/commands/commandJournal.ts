@@ -36,6 +36,11 @@ export const COMMAND_STORE: StoreDefinition<Journal> = {
 export class CommandJournal {
   constructor(private readonly store: Store<Journal>) {}
 
+  /** True if the records of earlier agent processes are lost. */
+  wasCorrupt(): boolean {
+    return this.store.wasCorrupt;
+  }
+
   findRecord(commandId: string): CommandRecord | undefined {
     return this.store.get().records.find((record) => record.id === commandId);
   }

@@ -1,6 +1,7 @@
 import {
   POLL_MAX_ID_COUNT,
   COMMAND_ERROR_TEXT_MAX_LENGTH,
+  COMMAND_TTL_MS,
   type DeliveredCommand,
 } from '@boothline/domain';
 import pLimit from 'p-limit';
@@ -26,12 +27,16 @@ export class CommandRunner {
   private readonly enqueue = pLimit(1);
   /** Commands that are queued, executing, or waiting for the server to accept their result. */
   private readonly inProgressIds = new Set<string>();
+  /** Monotonic time. */
+  private readonly startedAt: number;
 
   constructor(
     private readonly context: SessionContext,
     private readonly reporter: StatusReporter,
     private readonly handlers: Map<string, CommandHandler>,
-  ) {}
+  ) {
+    this.startedAt = context.monotonicClock.now();
+  }
 
   getInProgressCommandIds(): string[] {
     return [...this.inProgressIds].slice(-POLL_MAX_ID_COUNT);
@@ -84,6 +89,8 @@ export class CommandRunner {
     if (!handler) throw new OperatorError(COMMAND_ERROR_TEXTS.unknownType);
     if (handler.isConcurrent) return handler.execute(command);
     if (booth.getState() === 'offline') throw new OperatorError(COMMAND_ERROR_TEXTS.poweringOff);
+    if (journal.wasCorrupt() && this.isOlderThanSession(command))
+      throw new OperatorError(COMMAND_ERROR_TEXTS.interrupted);
 
     await journal.saveRecord(record, { isDurable: handler.isDurable }).catch((cause: unknown) => {
       throw new OperatorError(COMMAND_ERROR_TEXTS.unsaved, { cause });
@@ -93,6 +100,13 @@ export class CommandRunner {
       throw new OperatorError(COMMAND_ERROR_TEXTS.expired);
     }
     await handler.execute(command);
+  }
+
+  /** Such a command may have run already, which only the journal would show. */
+  private isOlderThanSession({ expiresAt }: DeliveredCommand): boolean {
+    const { serverClock, monotonicClock } = this.context;
+    const sessionStart = serverClock.now() - (monotonicClock.now() - this.startedAt);
+    return !expiresAt || Date.parse(expiresAt) - COMMAND_TTL_MS < sessionStart;
   }
 
   private async resumeCommand(record: CommandRecord): Promise<void> {

@@ -154,6 +154,7 @@ test('drops the config when it is paired again', async () => {
 
 test('drops the config when the pairing is lost', async () => {
   const booth = await createConfiguredBooth(LOCK_CONFIG);
+  booth.storage.files.delete('pairing.json.backup');
   await booth.restartAgent(() => booth.storage.files.set('pairing.json', '{'));
   expect(booth.getState()).toBe('idle');
 });

@@ -8,6 +8,7 @@ export type Settings = z.infer<typeof settingsSchema>;
 export const SETTINGS_STORE: StoreDefinition<Settings> = {
   fileName: 'settings.json',
   formatVersion: 1,
+  hasBackup: true,
   schema: settingsSchema,
   initialValue: { softwarePath: null },
 };

@@ -11,6 +11,7 @@ interface DirectoriesRecord {
 export const OUTPUT_DIRECTORY_STORE: StoreDefinition<DirectoriesRecord> = {
   fileName: 'output-directories.json',
   formatVersion: 1,
+  hasBackup: true,
   schema: z.object({ directories: z.array(z.string()) }),
   initialValue: { directories: [] },
 };

@@ -59,7 +59,7 @@ export function createSessionScope(
     queries.getAlerts(ALERT_PAGE_SIZE),
   ];
   const cachedKeys = cachedQueries.map((query) => query.queryKey);
-  const cache = createOfflineCache(services.storage, queryClient, session.userId, cachedKeys);
+  const cache = createOfflineCache(services, queryClient, session.userId, cachedKeys);
   for (const queryKey of cachedKeys) queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
 
   return {

@@ -62,7 +62,7 @@ export function startSessionSync(services: Services, store: SessionStore): Unsub
         true,
       );
       signOutCause = undefined;
-      clearOfflineCache(storage).catch(console.warn);
+      clearOfflineCache(services).catch(console.warn);
       clearTemplateCache(fileStore).catch(console.warn);
     }
     unsubscribeFromSession = userId ? auth.subscribeToSession(userId, handleMembership) : undefined;

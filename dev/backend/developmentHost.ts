@@ -61,7 +61,8 @@ export interface DevelopmentHost {
   passkeyConfig: DevPasskeyConfig;
   push: FakePush;
   mediaStore: FakeMediaStore;
-  runSchedules(): Promise<void>;
+  /** With `minute`, which counts from the start of an hour, runs only those due in it. */
+  runSchedules(minute?: number): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -133,7 +134,7 @@ export async function startDevelopmentHost(
     throw error;
   });
 
-  const runSchedules = (): Promise<void> => runScheduledFunctions(functions);
+  const runSchedules = (minute?: number): Promise<void> => runScheduledFunctions(functions, minute);
   const stopSchedules =
     options.runSchedules === false ? undefined : repeatTask(runSchedules, SCHEDULE_INTERVAL_MS);
 

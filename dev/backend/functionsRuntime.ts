@@ -41,11 +41,23 @@ export function createFunctionsRouter(functions: Record<string, CloudFunction>):
   return router;
 }
 
-/** Runs each scheduled function once. */
+/** Reads only the minute field, so a daily schedule counts as hourly. */
+function isDue({ __endpoint }: ScheduleFunction, minute: number): boolean {
+  const schedule = String(__endpoint.scheduleTrigger?.schedule);
+  const match = /^(?:(\d+)|\*(?:\/(\d+))?) /.exec(schedule);
+  if (!match) throw new Error(`schedule must start with N, * or */N, received ${schedule}`);
+  const [, fixedMinute, step = 1] = match;
+  return fixedMinute ? minute % 60 === Number(fixedMinute) : minute % Number(step) === 0;
+}
+
+/** Runs each scheduled function once or, with `minute`, each one that is due in it. */
 export async function runScheduledFunctions(
   functions: Record<string, CloudFunction>,
+  minute?: number,
 ): Promise<void> {
   const event = { scheduleTime: new Date().toISOString() };
-  const schedules = Object.values(functions).filter(isSchedule);
+  const schedules = Object.values(functions)
+    .filter(isSchedule)
+    .filter((schedule) => minute === undefined || isDue(schedule, minute));
   await Promise.all(schedules.map((schedule) => schedule.run(event)));
 }

@@ -5,24 +5,31 @@ import { build } from 'esbuild';
 
 // eslint-disable-next-line import/no-restricted-paths -- Runs at build time, and is not bundled.
 import { buildGallery } from '../gallery/buildGallery';
+import { bundleInputsPlugin } from '../scripts/bundleInputs';
+import { type LockEntries, selectLockEntries } from './deploymentLock';
 import workspaceManifest from './package.json';
 import { GALLERY_DIRECTORY_NAME } from './src/publicPages/galleryFiles';
 
-/** A deployment cannot resolve a workspace package, so it is bundled. The rest is installed. */
-const BUNDLED_PACKAGE = '@boothline/domain';
+async function readLockEntries(): Promise<LockEntries> {
+  return JSON.parse(await readFile(path.join(__dirname, '../package-lock.json'), 'utf8')).packages;
+}
 
-/** Returns the versions that the tests ran with, since the output has no lock file. */
-async function getInstalledVersions(packageNames: string[]): Promise<Record<string, string>> {
-  const { packages }: { packages: Record<string, { version: string }> } = JSON.parse(
-    await readFile(path.join(__dirname, '../package-lock.json'), 'utf8'),
-  );
+/**
+ * Returns the versions of the packages that a deployment installs. The rest is bundled: workspace
+ * packages, and those nested in this workspace because another version has their top-level location.
+ */
+function getExternalVersions(lockEntries: LockEntries): Record<string, string> {
   return Object.fromEntries(
-    packageNames.map((name) => {
-      const entry = packages[`functions/node_modules/${name}`] ?? packages[`node_modules/${name}`];
-      if (!entry) throw new Error(`package-lock.json has no entry for ${name}`);
-      return [name, entry.version];
+    Object.keys(workspaceManifest.dependencies).flatMap((name) => {
+      // The entry of a workspace package is a link, which has no version.
+      const version = lockEntries[`node_modules/${name}`]?.version;
+      return version && !lockEntries[`functions/node_modules/${name}`] ? [[name, version]] : [];
     }),
   );
+}
+
+function writeJson(filePath: string, value: unknown): Promise<void> {
+  return writeFile(filePath, JSON.stringify(value, null, 2));
 }
 
 async function writeGallery(directory: string): Promise<void> {
@@ -34,9 +41,9 @@ async function writeGallery(directory: string): Promise<void> {
 
 /** Writes a deployable package to `outputDirectory`, and leaves its `.env` files in place. */
 export async function buildFunctions(outputDirectory: string): Promise<void> {
-  const external = Object.keys(workspaceManifest.dependencies).filter(
-    (name) => name !== BUNDLED_PACKAGE,
-  );
+  const lockEntries = await readLockEntries();
+  const dependencies = getExternalVersions(lockEntries);
+  const external = Object.keys(dependencies);
   await build({
     entryPoints: [path.join(__dirname, 'src/main.ts')],
     outfile: path.join(outputDirectory, 'index.js'),
@@ -44,14 +51,20 @@ export async function buildFunctions(outputDirectory: string): Promise<void> {
     platform: 'node',
     target: 'node22',
     external,
+    plugins: [bundleInputsPlugin],
   });
   await writeGallery(path.join(outputDirectory, GALLERY_DIRECTORY_NAME));
-  const manifest = {
-    name: 'boothline-functions',
+
+  const manifest = { name: 'boothline-functions', engines: { node: '22' }, dependencies };
+  await writeJson(path.join(outputDirectory, 'package.json'), {
+    ...manifest,
     private: true,
     main: 'index.js',
-    engines: { node: '22' },
-    dependencies: await getInstalledVersions(external),
-  };
-  await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
+  });
+  // Without a lock file, each deployment would install indirect versions that no test has run.
+  await writeJson(path.join(outputDirectory, 'package-lock.json'), {
+    name: manifest.name,
+    lockfileVersion: 3,
+    packages: { '': manifest, ...selectLockEntries(lockEntries, external) },
+  });
 }

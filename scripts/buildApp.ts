@@ -1,30 +1,14 @@
-/** Exports the production entry as iOS and Android Hermes bundles into `dist/app`. */
+/** Exports the production entry as iOS and Android Hermes bundles into `dist/app`, and checks them. */
 import { spawnSync } from 'node:child_process';
-import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 
 import getPort from 'get-port';
 
 import { getLoopbackEnvironment, LOOPBACK_HOST } from '../dev/backend/loopbackEnvironment';
+import { checkAppExport, PLATFORMS } from './checkAppExport';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist/app');
-const PLATFORMS = ['ios', 'android'] as const;
-
-/** The part of the export's `metadata.json` that locates the bundles. */
-interface ExportMetadata {
-  fileMetadata: Record<(typeof PLATFORMS)[number], { bundle: string }>;
-}
-
-function printBundleSizes(): void {
-  const metadataJson = readFileSync(path.join(OUTPUT_DIRECTORY, 'metadata.json'), 'utf8');
-  const { fileMetadata }: ExportMetadata = JSON.parse(metadataJson);
-  for (const platform of PLATFORMS) {
-    const bundlePath = path.join(OUTPUT_DIRECTORY, fileMetadata[platform].bundle);
-    const sizeMb = (statSync(bundlePath).size / 1e6).toFixed(2);
-    console.log(`${platform}: ${sizeMb} MB  ${path.relative(ROOT_DIRECTORY, bundlePath)}`);
-  }
-}
 
 async function buildApp(): Promise<void> {
   const platformArguments = PLATFORMS.flatMap((platform) => ['--platform', platform]);
@@ -46,7 +30,10 @@ async function buildApp(): Promise<void> {
     },
   );
   if (status !== 0) process.exit(status ?? 1);
-  printBundleSizes();
+  for (const platform of PLATFORMS) {
+    const byteCount = checkAppExport(OUTPUT_DIRECTORY, platform);
+    console.log(`${platform}: ${(byteCount / 1e6).toFixed(2)} MB, production sources only`);
+  }
 }
 
 void buildApp();

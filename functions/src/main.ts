@@ -15,7 +15,9 @@ import { createFunctions } from './createFunctions';
 import { createRelyingParty } from './passkeys/relyingParty';
 import { readGalleryFiles } from './publicPages/galleryFiles';
 
-setGlobalOptions({ secrets: SECRET_NAMES });
+// Every function loads this whole bundle, which alone takes over half of the default 256 MiB.
+// The default of 100 instances exceeds a new project's Cloud Run quota.
+setGlobalOptions({ secrets: SECRET_NAMES, memory: '512MiB', maxInstances: 10 });
 
 // Secrets are unavailable while a deployment loads this module. `onInit` precedes every handler.
 let configuration: Configuration;

@@ -24,7 +24,7 @@ export default defineConfig({
         test: {
           ...SHARED_WORKER_OPTIONS,
           name: 'unit',
-          include: ['{agent,benchmarks,dev,domain,functions,gallery}/**/*.test.ts'],
+          include: ['{agent,benchmarks,dev,domain,functions,gallery,scripts}/**/*.test.ts'],
           exclude: [...EXCLUDED, ...EMULATOR_TESTS, ...SYSTEM_TESTS, 'dev/app/**'],
           testTimeout: 20_000,
         },

@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
+import { bundleInputsPlugin } from '../scripts/bundleInputs';
 import { buildDisplayPage } from './src/display/buildDisplayPage';
 import { serverUrlSchema } from './src/server/serverUrl';
 import {
@@ -28,7 +29,12 @@ export async function buildAgent(outputDirectory: string, serverUrl: string): Pr
     throw new Error(`BOOTHLINE_SERVER_URL must be an HTTPS or local URL, received ${serverUrl}`);
   }
   const getOutputPath = (name: string): string => path.join(outputDirectory, name);
-  const sharedOptions = { absWorkingDir: __dirname, bundle: true, logLevel: 'warning' } as const;
+  const sharedOptions = {
+    absWorkingDir: __dirname,
+    bundle: true,
+    logLevel: 'warning' as const,
+    plugins: [bundleInputsPlugin],
+  };
   const buildProgram = (entryPoint: string, fileName: string): Promise<unknown> =>
     build({
       ...sharedOptions,

@@ -4,6 +4,8 @@ import { brotliCompressSync, gzipSync } from 'node:zlib';
 
 import { build } from 'esbuild';
 
+import { bundleInputsPlugin } from '../scripts/bundleInputs';
+
 const SOURCE_DIRECTORY = path.join(__dirname, 'src');
 const PAGE_NAMES = ['album.html', 'unavailable.html', 'error.html'];
 const ASSET_PATH = '/assets';
@@ -23,6 +25,7 @@ export async function buildGallery(): Promise<Map<string, Buffer>> {
     target: ['es2022', 'safari16'],
     loader: { '.svg': 'copy', '.woff2': 'file' },
     logLevel: 'warning',
+    plugins: [bundleInputsPlugin],
   });
 
   const files = new Map<string, Buffer>();

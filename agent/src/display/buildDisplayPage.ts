@@ -2,6 +2,8 @@ import path from 'node:path';
 
 import { build } from 'esbuild';
 
+import { bundleInputsPlugin } from '../../../scripts/bundleInputs';
+
 /** Writes the files that `startDisplay` serves from its `pageDirectory`. Runs at build time. */
 export async function buildDisplayPage(outputDirectory: string): Promise<void> {
   await build({
@@ -11,5 +13,6 @@ export async function buildDisplayPage(outputDirectory: string): Promise<void> {
     bundle: true,
     loader: { '.html': 'copy', '.woff2': 'file' },
     logLevel: 'warning',
+    plugins: [bundleInputsPlugin],
   });
 }

@@ -62,7 +62,12 @@ export function ClipList({ event, header }: ClipListProps): ReactElement {
           error || !items ? (
             <QueryFallback error={error} skeleton={<ListSkeleton />} />
           ) : (
-            <AlbumPlaceholder event={event} icon="mic" {...strings.guestbook.empty} />
+            <AlbumPlaceholder
+              event={event}
+              helpTopic="guestbook"
+              icon="mic"
+              {...strings.guestbook.empty}
+            />
           )
         }
         onEndReached={loadMore}

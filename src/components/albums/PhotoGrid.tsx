@@ -91,7 +91,12 @@ export function PhotoGrid({ event, header }: PhotoGridProps): ReactElement {
           error || !items ? (
             <QueryFallback error={error} skeleton={<GridSkeleton />} />
           ) : (
-            <AlbumPlaceholder event={event} icon="images" {...strings.gallery.empty} />
+            <AlbumPlaceholder
+              event={event}
+              helpTopic="missingPhotos"
+              icon="images"
+              {...strings.gallery.empty}
+            />
           )
         }
         ListFooterComponent={<View className="py-3">{isLoadingMore && <Spinner />}</View>}

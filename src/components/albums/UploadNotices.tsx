@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useUploadStatus } from '../../hooks/useBooth';
 import { strings } from '../../locales/en';
+import { GuideLink } from '../help/GuideLink';
 import { Notice } from '../ui/Notice';
 import { StatusLine } from '../ui/StatusLine';
 
@@ -33,11 +34,15 @@ export function RefusedUploads({ boothId }: { boothId: string }): ReactElement |
     ({ fileName, reason }) => `${fileName}: ${strings.uploads.reasons[reason]}`,
   );
   return (
-    <Notice
-      tone="warning"
-      icon="cloud-upload"
-      title={strings.uploads.refused(refusedCount)}
-      message={lines.join('\n')}
-    />
+    <>
+      {' '}
+      <Notice
+        tone="warning"
+        icon="cloud-upload"
+        title={strings.uploads.refused(refusedCount)}
+        message={lines.join('\n')}
+      />
+      <GuideLink topic="refusedUploads" isInline />
+    </>
   );
 }

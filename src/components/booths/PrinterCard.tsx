@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { usePrinterStatus } from '../../hooks/useBooth';
 import { strings } from '../../locales/en';
 import { formatRemainingPrints } from '../../locales/format';
+import { GuideLink } from '../help/GuideLink';
 import { Card } from '../ui/Card';
 import { ListGroup, ListRow } from '../ui/List';
 import { Notice } from '../ui/Notice';
@@ -37,6 +38,7 @@ export function PrinterCard({
     return (
       <ListGroup>
         <ListRow icon="print" title={strings.printer.none} detail={strings.printer.noneMessage} />
+        <GuideLink topic="noPrinter" />
       </ListGroup>
     );
   }
@@ -72,6 +74,7 @@ export function PrinterCard({
         />
       )}
       <RunOutNotice boothId={boothId} />
+      {errorText && isCurrent && <GuideLink topic="printerError" isInline />}
       {levelNote !== null && (
         <Text variant="caption" color="secondary">
           {levelNote}

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
+import { GuideLink } from '../help/GuideLink';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -25,6 +26,7 @@ export function EmptyFleet(): ReactElement {
           onPress={() => navigation.navigate('AddBooth', {})}
         />
       )}
+      <GuideLink topic="firstBooth" />
     </EmptyState>
   );
 }

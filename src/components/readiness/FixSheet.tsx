@@ -12,7 +12,9 @@ import { type ReactElement, useState } from 'react';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useResendConfig } from '../../hooks/useReadiness';
 import { strings } from '../../locales/en';
+import type { HelpTopic } from '../../services/help/helpTopics';
 import type { WithId } from '../../services/subscription';
+import { GuideLink } from '../help/GuideLink';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/Icon';
 import { ErrorNotice, Notice } from '../ui/Notice';
@@ -39,6 +41,12 @@ function getAdvice({ booth, printer, check, result }: FixSheetProps): string {
     return getPrinterAlertText('printerError', booth.name, printer).message;
   }
   return text.advice[check];
+}
+
+function getHelpTopic({ status, check, result }: FixSheetProps): HelpTopic {
+  if (!isOnlineStatus(status)) return 'offlineBooth';
+  if (check === 'printer') return result === 'unknown' ? 'noPrinter' : 'printerError';
+  return check === 'uploads' ? 'missingPhotos' : 'readiness';
 }
 
 function ResendButton({ boothId }: { boothId: string }): ReactElement {
@@ -87,6 +95,7 @@ export function FixSheet(props: FixSheetProps): ReactElement {
       )}
       {!isPassed && isOnline && canResend && <ResendButton boothId={booth.id} />}
       <Button variant="secondary" label={strings.common.done} onPress={onClose} />
+      {!isPassed && <GuideLink topic={getHelpTopic(props)} onOpen={onClose} />}
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { strings } from '../../locales/en';
 import { formatConversion, formatCount } from '../../locales/format';
 import type { Tone } from '../../theme/tones';
 import { QueryFallback } from '../layout/QueryFallback';
+import { GuideLink } from '../help/GuideLink';
 import { Card } from '../ui/Card';
 import { type IconName, IconTile } from '../ui/Icon';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
@@ -108,6 +109,7 @@ export function StatsPanel({ activity, error }: Stats): ReactElement {
           <Text variant="caption" color="secondary" className="text-center">
             {strings.stats.emptyMessage}
           </Text>
+          <GuideLink topic="stats" />
         </Card>
       )}
       <Text variant="caption" color="secondary">

@@ -10,6 +10,7 @@ import { useDraftStore, useTemplates } from '../../hooks/useTemplates';
 import { strings } from '../../locales/en';
 import { searchByName } from '../../services/booths/fleetFilter';
 import type { TemplateItem } from '../../services/templates/templateItems';
+import { GuideLink } from '../help/GuideLink';
 import { QueryFallback } from '../layout/QueryFallback';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -61,6 +62,7 @@ export function MyTemplates(): ReactElement {
             onPress={() => navigation.navigate('TemplateGenerator')}
           />
         )}
+        <GuideLink topic="templates" />
       </EmptyState>
     );
   }

@@ -10,6 +10,7 @@ import { InviteForm } from '../../components/account/InviteForm';
 import { PersonRow } from '../../components/account/PersonRow';
 import { RemoveMemberSheet } from '../../components/account/RemoveMemberSheet';
 import { SentInvitationSheet } from '../../components/account/SentInvitationSheet';
+import { GuideLink } from '../../components/help/GuideLink';
 import { ListSkeleton } from '../../components/layout/ListSkeleton';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
@@ -84,6 +85,7 @@ export function TeamScreen(): ReactElement {
             />
           ))}
         </ListGroup>
+        <GuideLink topic="team" />
       </ScreenContent>
       {selectedInvitation && (
         <SentInvitationSheet invitation={selectedInvitation} now={now} onClose={closeSheet} />

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { View } from 'react-native';
 
 import { PairingCodeCard } from '../../components/booths/PairingCodeCard';
+import { GuideLink } from '../../components/help/GuideLink';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { Icon } from '../../components/ui/Icon';
 import { ListGroup, ListRow } from '../../components/ui/List';
@@ -48,6 +49,7 @@ export function AddBoothScreen({ navigation, route }: RootScreenProps<'AddBooth'
             </Text>
           </View>
         )}
+        <GuideLink topic="firstBooth" />
       </ScreenContent>
     </Screen>
   );

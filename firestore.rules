@@ -58,6 +58,10 @@ service cloud.firestore {
         allow create, update: if isUser(userId) && isAlertPrefs(request.resource.data);
       }
 
+      match /chatMessages/{messageId} {
+        allow read: if isUser(userId);
+      }
+
       match /pushTokens/{tokenId} {
         allow read: if isUser(userId);
       }

@@ -69,6 +69,12 @@ export function createAccessTable(resources: Resources): {
     },
     unregisterPushToken: { request: { token: resources.pushToken }, expected: SIGNED_IN },
 
+    askAssistant: {
+      request: { questionId: 'question', text: 'Which booths are online?', timeZone: 'UTC' },
+      expected: SIGNED_IN,
+    },
+    clearChat: { request: {}, expected: SIGNED_IN },
+
     createPairingCode: { request: { boothId }, expected: allowOwner('boothNotFound') },
     deleteBooth: { request: { boothId }, expected: allowOwner('boothNotFound') },
     setBoothPin: {

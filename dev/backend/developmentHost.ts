@@ -6,7 +6,12 @@ import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import { type Clock, MINUTE_MS, SECOND_MS } from '@boothline/domain';
-import { createFunctions, createSmtpMailer } from '@boothline/functions';
+import {
+  type AssistantService,
+  createFunctions,
+  createSmtpMailer,
+  guideAssistant,
+} from '@boothline/functions';
 import express, { type Express } from 'express';
 import { type App, deleteApp, initializeApp } from 'firebase-admin/app';
 import { type Auth, getAuth } from 'firebase-admin/auth';
@@ -37,6 +42,8 @@ const MAIL_FROM = 'Boothline <no-reply@boothline.example>';
 
 export interface DevelopmentHostOptions {
   emulators: EmulatorHosts;
+  /** Defaults to guide search. */
+  assistant?: AssistantService;
   /** The interface to listen on. Defaults to loopback. */
   host?: string;
   /** Defaults to a free port. */
@@ -109,6 +116,7 @@ export async function startDevelopmentHost(
   const functions = createFunctions({
     firestore,
     auth,
+    assistant: options.assistant ?? guideAssistant,
     loadGalleryFiles,
     mailer,
     passkeyConfig,

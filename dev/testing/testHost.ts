@@ -12,7 +12,7 @@ export function createTestEmail() {
 
 /** Starts a development host on the test file's Firestore database. */
 export async function startTestHost(
-  options: Pick<DevelopmentHostOptions, 'clock' | 'runSchedules'> = {},
+  options: Pick<DevelopmentHostOptions, 'assistant' | 'clock' | 'runSchedules'> = {},
 ) {
   const emulators = getTestEmulators();
   const host = await startDevelopmentHost({ ...options, emulators });

@@ -7,6 +7,7 @@ import {
   type AccountResponses,
 } from './accountCallables';
 import { pushTokenSchema } from './alert';
+import { ASSISTANT_REQUEST_SCHEMAS, type AssistantResponses } from './assistant';
 import { documentIdSchema } from './documentId';
 import { saveEventRequestSchema } from './event';
 import { IMAGE_MAX_BYTES, imageKeySchema, imagePurposeSchema, type SignedUpload } from './image';
@@ -23,6 +24,7 @@ export const CALLABLE_REQUEST_SCHEMAS = {
   requestSignInCode: z.object({ email: emailSchema }),
   verifySignInCode: z.object({ email: emailSchema, code: signInCodeSchema }),
   ...ACCOUNT_REQUEST_SCHEMAS,
+  ...ASSISTANT_REQUEST_SCHEMAS,
   getServerTime: z.object({}),
   /** With `boothId`, the code pairs that booth again instead of adding one. */
   createPairingCode: z.object({ boothId: documentIdSchema.optional() }),
@@ -71,7 +73,7 @@ export type CallableRequest<Name extends CallableName> = z.infer<
 type EmptyResponse = Record<string, never>;
 
 /** Times are ISO 8601. */
-interface CallableResponses extends AccountResponses {
+interface CallableResponses extends AccountResponses, AssistantResponses {
   requestSignInCode: EmptyResponse;
   verifySignInCode: { customToken: string };
   getServerTime: { serverTime: string };
@@ -103,6 +105,7 @@ export const callableErrorDetailsSchema = z.object({
     'rateLimited',
     'signInCodeInvalid',
     'mailUnavailable',
+    'assistantUnavailable',
     ...ACCOUNT_ERROR_CODES,
     'boothNotFound',
     'boothLimitReached',

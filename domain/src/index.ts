@@ -5,6 +5,7 @@ export * from './album';
 export * from './alert';
 export * from './alertCrossing';
 export * from './alertTexts';
+export * from './assistant';
 export * from './attention';
 export * from './booth';
 export * from './boothConfig';

@@ -42,3 +42,15 @@ test('accepts EXPO_PUSH_URL without TLS on loopback', () => {
 
   expect(readConfiguration(environment)).toEqual(environment);
 });
+
+test.each(['ASSISTANT_MODEL', 'ASSISTANT_API_KEY'])('ASSISTANT_URL requires %s', (name) => {
+  const environment = {
+    ...VALID,
+    ASSISTANT_URL: 'http://127.0.0.1:4000/v1/chat/completions',
+    ASSISTANT_MODEL: 'model',
+    ASSISTANT_API_KEY: 'key',
+  };
+
+  expect(readConfiguration(environment)).toEqual(environment);
+  expect(() => readConfiguration({ ...environment, [name]: undefined })).toThrow(name);
+});

@@ -35,6 +35,12 @@ const configurationSchema = z.object({
   S3_SECRET_ACCESS_KEY: z.string({ error: 'must be set to a secret access key' }).min(1),
   S3_FORCE_PATH_STYLE: z.stringbool({ error: 'must be true or false' }).optional(),
   PUBLIC_ORIGIN: secureOriginSchema.transform((url) => new URL(url).origin),
+  ASSISTANT_URL: z
+    .string()
+    .refine((url) => url === '' || isSecureUrl(url), 'must be an https:// URL')
+    .optional(),
+  ASSISTANT_MODEL: z.string().optional(),
+  ASSISTANT_API_KEY: z.string().optional(),
   UPLOAD_COMPLETION_URL: z.custom<string>(
     (value) => isSecureUrl(String(value)),
     'must be set to the https:// URL of the completeUpload function',
@@ -49,9 +55,15 @@ export const SECRET_NAMES: (keyof Configuration)[] = [
   'S3_SECRET_ACCESS_KEY',
 ];
 
+const completeConfigurationSchema = configurationSchema.refine(
+  ({ ASSISTANT_URL, ASSISTANT_MODEL, ASSISTANT_API_KEY }) =>
+    !ASSISTANT_URL || (ASSISTANT_MODEL && ASSISTANT_API_KEY),
+  { path: ['ASSISTANT_URL'], error: 'requires ASSISTANT_MODEL and ASSISTANT_API_KEY' },
+);
+
 /** Throws an error that names each missing or malformed variable, without its value. */
 export function readConfiguration(environment: NodeJS.ProcessEnv): Configuration {
-  const result = configurationSchema.safeParse(environment);
+  const result = completeConfigurationSchema.safeParse(environment);
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}`);
   throw new Error(`Invalid server configuration: ${problems.join('; ')}`);

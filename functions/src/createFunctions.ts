@@ -6,6 +6,7 @@ import { type AccountFunctions, createAccountFunctions } from './accounts/create
 import { requestSignInCode } from './accounts/requestSignInCode';
 import { verifySignInCode } from './accounts/verifySignInCode';
 import { createAgentApi } from './agentApi/createAgentApi';
+import { askAssistant, clearChat } from './assistant/chatCallables';
 import { createPairingCode } from './booths/createPairingCode';
 import { deleteBooth } from './booths/deleteBooth';
 import { detectOfflineBooths } from './booths/detectOfflineBooths';
@@ -64,6 +65,8 @@ export function createFunctions(dependencies: Dependencies): Functions {
     getServerTime: defineCallable(dependencies, 'getServerTime', async ({ clock }) => ({
       serverTime: new Date(clock.now()).toISOString(),
     })),
+    askAssistant: defineCallable(dependencies, 'askAssistant', askAssistant),
+    clearChat: defineCallable(dependencies, 'clearChat', clearChat),
     createPairingCode: defineCallable(dependencies, 'createPairingCode', createPairingCode),
     deleteBooth: defineCallable(dependencies, 'deleteBooth', deleteBooth),
     registerPushToken: defineCallable(dependencies, 'registerPushToken', registerPushToken),

@@ -5,6 +5,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/mediaStore';
 import type { PushService } from './adapters/pushService';
+import type { AssistantService } from './assistant/assistantService';
 import type { PasskeyConfig } from './passkeys/relyingParty';
 import type { GalleryFiles } from './publicPages/galleryFiles';
 
@@ -12,6 +13,7 @@ import type { GalleryFiles } from './publicPages/galleryFiles';
 export interface Dependencies {
   firestore: Firestore;
   auth: Auth;
+  assistant: AssistantService;
   loadGalleryFiles(): Promise<GalleryFiles>;
   mailer: Mailer;
   passkeyConfig: PasskeyConfig;

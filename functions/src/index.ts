@@ -15,6 +15,8 @@ export {
   type S3MediaStoreOptions,
 } from './adapters/s3MediaStore';
 export { createSmtpMailer } from './adapters/smtpMailer';
+export type { AssistantService } from './assistant/assistantService';
+export { guideAssistant } from './assistant/guideAssistant';
 export { createFunctions } from './createFunctions';
 export type { Dependencies } from './dependencies';
 export type { PasskeyConfig, RelyingParty } from './passkeys/relyingParty';

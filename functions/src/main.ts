@@ -10,6 +10,8 @@ import type { Mailer } from './adapters/mailer';
 import type { MediaStore } from './adapters/mediaStore';
 import { createS3MediaStore } from './adapters/s3MediaStore';
 import { createSmtpMailer } from './adapters/smtpMailer';
+import type { AssistantService } from './assistant/assistantService';
+import { createAssistant, getAssistantSecretNames } from './assistant/assistantSettings';
 import { type Configuration, readConfiguration, SECRET_NAMES } from './configuration';
 import { createFunctions } from './createFunctions';
 import { createRelyingParty } from './passkeys/relyingParty';
@@ -17,16 +19,22 @@ import { readGalleryFiles } from './publicPages/galleryFiles';
 
 // Every function loads this whole bundle, which alone takes over half of the default 256 MiB.
 // The default of 100 instances exceeds a new project's Cloud Run quota.
-setGlobalOptions({ secrets: SECRET_NAMES, memory: '512MiB', maxInstances: 10 });
+setGlobalOptions({
+  secrets: [...SECRET_NAMES, ...getAssistantSecretNames(__dirname, process.env.GCLOUD_PROJECT)],
+  memory: '512MiB',
+  maxInstances: 10,
+});
 
 // Secrets are unavailable while a deployment loads this module. `onInit` precedes every handler.
 let configuration: Configuration;
+let assistant: AssistantService;
 let mailer: Mailer;
 let pushClient: ExpoPushClient;
 let mediaStore: MediaStore;
 onInit(() => {
   configuration = readConfiguration(process.env);
   const { SMTP_URL, MAIL_FROM, EXPO_PUSH_URL, EXPO_ACCESS_TOKEN } = configuration;
+  assistant = createAssistant(configuration);
   mailer = createSmtpMailer({ url: SMTP_URL, from: MAIL_FROM });
   pushClient = createExpoPushClient({ url: EXPO_PUSH_URL, accessToken: EXPO_ACCESS_TOKEN });
   mediaStore = createS3MediaStore({
@@ -45,6 +53,7 @@ const firestore = getFirestore(app);
 export = createFunctions({
   firestore,
   auth: getAuth(app),
+  assistant: { answerQuestion: (request) => assistant.answerQuestion(request) },
   loadGalleryFiles: () => readGalleryFiles(__dirname),
   mailer: { send: (mail) => mailer.send(mail) },
   passkeyConfig: { getRelyingParty: () => createRelyingParty(configuration) },

@@ -14,12 +14,14 @@ import type { MessageColor } from '../theme/palette';
 import { accountErrorStrings, accountStrings } from './account';
 import { albumErrorStrings, albumStrings } from './albums';
 import { forecastStrings } from './forecast';
+import { helpErrorStrings, helpStrings } from './help';
 import { templateErrorStrings, templateStrings } from './templates';
 import { eventNightStrings } from './eventNight';
 
 /** Every text that the app shows, grouped by screen. */
 export const strings = {
   ...albumStrings,
+  ...helpStrings,
   ...forecastStrings,
   ...templateStrings,
   ...eventNightStrings,
@@ -88,6 +90,7 @@ export const strings = {
       `${boothName} is already booked for “${eventName}” at that time.`,
     byCode: {
       ...albumErrorStrings,
+      ...helpErrorStrings,
       ...templateErrorStrings,
       photoAccessDenied: 'Boothline can’t see your photos',
       notAnImage: 'That file isn’t an image we can read. Choose a photo.',

@@ -35,6 +35,7 @@ import {
   DuplicateEventScreen,
   EditEventScreen,
 } from '../screens/events/EventFormScreens';
+import { GuideScreen } from '../screens/help/GuideScreen';
 import { BoothGroupScreen } from '../screens/map/BoothGroupScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
 import { RenameTemplateScreen } from '../screens/templates/RenameTemplateScreen';
@@ -154,6 +155,11 @@ export function RootNavigator(): ReactElement {
           name="MutedBooths"
           component={MutedBoothsScreen}
           options={{ title: strings.alertSettings.mutedTitle }}
+        />
+        <Stack.Screen
+          name="Guide"
+          component={GuideScreen}
+          options={{ title: strings.help.title }}
         />
         <Stack.Screen name="Lock" component={LockScreen} options={{ title: strings.lock.title }} />
         <Stack.Screen name="Pin" component={PinScreen} options={{ title: strings.pin.title }} />

@@ -9,6 +9,7 @@ import { Icon, type IconName } from '../components/ui/Icon';
 import { strings } from '../locales/en';
 import { CalendarScreen } from '../screens/events/CalendarScreen';
 import { FleetScreen } from '../screens/fleet/FleetScreen';
+import { HelpScreen } from '../screens/help/HelpScreen';
 import { MapScreen } from '../screens/map/MapScreen';
 import { TemplatesScreen } from '../screens/templates/TemplatesScreen';
 import { FONT_FAMILIES } from '../theme/fonts';
@@ -67,6 +68,11 @@ export function TabNavigator(): ReactElement {
         name="Map"
         component={MapScreen}
         options={getTabOptions(strings.map.title, 'map', 'map-outline')}
+      />
+      <Tab.Screen
+        name="Help"
+        component={HelpScreen}
+        options={getTabOptions(strings.help.title, 'help-circle', 'help-circle-outline')}
       />
     </Tab.Navigator>
   );

@@ -1,3 +1,4 @@
+import type { GuideTarget } from '@boothline/domain/src/help';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -6,6 +7,7 @@ export type TabParamList = {
   Calendar: undefined;
   Templates: undefined;
   Map: undefined;
+  Help: undefined;
 };
 
 export type RootStackParamList = {
@@ -37,6 +39,7 @@ export type RootStackParamList = {
   BulkCommand: { boothIds: string[] };
   BulkMessage: { boothIds: string[] };
   BoothGroup: { boothIds: string[] };
+  Guide: GuideTarget;
   Alerts: undefined;
   AlertSettings: undefined;
   MutedBooths: undefined;

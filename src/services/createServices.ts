@@ -14,6 +14,7 @@ import { createDeviceMonitor, type DeviceMonitor } from './connection/deviceMoni
 import type { DateTimeInput } from './events/dateTimeInput';
 import { createEventService, type EventService } from './events/eventService';
 import type { FirebaseClient } from './firebase/firebaseClient';
+import { type ChatService, createChatService } from './help/chatService';
 import { createImageService, type ImageService } from './images/imageService';
 import type { PhotoLibrary } from './images/photoLibrary';
 import type { MapSurface } from './map/mapSurface';
@@ -55,6 +56,7 @@ export interface Services extends PhoneAdapters {
   auth: AuthService;
   booths: BoothService;
   bulk: BulkService;
+  chat: ChatService;
   commands: CommandService;
   connection: ConnectionService;
   events: EventService;
@@ -80,6 +82,7 @@ export function createServices(firebase: FirebaseClient, adapters: PhoneAdapters
     auth: createAuthService(firebase),
     booths: createBoothService(firebase),
     bulk: createBulkService(firebase),
+    chat: createChatService(firebase),
     commands: createCommandService(firebase),
     connection: createConnectionService(firebase),
     events: createEventService(firebase),

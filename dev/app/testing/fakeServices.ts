@@ -22,6 +22,7 @@ import { FakeMapSurface } from '../FakeMapSurface';
 import { FakePushDevice } from '../fakePushDevice';
 import { createFakeAlbumServices, type FakeAlbumOptions } from './fakeAlbumServices';
 import { createFakeAccountServices, type FakeAccountOptions } from './fakeAccountServices';
+import { FakeChatService } from './fakeChatService';
 import { createFakeEventNightServices } from './fakeEventNightServices';
 import { FakeSource } from './fakeSource';
 import { createFakeTemplateServices } from './fakeTemplateServices';
@@ -80,11 +81,13 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
   const albumFakes = createFakeAlbumServices(options, sources.events);
   const templateFakes = createFakeTemplateServices(options.templates);
   const eventNightFakes = createFakeEventNightServices(sources.alerts);
+  const chat = new FakeChatService();
   const pushDevice = new FakePushDevice();
   const services: Services = {
     ...albumFakes.services,
     ...eventNightFakes.services,
     ...templateFakes.services,
+    chat,
     pushDevice,
     pushRegistration: { register: jest.fn(async () => {}), unregister: jest.fn(async () => {}) },
     MapSurface: FakeMapSurface,
@@ -219,6 +222,7 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     albumSources: albumFakes.sources,
     templateSources: templateFakes.sources,
     files: templateFakes.files,
+    chat,
     pushDevice,
     putBooth,
     setNetworkConnected(isConnected: boolean) {

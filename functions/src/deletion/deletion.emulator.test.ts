@@ -26,6 +26,7 @@ async function addUserData(host, user) {
   await addTestPasskey(user);
   await user.call('startPasskeyRegistration', {});
   await user.call('registerPushToken', { token, platform: 'ios' });
+  await user.call('askAssistant', { questionId: 'question', text: 'PIN?', timeZone: 'UTC' });
   await setAlertPrefs(user, { thresholdPct: 20 });
   await host.firestore
     .collection('pushTickets')

@@ -11,6 +11,7 @@ const CALLABLE_ERROR_STATUSES: Record<CallableErrorCode, FunctionsErrorCode> = {
   rateLimited: 'resource-exhausted',
   signInCodeInvalid: 'invalid-argument',
   mailUnavailable: 'unavailable',
+  assistantUnavailable: 'unavailable',
   ...ACCOUNT_ERROR_STATUSES,
   boothNotFound: 'not-found',
   boothLimitReached: 'failed-precondition',

@@ -25,6 +25,8 @@ export const RATE_LIMITS = {
   pairingFailuresPerCaller: { maxCount: 30, windowMs: 10 * MINUTE_MS },
   templateSavesPerUser: { maxCount: 300, windowMs: HOUR_MS },
   templateSendsPerUser: { maxCount: 300, windowMs: HOUR_MS },
+  questionsPerUser: { maxCount: 30, windowMs: 15 * MINUTE_MS },
+  questionsPerOrganization: { maxCount: 300, windowMs: DAY_MS },
   imageUploadsPerUser: { maxCount: 100, windowMs: HOUR_MS },
   pushesPerPrinterError: { maxCount: 3, windowMs: 15 * MINUTE_MS },
 };

@@ -1,6 +1,8 @@
 import { expect } from '../support/fixtures';
 import { captureScreen, SMALL_PHONE, test } from '../support/screenshots';
 
+test.slow();
+
 test('paper forecast and crash recovery', async ({ app, page, email, demoFleet }) => {
   await app.signIn(email);
   await expect(

@@ -1,7 +1,7 @@
 export const forecastStrings = {
   forecast: {
     runsOut: (time: string): string => `Paper runs out around ${time}`,
-    around: (time: string): string => `Around ${time}, before the event ends`,
+    around: (time: string): string => `Around ${time} at this pace`,
     advice: 'At the recent pace, that’s before the event ends. Have a new roll ready.',
   },
   crash: {

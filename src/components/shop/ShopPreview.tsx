@@ -1,0 +1,67 @@
+import { CANVAS_DIMENSIONS, getStandardSlotLayout, type ShopItem } from '@boothline/domain';
+import { Image } from 'expo-image';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsLive } from '../../hooks/useConnection';
+import { useIsDarkTheme } from '../../theme/usePalette';
+import { PRINT_SHADOW } from '../templates/PrintPreview';
+import { Icon } from '../ui/Icon';
+
+const FADE_MS = 120;
+const STRIP_GAP = 8;
+
+interface ShopPreviewProps {
+  item: ShopItem;
+  /** The size of the backdrop, in points. */
+  width: number;
+  height: number;
+  padding: number;
+}
+
+function PreviewImage({ uri }: { uri: string }): ReactElement {
+  // An image that failed is requested again when the connection changes.
+  const attemptKey = `${uri} ${useIsLive()}`;
+  const [failedKey, setFailedKey] = useState<string | null>(null);
+  if (failedKey === attemptKey) return <Icon name="cloud-offline-outline" size={24} />;
+  return (
+    <Image
+      source={{ uri }}
+      recyclingKey={uri}
+      transition={FADE_MS}
+      alt=""
+      style={StyleSheet.absoluteFill}
+      onError={() => setFailedKey(attemptKey)}
+    />
+  );
+}
+
+/** A print on a tinted backdrop, or a strip twice. Its container carries the label. */
+export function ShopPreview({ item, width, height, padding }: ShopPreviewProps): ReactElement {
+  const { format } = getStandardSlotLayout(item.slotLayoutId);
+  const aspectRatio = CANVAS_DIMENSIONS[format].width / CANVAS_DIMENSIONS[format].height;
+  const backgroundColor = item.accentColor + (useIsDarkTheme() ? '38' : '24');
+  const printCount = format === '2x6' ? 2 : 1;
+  const printWidth = Math.min(
+    (width - 2 * padding - (printCount - 1) * STRIP_GAP) / printCount,
+    (height - 2 * padding) * aspectRatio,
+  );
+  return (
+    <View
+      aria-hidden
+      pointerEvents="none"
+      className="flex-row items-center justify-center"
+      style={{ width, height, gap: STRIP_GAP, backgroundColor }}
+    >
+      {Array.from({ length: printCount }, (_, index) => (
+        <View
+          key={index}
+          className="items-center justify-center bg-muted"
+          style={[PRINT_SHADOW, { width: Math.floor(printWidth), aspectRatio }]}
+        >
+          <PreviewImage uri={item.previewUrl} />
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -67,6 +67,10 @@ service cloud.firestore {
       }
     }
 
+    match /shopItems/{shopItemId} {
+      allow read: if isSignedIn();
+    }
+
     match /organizations/{orgId} {
       // The Member document decides, never a token claim, so that a removal takes effect at once.
       function getMember() {
@@ -198,6 +202,10 @@ service cloud.firestore {
       }
 
       match /templateDeliveries/{deliveryId} {
+        allow read: if isMember();
+      }
+
+      match /purchases/{purchaseId} {
         allow read: if isMember();
       }
 

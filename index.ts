@@ -12,6 +12,7 @@ import { phonePhotoAccess } from './src/services/images/phonePhotoAccess';
 import { createPhotoLibrary } from './src/services/images/photoLibrary';
 import { createNativePasskeyDevice } from './src/services/passkeys/nativePasskeyDevice';
 import { createExpoPushDevice } from './src/services/push/expoPushDevice';
+import { unavailableBilling } from './src/services/shop/billing';
 import { phoneFileStore } from './src/services/templates/phoneFileStore';
 
 const settings = parseFirebaseSettings({
@@ -24,6 +25,7 @@ const services = createServices(firebase, {
   pushDevice: createExpoPushDevice(),
   passkeyDevice: createNativePasskeyDevice(process.env.EXPO_PUBLIC_PASSKEY_DOMAIN),
   photoLibrary: createPhotoLibrary(phonePhotoAccess),
+  billing: unavailableBilling,
   mediaSharing: phoneMediaSharing,
   fileStore: phoneFileStore,
   DateTimeInput: NativeDateTimeInput,

@@ -121,6 +121,13 @@ export function createAccessTable(resources: Resources): {
       expected: allowMembers('invalidRequest'),
     },
 
+    verifyPurchase: {
+      request: { shopItemId: 'item', transaction: { platform: 'ios', signedTransaction: 'a.b.c' } },
+      expected: allowOwner('purchaseInvalid'),
+    },
+    unlockShopItem: { request: { shopItemId: 'item' }, expected: allowOwner('purchaseNotFound') },
+    restorePurchases: { request: { transactions: [] }, expected: allowOwner('ok') },
+
     listSentInvitations: { request: {}, expected: allowOwner('ok') },
     inviteMember: { request: { email: 'new@example.com' }, expected: allowOwner('ok') },
     resendInvitation: { request: { invitationId }, expected: allowOwner('invitationNotFound') },

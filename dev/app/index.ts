@@ -18,6 +18,8 @@ import { DevMapSurface } from './DevMapSurface';
 import { devMediaSharing } from './devMediaSharing';
 import { devPasskeyDevice } from './devPasskeyDevice';
 import { devPhotoAccess } from './devPhotoAccess';
+import { FakeBilling } from './fakeBilling';
+import { addBillingSheet } from './FakeBillingSheet';
 import { FakeDateTimeInput } from './FakeDateTimeInput';
 import { FakePushDevice } from './fakePushDevice';
 
@@ -48,14 +50,17 @@ if (Platform.OS === 'web') colorScheme.set('system');
 const pushDevice = new FakePushDevice();
 globalThis.fakePushDevice = pushDevice;
 
+const billing = new FakeBilling(`${hostUrl}/store`);
+
 const services = createServices(firebase, {
   pushDevice,
   passkeyDevice: devPasskeyDevice,
   photoLibrary: createPhotoLibrary(devPhotoAccess),
+  billing,
   mediaSharing: devMediaSharing,
   fileStore: devFileStore,
   DateTimeInput: Platform.OS === 'web' ? FakeDateTimeInput : NativeDateTimeInput,
   MapSurface: DevMapSurface,
 });
 
-registerRootComponent(createApp(services));
+registerRootComponent(addBillingSheet(createApp(services), billing));

@@ -9,6 +9,7 @@ import { type Clock, MINUTE_MS, SECOND_MS } from '@boothline/domain';
 import {
   type AssistantService,
   createFunctions,
+  createPurchaseVerifier,
   createSmtpMailer,
   guideAssistant,
 } from '@boothline/functions';
@@ -23,6 +24,7 @@ import type { EmulatorHosts } from './emulators';
 import { getFreePort } from './emulatorWorkspace';
 import type { FakeMediaStore } from './fakeMediaStore';
 import { FakePush } from './fakePush';
+import { FakeStore } from './fakeStore';
 import { createFunctionsRouter, FUNCTIONS_PATH, runScheduledFunctions } from './functionsRuntime';
 import { type Inbox, startInbox } from './inbox';
 import {
@@ -67,6 +69,7 @@ export interface DevelopmentHost {
   inbox: Inbox;
   passkeyConfig: DevPasskeyConfig;
   push: FakePush;
+  store: FakeStore;
   mediaStore: FakeMediaStore;
   /** With `minute`, which counts from the start of an hour, runs only those due in it. */
   runSchedules(minute?: number): Promise<void>;
@@ -109,6 +112,7 @@ export async function startDevelopmentHost(
   const auth = getAuth(adminApp);
   const inbox = await startInbox();
   const push = new FakePush({ firestore, clock });
+  const store = new FakeStore();
   const passkeyConfig = new DevPasskeyConfig();
   const mailer = createSmtpMailer({ url: inbox.smtpUrl, from: MAIL_FROM });
   const media = createMediaHosting(() => url, options.mediaDirectory);
@@ -120,6 +124,7 @@ export async function startDevelopmentHost(
     loadGalleryFiles,
     mailer,
     passkeyConfig,
+    purchaseVerifier: createPurchaseVerifier(() => store.getSettings()),
     push,
     mediaStore,
     clock,
@@ -134,6 +139,7 @@ export async function startDevelopmentHost(
   const app = express()
     .use(media.router)
     .use(FUNCTIONS_PATH, createFunctionsRouter(functions))
+    .use('/store', store.createRouter())
     .use(createPublicPagesRouter(functions.servePublicPages))
     .use('/dev', createDevRoutes(inbox, push, clock));
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
@@ -166,6 +172,7 @@ export async function startDevelopmentHost(
     inbox,
     passkeyConfig,
     push,
+    store,
     mediaStore,
     runSchedules,
     stop,

@@ -7,6 +7,7 @@ import type { Inbox } from '../backend/inbox';
 import { createConsoleRoutes } from '../console/consoleRoutes';
 import { openSimulatedFleet, type SimulatedFleet } from '../console/simulatedFleet';
 import { DEMO_OWNER_EMAIL, seedDemoCompany } from '../seed/seedDemoCompany';
+import { seedShop } from '../seed/seedShop';
 import { DEMO_STAFF_EMAIL, seedStaffMember } from '../seed/seedStaffMember';
 import { AUTH_PORT, FIRESTORE_PORT, HOST_PORT } from './ports';
 import { openWorkingData } from './workingData';
@@ -44,6 +45,7 @@ async function startDemoFleet(backend: Backend, stateDirectory: string): Promise
 /** Starts the emulators, the development host with its console, and the simulated booths. */
 export async function startDevelopmentServices(options: {
   listenHost: string;
+  lanAddress?: string;
   isSeeded: boolean;
 }): Promise<DevelopmentServices> {
   const { listenHost, isSeeded } = options;
@@ -59,6 +61,7 @@ export async function startDevelopmentServices(options: {
   });
 
   try {
+    await seedShop(backend, { hostname: options.lanAddress });
     const fleet = isSeeded
       ? await startDemoFleet(backend, data.boothsDirectory)
       : await openSimulatedFleet(backend.agentUrl, data.boothsDirectory, DISPLAY_PAGE_DIRECTORY);

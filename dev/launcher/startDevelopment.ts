@@ -62,7 +62,7 @@ async function runDevelopment(): Promise<number> {
 
   const stopSignal = listenForStopSignals();
   console.log('Starting the Firebase emulators…');
-  const services = await startDevelopmentServices({ listenHost, isSeeded: hasApp });
+  const services = await startDevelopmentServices({ listenHost, lanAddress, isSeeded: hasApp });
   try {
     if (stopSignal.aborted) return 0;
     if (hasApp) return await runApp(lanAddress, stopSignal);

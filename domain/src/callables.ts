@@ -13,6 +13,7 @@ import { saveEventRequestSchema } from './event';
 import { IMAGE_MAX_BYTES, imageKeySchema, imagePurposeSchema, type SignedUpload } from './image';
 import { MEDIA_BATCH_SIZE, mediaKeySchema } from './media';
 import { pinKindSchema, pinSchema } from './pin';
+import { SHOP_ERROR_CODES, SHOP_REQUEST_SCHEMAS, type ShopResponses } from './shop';
 import {
   TEMPLATE_ERROR_CODES,
   TEMPLATE_REQUEST_SCHEMAS,
@@ -34,6 +35,7 @@ export const CALLABLE_REQUEST_SCHEMAS = {
   saveEvent: saveEventRequestSchema,
   deleteEvent: z.object({ eventId: documentIdSchema }),
   ...TEMPLATE_REQUEST_SCHEMAS,
+  ...SHOP_REQUEST_SCHEMAS,
   /** A null `pin` turns that PIN off. */
   setBoothPin: z.object({
     boothId: documentIdSchema,
@@ -73,7 +75,7 @@ export type CallableRequest<Name extends CallableName> = z.infer<
 type EmptyResponse = Record<string, never>;
 
 /** Times are ISO 8601. */
-interface CallableResponses extends AccountResponses, AssistantResponses {
+interface CallableResponses extends AccountResponses, AssistantResponses, ShopResponses {
   requestSignInCode: EmptyResponse;
   verifySignInCode: { customToken: string };
   getServerTime: { serverTime: string };
@@ -112,6 +114,7 @@ export const callableErrorDetailsSchema = z.object({
     'eventNotFound',
     'eventOverlap',
     ...TEMPLATE_ERROR_CODES,
+    ...SHOP_ERROR_CODES,
     /** The booth's other PIN has the same digits. */
     'pinInUse',
     /** The event's album is switched off. */

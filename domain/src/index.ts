@@ -30,6 +30,7 @@ export * from './printerErrors';
 export * from './printHistory';
 export * from './publicAlbum';
 export * from './readiness';
+export * from './shop';
 export * from './stats';
 export * from './team';
 export * from './templates';

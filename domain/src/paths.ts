@@ -8,6 +8,7 @@ export type OrganizationCollection =
   | 'messages'
   | 'templates'
   | 'templateDeliveries'
+  | 'purchases'
   | 'albums'
   | 'photos'
   | 'guestbookClips'

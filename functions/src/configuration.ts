@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { isLoopbackHost } from './adapters/loopback';
 import { PASSKEY_VARIABLE_SCHEMAS } from './passkeys/relyingParty';
+import { storeSettingsSchema } from './shop/storeSettings';
 
 function isSecureUrl(text: string): boolean {
   if (!URL.canParse(text)) return false;
@@ -13,7 +14,7 @@ function isSecureOrigin(text: string): boolean {
   return isSecureUrl(text) && new URL(text).pathname === '/';
 }
 
-const secureOriginSchema = z.custom<string>(
+export const secureOriginSchema = z.custom<string>(
   (value) => isSecureOrigin(String(value)),
   'must be set to an https:// URL without a path',
 );
@@ -26,6 +27,7 @@ const configurationSchema = z.object({
   }),
   MAIL_FROM: z.string({ error: 'must be set to the sender address' }).includes('@'),
   ...PASSKEY_VARIABLE_SCHEMAS,
+  ...storeSettingsSchema.shape,
   EXPO_PUSH_URL: secureOriginSchema,
   EXPO_ACCESS_TOKEN: z.string({ error: 'must be set to an Expo access token' }).min(1),
   S3_ENDPOINT: secureOriginSchema,

@@ -24,6 +24,8 @@ import { createPublicPages, PUBLIC_PAGES_OPTIONS } from './publicPages/createPub
 import { registerPushToken, unregisterPushToken } from './push/pushTokenCallables';
 import { defineCallable } from './requests/defineCallable';
 import { deleteOldDocuments } from './retention/deleteOldDocuments';
+import { createShopFunctions } from './shop/createShopFunctions';
+import { createPreviewRoutes } from './shop/previewRoutes';
 import { createTemplateFunctions } from './templates/createTemplateFunctions';
 
 /** Each booth holds one long poll open, so one instance serves many requests at once. */
@@ -74,6 +76,7 @@ export function createFunctions(dependencies: Dependencies): Functions {
     saveEvent: defineCallable(dependencies, 'saveEvent', saveEvent),
     deleteEvent: defineCallable(dependencies, 'deleteEvent', deleteEvent),
     ...createTemplateFunctions(dependencies),
+    ...createShopFunctions(dependencies),
     setBoothPin: defineCallable(dependencies, 'setBoothPin', setBoothPin),
     createImageUpload: defineCallable(dependencies, 'createImageUpload', createImageUpload),
     getImageUrl: defineCallable(dependencies, 'getImageUrl', getImageUrl),
@@ -82,7 +85,10 @@ export function createFunctions(dependencies: Dependencies): Functions {
     handleAgentRequest: onRequest(AGENT_API_OPTIONS, createAgentApi(dependencies)),
     servePublicPages: onRequest(
       PUBLIC_PAGES_OPTIONS,
-      createPublicPages(dependencies, [createAssociationRoutes(dependencies)]),
+      createPublicPages(dependencies, [
+        createAssociationRoutes(dependencies),
+        createPreviewRoutes(dependencies),
+      ]),
     ),
 
     expireCommands: onSchedule(EVERY_MINUTE, () => expireCommands(dependencies)),

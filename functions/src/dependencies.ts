@@ -8,6 +8,7 @@ import type { PushService } from './adapters/pushService';
 import type { AssistantService } from './assistant/assistantService';
 import type { PasskeyConfig } from './passkeys/relyingParty';
 import type { GalleryFiles } from './publicPages/galleryFiles';
+import type { PurchaseVerifier } from './shop/purchaseVerifier';
 
 /** Everything that the functions use outside their own process. */
 export interface Dependencies {
@@ -17,6 +18,7 @@ export interface Dependencies {
   loadGalleryFiles(): Promise<GalleryFiles>;
   mailer: Mailer;
   passkeyConfig: PasskeyConfig;
+  purchaseVerifier: PurchaseVerifier;
   push: PushService;
   mediaStore: MediaStore;
   clock: Clock;

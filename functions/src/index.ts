@@ -21,3 +21,5 @@ export { createFunctions } from './createFunctions';
 export type { Dependencies } from './dependencies';
 export type { PasskeyConfig, RelyingParty } from './passkeys/relyingParty';
 export { PushTokenStore } from './push/pushTokenStore';
+export { createPurchaseVerifier } from './shop/purchaseVerifier';
+export { type StoreSettings, storeSettingsSchema } from './shop/storeSettings';

@@ -16,6 +16,7 @@ import { type Configuration, readConfiguration, SECRET_NAMES } from './configura
 import { createFunctions } from './createFunctions';
 import { createRelyingParty } from './passkeys/relyingParty';
 import { readGalleryFiles } from './publicPages/galleryFiles';
+import { createPurchaseVerifier } from './shop/purchaseVerifier';
 
 // Every function loads this whole bundle, which alone takes over half of the default 256 MiB.
 // The default of 100 instances exceeds a new project's Cloud Run quota.
@@ -57,6 +58,7 @@ export = createFunctions({
   loadGalleryFiles: () => readGalleryFiles(__dirname),
   mailer: { send: (mail) => mailer.send(mail) },
   passkeyConfig: { getRelyingParty: () => createRelyingParty(configuration) },
+  purchaseVerifier: createPurchaseVerifier(() => configuration),
   push: createExpoPushService(
     { firestore, clock: systemClock },
     {

@@ -15,6 +15,7 @@ import { accountErrorStrings, accountStrings } from './account';
 import { albumErrorStrings, albumStrings } from './albums';
 import { forecastStrings } from './forecast';
 import { helpErrorStrings, helpStrings } from './help';
+import { shopErrorStrings, shopStrings } from './shop';
 import { templateErrorStrings, templateStrings } from './templates';
 import { eventNightStrings } from './eventNight';
 
@@ -24,6 +25,7 @@ export const strings = {
   ...helpStrings,
   ...forecastStrings,
   ...templateStrings,
+  ...shopStrings,
   ...eventNightStrings,
 
   common: {
@@ -92,6 +94,7 @@ export const strings = {
       ...albumErrorStrings,
       ...helpErrorStrings,
       ...templateErrorStrings,
+      ...shopErrorStrings,
       photoAccessDenied: 'Boothline can’t see your photos',
       notAnImage: 'That file isn’t an image we can read. Choose a photo.',
       eventNotFound: 'This event has been deleted.',

@@ -37,6 +37,7 @@ import {
 } from '../screens/events/EventFormScreens';
 import { GuideScreen } from '../screens/help/GuideScreen';
 import { BoothGroupScreen } from '../screens/map/BoothGroupScreen';
+import { ShopItemScreen } from '../screens/shop/ShopItemScreen';
 import { StatsScreen } from '../screens/stats/StatsScreen';
 import { RenameTemplateScreen } from '../screens/templates/RenameTemplateScreen';
 import { SendTemplateScreen } from '../screens/templates/SendTemplateScreen';
@@ -183,6 +184,11 @@ export function RootNavigator(): ReactElement {
           name="TemplateDetail"
           component={TemplateDetailScreen}
           options={{ title: strings.templates.detailTitle }}
+        />
+        <Stack.Screen
+          name="ShopItem"
+          component={ShopItemScreen}
+          options={{ title: strings.shop.title }}
         />
         <Stack.Screen
           name="SendTemplate"

@@ -34,6 +34,7 @@ export type RootStackParamList = {
   RenameTemplate: { templateId: string };
   /** The booths of `boothIds` start chosen. */
   SendTemplate: { templateId: string; boothIds?: string[] };
+  ShopItem: { shopItemId: string };
   TemplatesSent: { boothId: string };
   Activity: { boothId: string };
   BulkCommand: { boothIds: string[] };

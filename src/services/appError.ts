@@ -5,6 +5,8 @@ import type { PasskeyDeviceErrorCode } from './passkeys/passkeyDevice';
 export type AppErrorCode =
   | CallableErrorCode
   | PasskeyDeviceErrorCode
+  | 'storeUnavailable'
+  | 'storeFailed'
   | 'timeout'
   | 'unreachable'
   | 'refused'

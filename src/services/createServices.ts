@@ -28,6 +28,8 @@ import { createPasskeyService, type PasskeyService } from './passkeys/passkeySer
 import type { PushDevice } from './push/pushDevice';
 import { createPushRegistration, type PushRegistration } from './push/pushRegistration';
 import { createTeamService, type TeamService } from './team/teamService';
+import type { Billing } from './shop/billing';
+import { createShopService, type ShopService } from './shop/shopService';
 import { createStatsService, type StatsService } from './stats/statsService';
 import type { FileStore } from './templates/fileStore';
 import { createTemplateService, type TemplateService } from './templates/templateService';
@@ -43,6 +45,7 @@ export interface PhoneAdapters {
   passkeyDevice: PasskeyDevice;
   photoLibrary: PhotoLibrary;
   fileStore: FileStore;
+  billing: Billing;
   mediaSharing: MediaSharing;
   DateTimeInput: DateTimeInput;
   MapSurface: MapSurface;
@@ -66,6 +69,7 @@ export interface Services extends PhoneAdapters {
   passkeys: PasskeyService;
   team: TeamService;
   pushRegistration: PushRegistration;
+  shop: ShopService;
   stats: StatsService;
   templates: TemplateService;
   device: DeviceMonitor;
@@ -92,6 +96,7 @@ export function createServices(firebase: FirebaseClient, adapters: PhoneAdapters
     passkeys: createPasskeyService(firebase, adapters.passkeyDevice),
     team: createTeamService(firebase),
     pushRegistration: createPushRegistration(firebase, adapters.pushDevice),
+    shop: createShopService(firebase),
     stats: createStatsService(firebase),
     templates: createTemplateService(firebase),
     device: createDeviceMonitor(),

@@ -24,6 +24,7 @@ import { createFakeAlbumServices, type FakeAlbumOptions } from './fakeAlbumServi
 import { createFakeAccountServices, type FakeAccountOptions } from './fakeAccountServices';
 import { FakeChatService } from './fakeChatService';
 import { createFakeEventNightServices } from './fakeEventNightServices';
+import { createFakeShopServices } from './fakeShopServices';
 import { FakeSource } from './fakeSource';
 import { createFakeTemplateServices } from './fakeTemplateServices';
 
@@ -82,12 +83,14 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
   const templateFakes = createFakeTemplateServices(options.templates);
   const eventNightFakes = createFakeEventNightServices(sources.alerts);
   const chat = new FakeChatService();
+  const shopFakes = createFakeShopServices(templateFakes.sources.templates);
   const pushDevice = new FakePushDevice();
   const services: Services = {
     ...albumFakes.services,
     ...eventNightFakes.services,
     ...templateFakes.services,
     chat,
+    ...shopFakes.services,
     pushDevice,
     pushRegistration: { register: jest.fn(async () => {}), unregister: jest.fn(async () => {}) },
     MapSurface: FakeMapSurface,
@@ -220,6 +223,7 @@ export function createFakeServices(options: FakeServicesOptions = {}) {
     sources,
     eventNightSources: eventNightFakes.sources,
     albumSources: albumFakes.sources,
+    shopSources: shopFakes.sources,
     templateSources: templateFakes.sources,
     files: templateFakes.files,
     chat,

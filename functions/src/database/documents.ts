@@ -8,6 +8,7 @@ import type {
   OpenAlert,
   PinHash,
   PrinterStatus,
+  Purchase,
   Template,
   TemplateDelivery,
 } from '@boothline/domain';
@@ -16,6 +17,7 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import type { AccountDocuments } from '../accounts/accountDocuments';
 import type { ForecastState } from '../booths/paperForecast';
 import type { MediaDocuments } from '../media/mediaDocuments';
+import type { ShopDocuments } from '../shop/shopDocuments';
 import type { StatDocuments } from '../stats/statDocuments';
 
 export interface StoredBooth extends Booth<Timestamp>, ForecastState {
@@ -99,7 +101,7 @@ export interface RateLimitWindow extends TemporaryDocument {
 }
 
 /** The document type of each top-level collection that only the server uses. */
-export interface ServerDocuments extends AccountDocuments {
+export interface ServerDocuments extends ShopDocuments, AccountDocuments {
   signInCodes: SignInCode;
   pairingCodes: PairingCode;
   rateLimits: RateLimitWindow;
@@ -118,5 +120,6 @@ export interface OrganizationDocuments extends MediaDocuments, StatDocuments {
   messages: StoredMessage;
   templates: Template<Timestamp>;
   templateDeliveries: TemplateDelivery<Timestamp>;
+  purchases: Purchase<Timestamp>;
   images: StoredImage;
 }

@@ -17,6 +17,11 @@ const OWNER_FIELDS: {
   rateLimits: [],
   // The record of the purge itself.
   deletionRequests: [],
+  // The catalog belongs to no organization.
+  shopItems: [],
+  shopLayouts: [],
+  shopPreviews: [],
+  storeTransactions: ['orgId'],
   pairingCodes: ['orgId'],
   pushTickets: ['userId'],
   invitations: ['orgId'],

@@ -2,6 +2,7 @@ import type { AgentErrorCode, CallableErrorCode, CallableErrorDetails } from '@b
 import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
 
 import { ACCOUNT_ERROR_STATUSES } from '../accounts/accountErrors';
+import { SHOP_ERROR_STATUSES } from '../shop/shopErrors';
 
 const CALLABLE_ERROR_STATUSES: Record<CallableErrorCode, FunctionsErrorCode> = {
   invalidRequest: 'invalid-argument',
@@ -23,6 +24,7 @@ const CALLABLE_ERROR_STATUSES: Record<CallableErrorCode, FunctionsErrorCode> = {
   templateImageMissing: 'failed-precondition',
   templateImageInvalid: 'invalid-argument',
   templateTextUnsupported: 'invalid-argument',
+  ...SHOP_ERROR_STATUSES,
   pinInUse: 'failed-precondition',
   albumDisabled: 'failed-precondition',
   expiryInPast: 'invalid-argument',

@@ -27,6 +27,7 @@ export const RATE_LIMITS = {
   templateSendsPerUser: { maxCount: 300, windowMs: HOUR_MS },
   questionsPerUser: { maxCount: 30, windowMs: 15 * MINUTE_MS },
   questionsPerOrganization: { maxCount: 300, windowMs: DAY_MS },
+  shopRequestsPerUser: { maxCount: 100, windowMs: HOUR_MS },
   imageUploadsPerUser: { maxCount: 100, windowMs: HOUR_MS },
   pushesPerPrinterError: { maxCount: 3, windowMs: 15 * MINUTE_MS },
 };

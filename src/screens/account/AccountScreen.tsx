@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { AccountHeader } from '../../components/account/AccountHeader';
 import { InvitationCard } from '../../components/account/InvitationCard';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
+import { RestorePurchases } from '../../components/shop/RestorePurchases';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { ListGroup, ListRow } from '../../components/ui/List';
 import { Text } from '../../components/ui/Text';
@@ -48,6 +49,7 @@ export function AccountScreen({ navigation }: RootScreenProps<'Account'>): React
               value={memberCount ? strings.team.size(memberCount) : undefined}
               onPress={() => navigation.navigate('Team')}
             />
+            <RestorePurchases />
           </ListGroup>
         ) : (
           <ListGroup title={strings.account.companyGroup}>

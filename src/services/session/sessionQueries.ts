@@ -17,6 +17,7 @@ import type { ControlCommand } from '../commands/commandService';
 import type { ConnectionMonitor } from '../connection/connectionMonitor';
 import type { Services } from '../createServices';
 import { createEventQueries, type EventQueries } from '../events/eventQueries';
+import { createShopQueries, type ShopQueries } from '../shop/shopQueries';
 import { createStatsQueries, type StatsQueries } from '../stats/statsQueries';
 import type { DocumentMap, WithId } from '../subscription';
 import { createTemplateQueries, type TemplateQueries } from '../templates/templateQueries';
@@ -24,7 +25,8 @@ import { createTemplateQueries, type TemplateQueries } from '../templates/templa
 export const ALERT_PAGE_SIZE = 50;
 
 /** Every live query of a signed-in user. */
-export interface SessionQueries extends AlbumQueries, EventQueries, StatsQueries, TemplateQueries {
+export interface SessionQueries
+  extends AlbumQueries, EventQueries, ShopQueries, StatsQueries, TemplateQueries {
   organization: LiveQuery<Organization | null>;
   booths: LiveQuery<DocumentMap<Booth>>;
   printerStatuses: LiveQuery<DocumentMap<PrinterStatus>>;
@@ -48,6 +50,7 @@ export function createSessionQueries(
   return {
     ...createAlbumQueries(services, orgId),
     ...createEventQueries(services, orgId),
+    ...createShopQueries(services, orgId),
     ...createStatsQueries(services, orgId),
     ...createTemplateQueries(services, orgId),
     organization: {

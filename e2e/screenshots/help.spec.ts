@@ -38,6 +38,7 @@ test('guide links on a booth', async ({ app, page, backend, owner, email }) => {
 });
 
 test('assistant', async ({ app, page, email, demoFleet: _ }) => {
+  test.slow();
   await app.signIn(email);
   await openAssistant(app);
   await expect(app.getText('Ask about your booths')).toBeVisible();

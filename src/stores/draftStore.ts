@@ -1,6 +1,7 @@
 import type { Clock } from '@boothline/domain';
 import { createStore, type StoreApi } from 'zustand';
 
+import { createRandomId } from '../services/createRandomId';
 import {
   type Conflict,
   type Draft,
@@ -44,6 +45,8 @@ export interface DraftStore extends StoreApi<DraftState> {
   /** Keeps `content` on the phone, and queues it for the server. */
   requestSave(identity: DraftIdentity, content: TemplateContent): void;
   discardDraft(templateId: string): void;
+  /** Gives the draft a new `draftId`, so that a conflict makes another copy. */
+  renewDraftId(templateId: string): void;
   /** Records that the server stored `sent`. Edits made since then stay a draft. */
   completeSave(identity: DraftIdentity, sent: TemplateContent, result: SaveResult): void;
   dismissConflict(copyId: string): void;
@@ -118,6 +121,11 @@ export function createDraftStore(files: DraftFiles, clock: Clock): DraftStore {
     discardDraft(templateId) {
       setDraft(templateId, null);
       clearSaveError(templateId);
+    },
+
+    renewDraftId(templateId) {
+      const draft = store.getState().drafts[templateId];
+      if (draft) setDraft(templateId, { ...draft, draftId: createRandomId() });
     },
 
     completeSave({ templateId, draftId }, sent, { templateId: savedId, revision, conflict }) {

@@ -174,10 +174,17 @@ export class TemplateController extends ChangeEmitter {
     }
   }
 
+  /** Whether a template that was sent during `event` stays. The event's own still follows edits. */
+  private isOverridden(event: EventTemplate, { templateId, revision }: TemplateSummary): boolean {
+    const { current, lastSentAt } = this.store.get();
+    const isEdit = current?.templateId === templateId && revision > current.revision;
+    return lastSentAt >= Date.parse(event.startsAt) && !isEdit;
+  }
+
   private async installEventTemplate(): Promise<void> {
     const event = this.findEventInProgress();
     const template = event && this.findCached(event.templateId);
-    if (!template || this.store.get().lastSentAt >= Date.parse(event.startsAt)) return;
+    if (!template || this.isOverridden(event, template.summary)) return;
     const current = { ...template.summary, eventId: event.eventId };
     if (isDeepStrictEqual(current, this.store.get().current)) return;
 

@@ -151,6 +151,16 @@ test('a template sent during the event wins, also after an edit and a restart', 
   expect(booth.readOverlay()).toBe('party-1-overlay');
 });
 
+test('the event’s template follows edits after it was also sent by hand', async () => {
+  const booth = await createTemplateBooth();
+  await booth.scheduleGala(-MINUTE_MS);
+  await booth.sendTemplate('gala');
+
+  await booth.scheduleGala(-MINUTE_MS, 2);
+
+  expect(booth.readOverlay()).toBe('gala-2-overlay');
+});
+
 test('a template sent before the event does not replace the event’s', async () => {
   const booth = await createTemplateBooth();
   await booth.scheduleGala(-MINUTE_MS);

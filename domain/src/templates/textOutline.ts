@@ -1,5 +1,5 @@
 import type { FontId, Layout, TextLayer } from './layout';
-import { type Typeface, TYPEFACES } from './typeface';
+import { loadTypeface, type Typeface } from './typeface';
 
 /** The distance between baselines, in cap heights. */
 const LINE_PITCH = 1.65;
@@ -35,7 +35,8 @@ function splitLines(text: string): string[][] {
 /** Returns each character of `text` that `font` cannot draw, once. */
 export function findUnsupportedCharacters(text: string, font: FontId): string[] {
   const characters = new Set(splitLines(text).flat());
-  return [...characters].filter((character) => !TYPEFACES[font].glyphs[character]);
+  const { glyphs } = loadTypeface(font);
+  return [...characters].filter((character) => !glyphs[character]);
 }
 
 /** Returns the first text layer that cannot be printed. The server refuses such a layout. */
@@ -79,7 +80,7 @@ function drawGlyph(glyph: PositionedGlyph, typeface: Typeface, x: number, y: num
  * renderer lays text out, so all draw it alike. An unsupported character is drawn as `?`.
  */
 export function createTextOutline(layer: TextLayer): TextOutline {
-  const typeface = TYPEFACES[layer.font];
+  const typeface = loadTypeface(layer.font);
   const spacing = Math.round(layer.letterSpacing * typeface.unitsPerEm);
   const alignment = { left: 0, center: 0.5, right: 1 }[layer.align];
 

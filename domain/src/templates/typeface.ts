@@ -1,10 +1,4 @@
 import type { FontId } from './layout';
-import brush from './typefaces/brush.json';
-import display from './typefaces/display.json';
-import sans from './typefaces/sans.json';
-import sansBold from './typefaces/sansBold.json';
-import script from './typefaces/script.json';
-import serif from './typefaces/serif.json';
 
 /** A font's outlines and metrics, in font units with y pointing down from the baseline. */
 export interface Typeface {
@@ -23,11 +17,17 @@ export interface Typeface {
   kerning: string[];
 }
 
-export const TYPEFACES: Record<FontId, Typeface> = {
-  script,
-  serif,
-  sans,
-  sansBold,
-  display,
-  brush,
+/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate 770 kB at launch. */
+const TYPEFACE_LOADERS: Record<FontId, () => Typeface> = {
+  script: () => require('./typefaces/script.json'),
+  serif: () => require('./typefaces/serif.json'),
+  sans: () => require('./typefaces/sans.json'),
+  sansBold: () => require('./typefaces/sansBold.json'),
+  display: () => require('./typefaces/display.json'),
+  brush: () => require('./typefaces/brush.json'),
 };
+
+/** Evaluates the font's file on the first call. The module cache serves later ones. */
+export function loadTypeface(font: FontId): Typeface {
+  return TYPEFACE_LOADERS[font]();
+}

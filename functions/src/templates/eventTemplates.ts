@@ -16,16 +16,24 @@ import { getCollection } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { requireSendableTemplate, type TemplateKey } from './sendableTemplate';
 
-/** Checks a template that `event` did not have before, and returns the field that dates it. */
+/**
+ * Checks a template that `event` did not have before, and returns the field that dates it. An event
+ * that is moved to the present is dated too, so that no earlier send overrides its template.
+ */
 export async function assignEventTemplate(
   firestore: Firestore,
   { orgId, templateId }: Event<Timestamp>,
   previous: Event<Timestamp> | undefined,
   now: number,
 ): Promise<Pick<Event<Timestamp>, 'templateAssignedAt'>> {
-  if (templateId === null || templateId === previous?.templateId) return {};
-  await requireSendableTemplate(firestore, { orgId, templateId });
-  return { templateAssignedAt: Timestamp.fromMillis(now) };
+  if (templateId === null) return {};
+  const assignment = { templateAssignedAt: Timestamp.fromMillis(now) };
+  if (templateId !== previous?.templateId) {
+    await requireSendableTemplate(firestore, { orgId, templateId });
+    return assignment;
+  }
+  const wasInProgress = previous.startsAt.toMillis() <= now && now < previous.endsAt.toMillis();
+  return wasInProgress ? {} : assignment;
 }
 
 /** Adds to `batch` a `lockRefresh` for each booth whose unfinished events use the template. */

@@ -166,8 +166,60 @@ test('renders translucent layers that are tiny or far outside the canvas', async
   expect(await readPixel(overlay, 300, 1500)).toEqual(RED);
 });
 
+test.for([
+  ['an ornament', BLUE_BOX],
+  ['a translucent cover image', { ...LOGO, fit: 'cover', opacity: 0.999 }],
+])('draws all of %s that begins far off the canvas, below two slots', async ([, layer]) => {
+  const { overlay } = await render(
+    {
+      layers: [
+        { ...layer, x: -875, y: 1300, width: 2350, height: 200 },
+        TEST_SLOT,
+        { ...TEST_SLOT, id: 'second', y: 500 },
+      ],
+    },
+    await createSolidImage('#0000ff', 40, 20).png().toBuffer(),
+  );
+
+  expect([await readPixel(overlay, 590, 1400), await readPixel(overlay, 590, 1700)]).toEqual([
+    BLUE,
+    RED,
+  ]);
+});
+
+test('overlapping slots are transparent where they overlap', async () => {
+  const { overlay } = await render({ layers: [TEST_SLOT, { ...TEST_SLOT, id: 'second', y: 300 }] });
+
+  expect(await readAlpha(overlay, 200, 350)).toBe(0);
+});
+
+test('an image over a slot covers the photo only where it is opaque', async () => {
+  const logo = createSolidImage('#0000ff', 100, 200).extend({ right: 100, background: '#0000' });
+  const layers = [TEST_SLOT, { ...LOGO, x: 100, y: 100 }];
+  const { overlay } = await render({ layers }, await logo.png().toBuffer());
+
+  expect([await readPixel(overlay, 150, 150), await readAlpha(overlay, 250, 150)]).toEqual([
+    BLUE,
+    0,
+  ]);
+});
+
+test('crops a cover image about its centre, once it is upright', async () => {
+  const margins = { left: 100, right: 100, background: '#000000' };
+  const stored = createSolidImage('#ffffff', 100, 100)
+    .extend(margins)
+    .withMetadata({ orientation: 6 });
+  const layers = [TEST_SLOT, { ...LOGO, fit: 'cover' }];
+  const { overlay } = await render({ layers }, await stored.jpeg({ quality: 100 }).toBuffer());
+
+  for (const position of [20, 180])
+    expect(await readPixel(overlay, position, position)).toEqual([255, 255, 255, 255]);
+});
+
 test('ends a render at its timeout', async () => {
   const svg = '<svg xmlns="http://www.w3.org/2000/svg" width="1800" height="1200"/>';
 
-  await expect(rasterizeSvg(svg, 1)).rejects.toBeInstanceOf(RasterizeTimeoutError);
+  await expect(rasterizeSvg({ colorSvg: svg, maskSvg: svg }, 1)).rejects.toBeInstanceOf(
+    RasterizeTimeoutError,
+  );
 });

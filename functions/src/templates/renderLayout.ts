@@ -10,7 +10,7 @@ import sharp from 'sharp';
 import { CallableError } from '../requests/errors';
 import { rasterizeSvg, RasterizeTimeoutError } from './rasterizeSvg';
 import { loadSceneImages, type ReadImage } from './sceneImages';
-import { createOverlaySvg, createSamplePhotosSvg } from './sceneSvg';
+import { createOverlaySvgs, createSamplePhotosSvg } from './sceneSvg';
 
 type Image = ReturnType<typeof sharp>;
 
@@ -32,8 +32,8 @@ function requirePrintableText(layout: Layout): void {
 }
 
 async function rasterizeOverlay(scene: Scene, readImage: ReadImage): Promise<Buffer> {
-  const svg = createOverlaySvg(scene, await loadSceneImages(scene, readImage));
-  return rasterizeSvg(svg).catch((error: unknown) => {
+  const svgs = createOverlaySvgs(scene, await loadSceneImages(scene, readImage));
+  return rasterizeSvg(svgs).catch((error: unknown) => {
     if (!(error instanceof RasterizeTimeoutError)) throw error;
     const field = 'layout.layers';
     throw new CallableError('invalidRequest', `${field} is too complex: ${error.message}`, {
@@ -48,7 +48,10 @@ function encodePrint(image: Image): Promise<Buffer> {
 
 async function renderPreview(scene: Scene, overlay: Image, scale: number): Promise<Buffer> {
   const width = Math.round(scene.width * scale);
-  const input = await overlay.resize({ width }).png({ compressionLevel: 0 }).toBuffer();
+  const input = await overlay
+    .resize({ width, kernel: 'linear' })
+    .png({ compressionLevel: 0 })
+    .toBuffer();
   return sharp(Buffer.from(createSamplePhotosSvg(scene)))
     .resize({ width })
     .composite([{ input }])

@@ -1,5 +1,5 @@
 import { getTemplateImageKey } from '@boothline/domain';
-import { expect } from 'vitest';
+import { expect, vi } from 'vitest';
 
 import { matchCallableError, signInStaff, test } from '../../../dev/testing/serverTest';
 import {
@@ -84,6 +84,25 @@ test('a draft can repeat its save, also with changes', async ({ owner }) => {
     ...expected,
     revision: 2,
   });
+});
+
+test('a slow save does not replace a later one of the same draft', async ({
+  clock,
+  host,
+  owner,
+}) => {
+  await uploadBlueImage(owner);
+  const request = createSaveRequest();
+  const readObject = host.mediaStore.get.bind(host.mediaStore);
+  vi.spyOn(host.mediaStore, 'get').mockImplementationOnce(async (key) => {
+    clock.advance(1000);
+    await owner.call('saveTemplate', { ...request, name: 'Later' });
+    return readObject(key);
+  });
+
+  await owner.call('saveTemplate', { ...request, name: 'Earlier', layout: IMAGE_LAYOUT });
+
+  expect(await getTemplate(host, owner, request.id)).toMatchObject({ name: 'Later', revision: 1 });
 });
 
 test('keeps both versions of two drafts from one revision', async ({ host, owner }) => {

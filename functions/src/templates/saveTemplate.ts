@@ -42,16 +42,19 @@ async function writeTemplate(
   dependencies: Dependencies,
   { orgId, userId }: Member,
   request: SaveRequest,
+  receivedAt: number,
   getObjects: () => Promise<TemplateObjects>,
 ): Promise<SaveResponse> {
-  const { firestore, clock } = dependencies;
+  const { firestore } = dependencies;
   const { id, draftId, name, layout } = request;
   const templates = getCollection(firestore, orgId, 'templates');
   const original = await templates.doc(id).get();
   const conflict = findConflict(original.data(), request);
   const target = conflict ? await templates.doc(draftId).get() : original;
   const previous = target.data();
-  if (previous && hasSameContent(previous, request)) {
+  // A request whose connection dropped may still be rendering when the draft's next save commits.
+  const isSuperseded = previous?.draftId === draftId && previous.updatedAt.toMillis() > receivedAt;
+  if (previous && (isSuperseded || hasSameContent(previous, request))) {
     return { templateId: target.id, revision: previous.revision, conflict };
   }
   if (conflict && previous && previous.draftId !== draftId) {
@@ -62,7 +65,7 @@ async function writeTemplate(
 
   const { source = 'own', shopItemId = null } = previous ?? original.data() ?? {};
   const content = { orgId, name, layout, draftId, source, shopItemId };
-  const template = createRevision(content, await getObjects(), clock.now(), previous);
+  const template = createRevision(content, await getObjects(), receivedAt, previous);
   const batch = firestore.batch();
   if (previous) {
     const templateKey = { orgId, templateId: target.id };
@@ -81,6 +84,7 @@ export async function saveTemplate(
   request: SaveRequest,
   caller: Caller,
 ): Promise<SaveResponse> {
+  const receivedAt = dependencies.clock.now();
   const owner = await requireOwner(dependencies.firestore, caller);
   await getRateLimit(dependencies, 'templateSavesPerUser', owner.userId).consume();
 
@@ -88,5 +92,5 @@ export async function saveTemplate(
   let objects: Promise<TemplateObjects> | undefined;
   const getObjects = (): Promise<TemplateObjects> =>
     (objects ??= storeRenders(dependencies, owner.orgId, request.layout));
-  return retryOnConflict(() => writeTemplate(dependencies, owner, request, getObjects));
+  return retryOnConflict(() => writeTemplate(dependencies, owner, request, receivedAt, getObjects));
 }

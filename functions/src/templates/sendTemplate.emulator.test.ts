@@ -155,6 +155,28 @@ test('a template that is assigned during an event dates from then', async ({
   expect((await agent.getConfig()).eventTemplates).toMatchObject([{ eventId, startsAt }]);
 });
 
+test('the template of an event that is moved to the present dates from then', async ({
+  clock,
+  owner,
+  agent,
+}) => {
+  const templateId = await addTemplate(owner);
+  const { eventId } = await owner.call('saveEvent', {
+    ...createTestEvent([agent.boothId], 2, 5),
+    templateId,
+  });
+  clock.advance(1000);
+
+  await owner.call('saveEvent', {
+    ...createTestEvent([agent.boothId], -1, 5),
+    templateId,
+    id: eventId,
+  });
+
+  const startsAt = new Date(clock.now()).toISOString();
+  expect((await agent.getConfig()).eventTemplates).toMatchObject([{ eventId, startsAt }]);
+});
+
 test('a real agent receives a template on reconnect, and an event’s edits ahead of time', async ({
   host,
   owner,

@@ -17,7 +17,8 @@ export function RenameTemplateScreen({
 
   /** A new name does not publish unsaved changes: it waits with them. */
   async function renameTemplate(item: TemplateItem, name: string): Promise<void> {
-    const applyName = item.status === 'draft' ? drafts.editDraft : drafts.requestSave;
+    const applyName =
+      item.status === 'draft' || item.status === 'failed' ? drafts.editDraft : drafts.requestSave;
     applyName(getDraftIdentity(item), { name, layout: item.layout });
   }
 

@@ -27,6 +27,11 @@ function isTransientError(error: Error): boolean {
   return hasErrorCode(error, 'timeout', 'unreachable', 'uploadFailed', 'rateLimited');
 }
 
+/** Whether the draft's conflict copy has been edited since, so that the draft may not replace it. */
+function isDraftIdTaken(error: Error): boolean {
+  return error instanceof AppError && error.details.field === 'draftId';
+}
+
 /** Sends each pending save to the server, one at a time, whenever the app is online. */
 export function startDraftSync(dependencies: DraftSyncDependencies): Unsubscribe {
   const { drafts, connection, templates, images, getStoredImageNames } = dependencies;
@@ -74,6 +79,7 @@ export function startDraftSync(dependencies: DraftSyncDependencies): Unsubscribe
   function recordError({ templateId, pendingSave }: Draft, error: Error): void {
     const state = drafts.getState();
     if (isStopped || state.drafts[templateId]?.pendingSave !== pendingSave) return;
+    if (isDraftIdTaken(error)) return drafts.renewDraftId(templateId);
     drafts.setState({ saveErrors: setEntry(state.saveErrors, templateId, error) });
     clearTimeout(retryTimer);
     retryTimer = setTimeout(retryTransientErrors, SAVE_RETRY_DELAY_MS);

@@ -4,7 +4,7 @@ export interface FileStore {
   listFiles(directory: string): Promise<string[]>;
   readText(path: string): Promise<string>;
   readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
-  /** Creates missing directories. An interrupted write leaves the previous content. */
+  /** Creates missing directories. After an interrupted write, `listFiles` finds a whole version. */
   writeFile(path: string, content: string | Uint8Array<ArrayBuffer>): Promise<void>;
   /** Returns an address that an image view can load, or null if the file does not exist. */
   getUri(path: string): Promise<string | null>;

@@ -2,6 +2,7 @@ import { phoneFileStore } from './phoneFileStore';
 
 const mockFiles = new Map<string, unknown>();
 let mockIsDiskFull = false;
+let mockIsInterruptedInMove = false;
 
 /** Follows expo-file-system's documented errors for a missing parent and an existing target. */
 jest.mock('expo-file-system', () => {
@@ -26,6 +27,7 @@ jest.mock('expo-file-system', () => {
     }
     moveSync(target: File, { overwrite = false } = {}) {
       if (target.exists && !overwrite) throw new Error('The destination exists');
+      if (mockFiles.delete(target.uri) && mockIsInterruptedInMove) throw new Error('Interrupted');
       mockFiles.set(target.uri, mockFiles.get(this.uri));
       this.delete();
     }
@@ -56,6 +58,7 @@ jest.mock('expo-file-system', () => {
 beforeEach(() => {
   mockFiles.clear();
   mockIsDiskFull = false;
+  mockIsInterruptedInMove = false;
 });
 
 test('replaces a file in the document directory', async () => {
@@ -79,6 +82,15 @@ test('keeps the previous content when a write fails', async () => {
   await expect(phoneFileStore.writeFile('drafts/a.json', 'second')).rejects.toThrow('No space');
   expect(await phoneFileStore.readText('drafts/a.json')).toBe('first');
   expect(await phoneFileStore.listFiles('drafts')).toEqual(['a.json']);
+});
+
+test('recovers a write that was interrupted after the move deleted its target', async () => {
+  await phoneFileStore.writeFile('drafts/a.json', 'first');
+  mockIsInterruptedInMove = true;
+  await expect(phoneFileStore.writeFile('drafts/a.json', 'second')).rejects.toThrow('Interrupted');
+
+  expect(await phoneFileStore.listFiles('drafts')).toEqual(['a.json']);
+  expect(await phoneFileStore.readText('drafts/a.json')).toBe('second');
 });
 
 test('lists no subdirectory', async () => {

@@ -120,6 +120,18 @@ test('remembers a conflict across a restart', async () => {
   ]);
 });
 
+test('saves under a new draftId if its conflict copy has been edited since', async () => {
+  const { drafts, identity, connect, service, getSavedNames } = await startLibrary();
+  const refusal = new AppError('invalidRequest', 'draftId is taken', { field: 'draftId' });
+  service.saveTemplate.mockRejectedValueOnce(refusal);
+  drafts.requestSave(identity, createContent('Edited'));
+
+  await connect();
+
+  expect(getSavedNames()).toEqual(['Edited']);
+  expect(service.saveTemplate.mock.lastCall[0].draftId).not.toBe(identity.draftId);
+});
+
 test.each([
   ['unreachable', 2],
   ['templateLimitReached', 1],

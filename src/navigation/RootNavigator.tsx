@@ -59,8 +59,9 @@ function createLinking(): LinkingOptions<RootStackParamList> {
       initialRouteName: 'Tabs',
       screens: {
         Tabs: { screens: { Fleet: '' } },
-        BoothDetail: 'booths/:boothId',
-        EventDetail: 'events/:eventId',
+        // Encoded again, because Firestore throws for a document ID with a slash.
+        BoothDetail: { path: 'booths/:boothId', parse: { boothId: encodeURIComponent } },
+        EventDetail: { path: 'events/:eventId', parse: { eventId: encodeURIComponent } },
       },
     },
   };

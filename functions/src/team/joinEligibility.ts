@@ -1,4 +1,4 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
 import { getCollection, getOrganizationRef } from '../database/references';
 
@@ -10,14 +10,17 @@ export type JoinObstacle = 'isStaff' | 'hasFleet';
 
 /**
  * Returns null if the user has no organization, or owns an empty one: one without staff and without
- * a document in any other collection, including those that are added later.
+ * a document in any other collection, including those that are added later. `transaction` locks the
+ * members, so that no one joins an organization while its owner gives it up.
  */
 export async function getJoinObstacle(
   firestore: Firestore,
   { userId, orgId }: { userId: string; orgId: string | null },
+  transaction?: Transaction,
 ): Promise<JoinObstacle | null> {
   if (orgId === null) return null;
-  const { docs: members } = await getCollection(firestore, orgId, 'members').get();
+  const memberQuery = getCollection(firestore, orgId, 'members');
+  const { docs: members } = await (transaction?.get(memberQuery) ?? memberQuery.get());
   if (members.some((member) => member.id === userId && member.data().role === 'staff')) {
     return 'isStaff';
   }

@@ -75,7 +75,7 @@ export async function acceptInvitation(
     ) {
       throw createInvitationNotFoundError(invitationId);
     }
-    const obstacle = await getJoinObstacle(firestore, { userId, orgId: user.orgId });
+    const obstacle = await getJoinObstacle(firestore, { userId, orgId: user.orgId }, transaction);
     if (obstacle) throw new CallableError('cannotJoin', `User ${userId} cannot join: ${obstacle}`);
 
     if (user.orgId !== null) {

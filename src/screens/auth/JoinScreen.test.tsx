@@ -75,7 +75,10 @@ describe('an invited owner', () => {
 
 describe('a removed member', () => {
   test('leaves the open app, is told why, and keeps no cache or push token', async () => {
-    const { sources, pushDevice } = await renderApp({ role: 'staff', booths: [createBooth()] });
+    const { services, sources, pushDevice } = await renderApp({
+      role: 'staff',
+      booths: [createBooth()],
+    });
     const unregister = jest.spyOn(pushDevice, 'unregister');
     const clearImages = jest.spyOn(Image, 'clearDiskCache').mockResolvedValue(true);
     await advanceTime(2000);
@@ -86,6 +89,20 @@ describe('a removed member', () => {
     expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(unregister).toHaveBeenCalled();
     expect(clearImages).toHaveBeenCalled();
+    expect(services.mediaSharing.clearSharedFile).toHaveBeenCalled();
+  });
+
+  test('who has joined another team on another phone keeps no cache of the first', async () => {
+    const { services, sources } = await renderApp({ role: 'staff', booths: [createBooth()] });
+    const listCachedKeys = async () =>
+      (await AsyncStorage.getAllKeys()).filter((key) => key.includes('org1'));
+    await advanceTime(2000);
+    expect(await listCachedKeys()).not.toEqual([]);
+    await applyChange(() => sources.session.emit({ ...USER, orgId: 'org2', role: 'staff' }));
+
+    expect(await listCachedKeys()).toEqual([]);
+    expect(services.mediaSharing.clearSharedFile).toHaveBeenCalled();
+    expect(await AsyncStorage.getItem('cache/v1/session')).toContain('org2');
   });
 
   test('who signs in again sees the reason, and can delete the account', async () => {

@@ -16,7 +16,7 @@ const SESSION_STORAGE_KEY = 'cache/v1/session';
  * waits for the network before it reports a user.
  */
 export function startSessionSync(services: Services, store: SessionStore): Unsubscribe {
-  const { auth, device, fileStore, storage } = services;
+  const { auth, device, fileStore, mediaSharing, storage } = services;
   let isStopped = false;
   let signOutCause: SignOutCause | undefined;
   let unsubscribeFromUserId: Unsubscribe | undefined;
@@ -30,6 +30,29 @@ export function startSessionSync(services: Services, store: SessionStore): Unsub
   function endSession(cause: SignOutCause): void {
     signOutCause ??= cause;
     void auth.signOut();
+  }
+
+  /** Deletes the photos and clips that the user has viewed or shared. */
+  function clearMedia(): void {
+    Image.clearDiskCache().catch(console.warn);
+    mediaSharing.clearSharedFile().catch(console.warn);
+  }
+
+  /** Also deletes the stored session. */
+  function clearCaches(): Promise<void> {
+    clearTemplateCache(fileStore).catch(console.warn);
+    return clearOfflineCache(services).catch(console.warn);
+  }
+
+  /** The user may have changed organization on another phone, without a sign-out on this one. */
+  async function storeSession(session: Session, previousSession: Session | null): Promise<void> {
+    if (previousSession && previousSession.orgId !== session.orgId) {
+      clearMedia();
+      clearTemplateDrafts(fileStore, previousSession).catch(console.warn);
+      await clearCaches();
+      if (getCurrentSession() !== session) return;
+    }
+    await storage.setItem(SESSION_STORAGE_KEY, JSON.stringify(session));
   }
 
   function handleMembership(membership: Membership): void {
@@ -46,7 +69,7 @@ export function startSessionSync(services: Services, store: SessionStore): Unsub
     }
     if (shallow(membership, currentSession)) return;
     store.setState({ status: 'signedIn', session: membership }, true);
-    storage.setItem(SESSION_STORAGE_KEY, JSON.stringify(membership)).catch(console.warn);
+    storeSession(membership, currentSession).catch(console.warn);
   }
 
   function handleUserId(userId: string | null): void {
@@ -54,16 +77,14 @@ export function startSessionSync(services: Services, store: SessionStore): Unsub
     if (userId !== getCurrentSession()?.userId) {
       if (getCurrentSession()) {
         requestPushRemoval(services).catch(console.warn);
-        // It holds the album photos that the user has viewed.
-        Image.clearDiskCache().catch(console.warn);
+        clearMedia();
       }
       store.setState(
         userId ? { status: 'loadingAccount' } : { status: 'signedOut', cause: signOutCause },
         true,
       );
       signOutCause = undefined;
-      clearOfflineCache(services).catch(console.warn);
-      clearTemplateCache(fileStore).catch(console.warn);
+      void clearCaches();
     }
     unsubscribeFromSession = userId ? auth.subscribeToSession(userId, handleMembership) : undefined;
   }

@@ -80,6 +80,10 @@ test('a full roll passes even if the event needs more', () => {
   );
 });
 
+test('the prints are unknown without a rate', () => {
+  expect(getBoothReadiness({ ...READY, printsPerHour: undefined }).results.prints).toBe('unknown');
+});
+
 test('an event in progress needs prints only for its remainder', () => {
   expect(getBoothReadiness({ ...READY, now: 13 * HOUR_MS }).expectedPrintCount).toBe(50);
 });

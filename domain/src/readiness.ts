@@ -26,8 +26,8 @@ export type CheckResult = 'passed' | 'failed' | 'unknown';
 
 export interface BoothReadiness {
   results: Record<ReadinessCheck, CheckResult>;
-  /** The prints that the rest of the event is expected to take. */
-  expectedPrintCount: number;
+  /** The prints that the rest of the event is expected to take, if the rate is known. */
+  expectedPrintCount: number | undefined;
 }
 
 export interface ReadinessInput {
@@ -36,7 +36,8 @@ export interface ReadinessInput {
   printer: PrinterReport | null;
   /** Null if the event has none, and undefined while it is not loaded. */
   template: TemplateRevision | null | undefined;
-  printsPerHour: number;
+  /** Undefined while the company's history is not loaded. */
+  printsPerHour: number | undefined;
   now: number;
 }
 
@@ -80,8 +81,11 @@ export function hasReceivedSchedule(
   return configReceivedAt >= (scheduledAt ?? 0);
 }
 
-function hasEnoughPrints(printer: PrinterReport, expectedPrintCount: number): boolean | undefined {
-  if (printer.remainingPrints === null) return undefined;
+function hasEnoughPrints(
+  printer: PrinterReport,
+  expectedPrintCount: number | undefined,
+): boolean | undefined {
+  if (printer.remainingPrints === null || expectedPrintCount === undefined) return undefined;
   const levelPct = Math.min(printer.paperPct ?? 0, printer.ribbonPct ?? 100);
   return printer.remainingPrints >= expectedPrintCount || levelPct >= FULL_ROLL_PCT;
 }
@@ -90,7 +94,8 @@ function hasEnoughPrints(printer: PrinterReport, expectedPrintCount: number): bo
 export function getBoothReadiness(input: ReadinessInput): BoothReadiness {
   const { event, booth, template, printsPerHour, now } = input;
   const remainingMs = Math.max(0, event.endsAt - Math.max(event.startsAt, now));
-  const expectedPrintCount = Math.ceil((printsPerHour * remainingMs) / HOUR_MS);
+  const expectedPrintCount =
+    printsPerHour === undefined ? undefined : Math.ceil((printsPerHour * remainingMs) / HOUR_MS);
   const printer = input.printer && !input.printer.isUnreadable ? input.printer : undefined;
   const { freeDiskBytes, uploads } = booth;
 

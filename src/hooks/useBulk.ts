@@ -11,10 +11,13 @@ import { useMemo, useState } from 'react';
 import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
 import { sortByName } from '../services/booths/fleetFilter';
+import type { LiveQuery } from '../services/cache/liveQueries';
 import { createRandomId } from '../services/createRandomId';
 import type { MessageContent } from '../services/messages/messageService';
+import type { DocumentMap } from '../services/subscription';
 import { withTimeout } from '../services/withTimeout';
 import { type Action, useAction } from './useAction';
+import { useIsLive } from './useConnection';
 import { useLiveQuery } from './useLiveQuery';
 import { useStatusTime } from './useNow';
 
@@ -34,6 +37,24 @@ export function useBulkBooths(boothIds: string[]): BulkBooth[] {
     }),
   );
   return useMemo(() => sortByName(data ?? []), [data]);
+}
+
+interface BatchDocuments<Document> {
+  byBoothId: Map<string, Document>;
+  /** Whether `byBoothId` is current, which takes both the connection and the batch's listener. */
+  isLive: boolean;
+  hasListenerFailed: boolean;
+}
+
+export function useBatchDocuments<Document extends { boothId: string }>(
+  query: LiveQuery<DocumentMap<Document>>,
+): BatchDocuments<Document> {
+  const { data = {}, isSuccess, isError } = useLiveQuery(query);
+  return {
+    byBoothId: new Map(Object.values(data).map((document) => [document.boothId, document])),
+    isLive: useIsLive() && isSuccess,
+    hasListenerFailed: isError,
+  };
 }
 
 /** One action on several booths. Each has a write of its own, so that none holds up another. */

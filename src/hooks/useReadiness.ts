@@ -6,7 +6,7 @@ import {
   getUsualPrintRate,
   HOUR_MS,
 } from '@boothline/domain';
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
@@ -17,29 +17,29 @@ import { useLiveQuery } from './useLiveQuery';
 export interface EventReadiness {
   /** In the order of the event's `boothIds`. */
   booths: (BoothReadiness & { boothId: string })[];
-  printsPerHour: number;
+  /** Undefined if the company's history could not be loaded. */
+  printsPerHour: number | undefined;
   /** The company has too little history for a rate of its own. */
   isRateAssumed: boolean;
 }
 
-/** Returns undefined while loading, and null if the rate is unknown. */
-function useUsualPrintRate(): number | null | undefined {
+/** The data is null if the company has too little history. */
+function useUsualPrintRate(): UseQueryResult<number | null> {
   const { stats } = useServices();
   const { orgId } = useSessionScope().session;
-  const { data, isLoading } = useQuery({
+  return useQuery({
     queryKey: [orgId, 'usualPrintRate'],
     queryFn: async () => getUsualPrintRate(await stats.getRecentBuckets(orgId)),
     enabled: useIsLive(),
     staleTime: HOUR_MS,
     gcTime: Infinity,
   });
-  return isLoading ? undefined : (data ?? null);
 }
 
 /** Returns undefined until loaded. A heartbeat that changes no result does not render again. */
 export function useEventReadiness(event: Event, now: number): EventReadiness | undefined {
   const { queries } = useSessionScope();
-  const usualRate = useUsualPrintRate();
+  const { data: usualRate, isLoading } = useUsualPrintRate();
   const { boothIds, templateId } = event;
 
   const { data: booths } = useLiveQuery(queries.booths, (fleet) =>
@@ -54,12 +54,13 @@ export function useEventReadiness(event: Event, now: number): EventReadiness | u
     Object.fromEntries(boothIds.map((boothId) => [boothId, statuses[boothId]])),
   );
   const { data: template } = useLiveQuery(queries.templates, (templates) => {
+    // Deleting a template also removes it from its events, so only a stale cache lacks it.
     const saved = templates[templateId ?? ''];
     return saved ? { templateId: saved.id, revision: saved.revision } : null;
   });
-  if (!booths || usualRate === undefined) return undefined;
+  if (!booths || isLoading) return undefined;
 
-  const printsPerHour = usualRate ?? ASSUMED_PRINTS_PER_HOUR;
+  const printsPerHour = usualRate === null ? ASSUMED_PRINTS_PER_HOUR : usualRate;
   return {
     printsPerHour,
     isRateAssumed: usualRate === null,
@@ -69,7 +70,7 @@ export function useEventReadiness(event: Event, now: number): EventReadiness | u
         event,
         booth,
         printer: printers?.[booth.boothId] ?? null,
-        template: templateId === null ? null : template,
+        template: templateId === null ? null : (template ?? undefined),
         printsPerHour,
         now,
       }),

@@ -23,6 +23,8 @@ export function formatCheck(check: ReadinessCheck, facts: CheckFacts): string {
   const { event, booth, printer, readiness } = facts;
   const text = strings.readiness;
   const result = readiness.results[check];
+  if (check === 'prints' && readiness.expectedPrintCount === undefined)
+    return text.unloadedRate.line;
   if (result === 'unknown') return text.unknownLines[check];
 
   switch (check) {
@@ -34,11 +36,9 @@ export function formatCheck(check: ReadinessCheck, facts: CheckFacts): string {
       return printer?.error ?? text.printerHealthy;
     case 'prints': {
       const remainingPrints = printer?.remainingPrints ?? 0;
-      const isShort = remainingPrints < readiness.expectedPrintCount;
-      const line = text.prints(
-        formatCount(remainingPrints),
-        formatCount(readiness.expectedPrintCount),
-      );
+      const { expectedPrintCount = 0 } = readiness;
+      const isShort = remainingPrints < expectedPrintCount;
+      const line = text.prints(formatCount(remainingPrints), formatCount(expectedPrintCount));
       return result === 'passed' && isShort ? `${line}. ${text.spareRoll}` : line;
     }
     case 'disk':

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { BulkBooth } from '../../hooks/useBulk';
+import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { strings } from '../../locales/en';
 import { BULK_OUTCOMES, type BulkOutcome, type BulkResult } from '../../services/bulk/bulkResults';
 import { CardList } from '../layout/CardList';
@@ -21,6 +22,7 @@ interface BulkResultListProps {
   title: string;
   booths: BulkBooth[];
   getResult(booth: BulkBooth): BulkResult;
+  hasListenerFailed: boolean;
   /** Scrolls with the list, above it. */
   header: ReactNode;
   onOpenBooth(boothId: string): void;
@@ -31,9 +33,11 @@ export function BulkResultList({
   title,
   booths,
   getResult,
+  hasListenerFailed,
   header,
   onOpenBooth,
 }: BulkResultListProps): ReactElement {
+  const refreshControl = useRefreshControl();
   const results = booths.map((booth) => ({ ...booth, ...getResult(booth) }));
   const groups = BULK_OUTCOMES.map((outcome) => ({
     outcome,
@@ -51,6 +55,9 @@ export function BulkResultList({
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           {header}
+          {hasListenerFailed && (
+            <Notice tone="warning" icon="warning" title={strings.bulk.unloadedResults} />
+          )}
           {outcomes.includes('failed') ? (
             <Notice tone="danger" icon="alert-circle" title={summary} />
           ) : (
@@ -58,6 +65,7 @@ export function BulkResultList({
           )}
         </View>
       }
+      refreshControl={refreshControl}
       renderRow={({ id, name, outcome, detail }) => (
         <ListRow
           {...OUTCOME_STYLES[outcome]}

@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { createEvent } from '../../../dev/app/testing/testDocuments';
 import { AppError } from '../../services/appError';
 import { openEvent } from '../../testing/openEvent';
-import { pressButton } from '../../testing/renderApp';
+import { applyChange, getButton, pressButton } from '../../testing/renderApp';
 
 test('a double tap extends the event once, and names the booth that lacks the new end', async () => {
   const { sources } = await openEvent();
@@ -20,6 +20,19 @@ test('an overlap names the next event', async () => {
   services.events.saveEvent.mockRejectedValue(new AppError('eventOverlap', '', { conflict }));
   await pressButton('+60 min');
   expect(screen.getByText(/already booked for “Club Night”/)).toBeOnTheScreen();
+});
+
+test('overtime waits for live data after the app resumes', async () => {
+  const { sources } = await openEvent();
+  sources.booths.isDelivering = false;
+  await applyChange(() => sources.foreground.emit(false));
+  await applyChange(() => sources.foreground.emit(true));
+  expect(getButton('+30 min')).toBeDisabled();
+});
+
+test('an event whose booths are deleted offers no overtime', async () => {
+  await openEvent({ events: [createEvent({ boothIds: [] })] });
+  expect(screen.queryByRole('button', { name: '+30 min' })).toBeNull();
 });
 
 test('staff cannot add overtime', async () => {

@@ -2,7 +2,7 @@ import { type Event, hasReceivedSchedule, MINUTE_MS } from '@boothline/domain';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsLive } from '../../hooks/useConnection';
 import { useSaveEvent } from '../../hooks/useEvents';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { strings } from '../../locales/en';
@@ -21,8 +21,9 @@ const OVERTIME_GRACE_MS = 30 * MINUTE_MS;
 /** A second tap this soon is a slip, however quickly the first was saved. */
 const DOUBLE_TAP_MS = 1000;
 
-export function canAddOvertime({ startsAt, endsAt }: Event, now: number): boolean {
-  return startsAt <= now && now < endsAt + OVERTIME_GRACE_MS;
+/** `boothIds` is empty once the event's booths are deleted, and the server then refuses a save. */
+export function canAddOvertime({ startsAt, endsAt, boothIds }: Event, now: number): boolean {
+  return boothIds.length > 0 && startsAt <= now && now < endsAt + OVERTIME_GRACE_MS;
 }
 
 interface OvertimeProps {
@@ -51,7 +52,8 @@ function OvertimeOutcome({ event, now }: OvertimeProps): ReactElement {
 /** The owner's one-tap extension of a live event. */
 export function OvertimeButtons({ event, now }: OvertimeProps): ReactElement {
   const { serverClock } = useSessionScope();
-  const isOffline = useIsOffline();
+  // A tap saves every field, so a cached `event` would undo the edits made since.
+  const isLive = useIsLive();
   const saveEvent = useSaveEvent(event);
   const [request, setRequest] = useState<{ minutes: number; endsAt: number } | null>(null);
   const lastTapRef = useRef(-Infinity);
@@ -76,7 +78,7 @@ export function OvertimeButtons({ event, now }: OvertimeProps): ReactElement {
             variant="tinted"
             label={strings.overtime.add(minutes)}
             isLoading={saveEvent.isRunning && request?.minutes === minutes}
-            isDisabled={isOffline || saveEvent.isRunning}
+            isDisabled={!isLive || saveEvent.isRunning}
             onPress={() => extendEvent(minutes)}
           />
         ))}

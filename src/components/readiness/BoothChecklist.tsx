@@ -125,6 +125,7 @@ export function BoothChecklist({
           printer={printer}
           check={checkToFix}
           result={results[checkToFix]}
+          isRateLoaded={readiness.expectedPrintCount !== undefined}
           title={getText(checkToFix)}
           onClose={() => setCheckToFix(null)}
         />

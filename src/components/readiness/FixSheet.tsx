@@ -30,12 +30,14 @@ interface FixSheetProps {
   printer: PrinterReport | null;
   check: ReadinessCheck;
   result: CheckResult;
+  isRateLoaded: boolean;
   title: string;
   onClose(): void;
 }
 
-function getAdvice({ booth, printer, check, result }: FixSheetProps): string {
+function getAdvice({ booth, printer, check, result, isRateLoaded }: FixSheetProps): string {
   if (result === 'passed') return text.fixed;
+  if (check === 'prints' && !isRateLoaded) return text.unloadedRate.advice;
   if (result === 'unknown') return text.unknownAdvice[check];
   if (check === 'printer' && printer) {
     return getPrinterAlertText('printerError', booth.name, printer).message;

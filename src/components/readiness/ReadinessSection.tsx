@@ -36,9 +36,11 @@ export function ReadinessSection({ event, now }: { event: Event; now: number }):
           isCompact={booths.length > FULL_LIST_MAX_BOOTH_COUNT}
         />
       ))}
-      <Text variant="caption" color="secondary">
-        {(isRateAssumed ? text.assumedRate : text.usualRate)(Math.round(printsPerHour))}
-      </Text>
+      {printsPerHour !== undefined && (
+        <Text variant="caption" color="secondary">
+          {(isRateAssumed ? text.assumedRate : text.usualRate)(Math.round(printsPerHour))}
+        </Text>
+      )}
     </>
   );
 }

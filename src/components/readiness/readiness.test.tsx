@@ -6,6 +6,7 @@ import {
   createEvent,
   createPrinterStatus,
 } from '../../../dev/app/testing/testDocuments';
+import { AppError } from '../../services/appError';
 import { applyChange, getButton, openTab, pressButton, renderApp } from '../../testing/renderApp';
 
 const PREPARED_FIELDS = {
@@ -14,13 +15,19 @@ const PREPARED_FIELDS = {
   uploads: { waitingCount: 0, refusedCount: 0, refusedFiles: [] },
 };
 
-async function openCalendar(boothFields: object, printerFields: object | null = {}) {
+function renderFleet(boothFields: object, printerFields: object | null = {}, eventFields = {}) {
   const startsAt = Date.now() + HOUR_MS;
-  const fake = await renderApp({
+  return renderApp({
     booths: [createBooth(boothFields)],
     printerStatuses: printerFields ? [createPrinterStatus(printerFields)] : [],
-    events: [createEvent({ startsAt, endsAt: startsAt + 2 * HOUR_MS, scheduledAt: 2 })],
+    events: [
+      createEvent({ startsAt, endsAt: startsAt + 2 * HOUR_MS, scheduledAt: 2, ...eventFields }),
+    ],
   });
+}
+
+async function openCalendar(...fields: Parameters<typeof renderFleet>) {
+  const fake = await renderFleet(...fields);
   await openTab('Calendar');
   return fake;
 }
@@ -32,6 +39,22 @@ test.each([
 ])('the calendar shows "%s"', async (expectedText, boothFields, printerFields) => {
   await openCalendar(boothFields, printerFields);
   expect(getButton(/Garden Wedding/)).toHaveTextContent(new RegExp(`${expectedText}$`));
+});
+
+test('a template that the phone has not loaded is unknown, not delivered', async () => {
+  await openCalendar(PREPARED_FIELDS, {}, { templateId: 'template1' });
+  expect(getButton(/Garden Wedding/)).toHaveTextContent(/Unknown$/);
+});
+
+test('a usual rate that fails to load is unknown, not assumed', async () => {
+  const { services } = await renderFleet(PREPARED_FIELDS);
+  services.stats.getRecentBuckets.mockRejectedValue(new AppError('unreachable', ''));
+  await openTab('Calendar');
+  expect(getButton(/Garden Wedding/)).toHaveTextContent(/Unknown$/);
+
+  await pressButton(/Garden Wedding/);
+  await pressButton(/Prints needed not checked/);
+  expect(screen.getByText(/usual print rate hasn’t loaded/)).toBeOnTheScreen();
 });
 
 test('a missing schedule is sent again from its line, which then passes', async () => {

@@ -15,6 +15,7 @@ async function openBooth() {
       createCommand({ createdAt: getTime(1) }),
       createCommand({ id: 'b', type: 'start', createdBy: 'removed', createdAt: getTime(3) }),
       createCommand({ id: 'c', status: 'failed', errorText: 'No answer', createdAt: getTime(4) }),
+      createCommand({ id: 'd', type: 'sendTemplate', status: 'expired', createdAt: getTime(5) }),
     ]),
   );
 }
@@ -32,4 +33,10 @@ test('All activity shows how an older command ended', async () => {
   await openBooth();
   await pressButton('All activity');
   expect(screen.getByText('20:32 · No answer')).toBeOnTheScreen();
+});
+
+test('a superseded template is not shown as a timeout', async () => {
+  await openBooth();
+  await pressButton('All activity');
+  expect(screen.getByText(/Replaced or deleted before the booth confirmed it/)).toBeOnTheScreen();
 });

@@ -15,11 +15,11 @@ import { Text } from '../../components/ui/Text';
 import {
   type BulkBooth,
   type CommandBatch,
+  useBatchDocuments,
   useBulkBooths,
   useBulkCommand,
 } from '../../hooks/useBulk';
-import { useIsLive, useIsOffline } from '../../hooks/useConnection';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { useIsOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -44,25 +44,24 @@ interface CommandResultsProps {
 function CommandResults({ batch, ...listProps }: CommandResultsProps): ReactElement {
   const { queries } = useSessionScope();
   const now = useServerNow();
-  const isLive = useIsLive();
-  const { expiresAt } = batch;
-  const { data = {} } = useLiveQuery(
+  const { type, expiresAt } = batch;
+  const { byBoothId, isLive, hasListenerFailed } = useBatchDocuments(
     useMemo(() => queries.getBulkCommands(expiresAt), [queries, expiresAt]),
   );
-  const commands = new Map(Object.values(data).map((command) => [command.boothId, command]));
 
   function getResult({ id }: BulkBooth): BulkResult {
     if (batch.skippedIds.includes(id)) return SKIPPED_RESULT;
-    const command = commands.get(id);
+    const command = byBoothId.get(id);
     if (!command && batch.errors[id]) return getUnsentResult(batch.errors[id]);
-    return getCommandResult(command ?? { status: 'pending', expiresAt }, now, isLive);
+    return getCommandResult(command ?? { type, status: 'pending', expiresAt }, now, isLive);
   }
 
   return (
     <BulkResultList
       {...listProps}
-      title={strings.commands.names[batch.type]}
+      title={strings.commands.names[type]}
       getResult={getResult}
+      hasListenerFailed={hasListenerFailed}
     />
   );
 }
@@ -77,6 +76,8 @@ export function BulkCommandScreen({
   const [typeToConfirm, setTypeToConfirm] = useState<ControlCommandType | null>(null);
   const onlineIds = booths.filter(({ status }) => isOnlineStatus(status)).map(({ id }) => id);
   const canSend = !isOffline && !send.isRunning && onlineIds.length > 0;
+  // Otherwise the confirmation would reopen by itself when the connection or a booth returns.
+  if (typeToConfirm && !canSend) setTypeToConfirm(null);
   const openBooth = (boothId: string): void => navigation.navigate('BoothDetail', { boothId });
 
   function sendCommand(type: ControlCommandType): void {
@@ -115,7 +116,7 @@ export function BulkCommandScreen({
           )}
         />
       )}
-      {typeToConfirm && canSend && (
+      {typeToConfirm && (
         <ConfirmSheet
           isOpen
           icon={COMMAND_STYLES[typeToConfirm].icon}

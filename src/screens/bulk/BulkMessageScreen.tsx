@@ -10,10 +10,10 @@ import { Text } from '../../components/ui/Text';
 import {
   type BulkBooth,
   type MessageBatch,
+  useBatchDocuments,
   useBulkBooths,
   useBulkMessage,
 } from '../../hooks/useBulk';
-import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -35,15 +35,16 @@ function MessageResults({ batch, onRetry, ...listProps }: MessageResultsProps): 
   const { queries } = useSessionScope();
   const now = useServerNow(10 * SECOND_MS);
   const { expiresAt, errors } = batch;
-  const { data = {} } = useLiveQuery(
+  const { byBoothId, isLive, hasListenerFailed } = useBatchDocuments(
     useMemo(() => queries.getBulkMessages(expiresAt), [queries, expiresAt]),
   );
-  const messages = new Map(Object.values(data).map((message) => [message.boothId, message]));
+  // A retry keeps `expiresAt`, and the rules refuse one that has passed.
+  const canRetry = now < expiresAt && Object.keys(errors).some((id) => !byBoothId.has(id));
 
   function getResult({ id, status }: BulkBooth): BulkResult {
-    const message = messages.get(id);
+    const message = byBoothId.get(id);
     return message
-      ? getMessageResult(message, now, isOnlineStatus(status))
+      ? getMessageResult(message, now, { isLive, isBoothOnline: isOnlineStatus(status) })
       : getUnsentResult(errors[id]);
   }
 
@@ -52,12 +53,13 @@ function MessageResults({ batch, onRetry, ...listProps }: MessageResultsProps): 
       {...listProps}
       title={strings.messages.textLabel}
       getResult={getResult}
+      hasListenerFailed={hasListenerFailed}
       header={
         <>
           <Card>
             <Text>{batch.content.text}</Text>
           </Card>
-          {Object.keys(errors).some((boothId) => !messages.has(boothId)) && (
+          {canRetry && (
             <Button
               variant="secondary"
               icon="refresh"

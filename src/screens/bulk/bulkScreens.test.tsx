@@ -1,4 +1,4 @@
-import { COMMAND_TTL_MS } from '@boothline/domain';
+import { COMMAND_TTL_MS, MESSAGE_TTL_MS, SECOND_MS } from '@boothline/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCommand } from '../../../dev/app/testing/fakeEventNightServices';
@@ -52,15 +52,57 @@ test('a refused write does not hold up the other booth', async () => {
   expect(getButton(/Mirror 1/)).toHaveTextContent(/Not sent/);
 });
 
-test('a write that stalls ends as expired', async () => {
-  const { services, sources } = await selectAllBooths();
-  services.commands.sendCommand.mockImplementation(createPendingPromise);
-  await stopBooths();
+async function passCommandTtl(sources) {
   for (let step = 0; step < 3; step += 1) {
     await advanceTime(COMMAND_TTL_MS / 2);
     await applyChange(() => sources.booths.emit());
   }
+}
+
+test('a write that stalls ends as expired', async () => {
+  const { services, sources } = await selectAllBooths();
+  services.commands.sendCommand.mockImplementation(createPendingPromise);
+  await stopBooths();
+  await passCommandTtl(sources);
   expect(getButton(/Studio/)).toHaveTextContent(/won’t run later/);
+});
+
+test('a failed listener is reported, and no command is shown as expired', async () => {
+  const { eventNightSources, sources } = await selectAllBooths();
+  await stopBooths();
+  await applyChange(() => eventNightSources.bulkCommands.fail(new AppError('unreachable', '')));
+  await passCommandTtl(sources);
+  expect(screen.getByText(/Couldn’t load the results/)).toBeOnTheScreen();
+  expect(screen.getByText('Stop: 2 waiting · 1 skipped')).toBeOnTheScreen();
+});
+
+test('a confirmation that a lost connection has closed stays closed', async () => {
+  const { setNetworkConnected } = await selectAllBooths();
+  await pressButton('Control');
+  await pressButton('Stop');
+  await applyChange(() => setNetworkConnected(false));
+  await applyChange(() => setNetworkConnected(true));
+  expect(getButton('Stop')).toBeEnabled();
+  expect(screen.queryByText('Stop 2 booths?')).toBeNull();
+});
+
+test('a message that expires while the phone is offline is unconfirmed, with no retry', async () => {
+  const { eventNightSources, services, setNetworkConnected } = await selectAllBooths();
+  const { sendMessage } = services.messages;
+  sendMessage.mockRejectedValueOnce(new AppError('unreachable', ''));
+  await pressButton('Message');
+  await fillField('Message', 'Last call');
+  await pressButton('Send');
+  const [, id, message] = sendMessage.mock.calls.find((call) => call[2].boothId === 'booth2');
+  await applyChange(() =>
+    eventNightSources.bulkMessages.emit({ [id]: { ...message, status: 'sent', sentAt: 0 } }),
+  );
+  await applyChange(() => setNetworkConnected(false));
+  jest.setSystemTime(Date.now() + MESSAGE_TTL_MS);
+  await advanceTime(10 * SECOND_MS);
+
+  expect(getButton(/Studio/)).toHaveTextContent(/when your phone is back online/);
+  expect(screen.queryByRole('button', { name: 'Retry failed booths' })).toBeNull();
 });
 
 test('a retry repeats only the failed message, under the same ID', async () => {

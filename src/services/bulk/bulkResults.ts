@@ -28,14 +28,16 @@ export function getUnsentResult(error: Error | undefined): BulkResult {
     : { outcome: 'waiting', detail: text.sending };
 }
 
-/** Without `isLive`, a timeout may only mean that this phone missed the result. */
+/** Without live data, a timeout may only mean that this phone missed the result. */
+const UNCONFIRMED_RESULT: BulkResult = { outcome: 'waiting', detail: text.unconfirmed };
+
 export function getCommandResult(
-  command: Pick<Command, 'status' | 'expiresAt' | 'resultDeadline' | 'errorText'>,
+  command: Pick<Command, 'type' | 'status' | 'expiresAt' | 'resultDeadline' | 'errorText'>,
   now: number,
   isLive: boolean,
 ): BulkResult {
   const status = getCommandStatus(command, now);
-  if (!isLive && status !== command.status) return { outcome: 'waiting', detail: text.unconfirmed };
+  if (!isLive && status !== command.status) return UNCONFIRMED_RESULT;
   switch (status) {
     case 'pending':
     case 'acked':
@@ -45,18 +47,21 @@ export function getCommandResult(
     case 'failed':
       return { outcome: 'failed', detail: command.errorText ?? strings.commands.noResult };
     case 'expired':
-      return { outcome: 'failed', detail: strings.commands.expiredMessage };
+      // A `sendTemplate` has no timeout: it expires when it is superseded or its template deleted.
+      return command.type === 'sendTemplate'
+        ? { outcome: 'failed', detail: strings.activity.templateWithdrawn }
+        : { outcome: 'failed', detail: strings.commands.expiredMessage };
   }
 }
 
 export function getMessageResult(
   message: BoothMessage,
   now: number,
-  isBoothOnline: boolean,
+  { isLive, isBoothOnline }: { isLive: boolean; isBoothOnline: boolean },
 ): BulkResult {
   const status = getMessageStatus(message, now);
   const detail = formatMessageStatus(message, now);
-  if (status === 'notDelivered') return { outcome: 'failed', detail };
+  if (status === 'notDelivered') return isLive ? { outcome: 'failed', detail } : UNCONFIRMED_RESULT;
   if (status !== 'sent') return { outcome: 'done', detail };
   return { outcome: 'waiting', detail: isBoothOnline ? detail : text.messageQueued };
 }

@@ -22,7 +22,6 @@ export interface MediaReceipt {
   mediaId: string;
   eventId: string;
   boothId: string;
-  capturedAt: Timestamp;
 }
 
 /** Its ID is a file's SHA-256. It outlives the media, so that a retry restores nothing. */

@@ -57,8 +57,7 @@ export async function recordMedia(
   requireAlbumEnabled(batch, event.snapshot);
   incrementMediaCount(batch, album, collection);
 
-  const capturedAt = parseTimestamp(request.capturedAt);
-  const receipt = { mediaId: mediaRef.id, eventId, boothId, capturedAt };
+  const receipt = { mediaId: mediaRef.id, eventId, boothId };
   const receipts = [...(file.data()?.receipts ?? []), receipt];
   if (file.exists) batch.update(file.ref, { receipts }, requireUnchanged(file));
   else batch.create(file.ref, { receipts });

@@ -26,7 +26,9 @@ function fitInside(size: number): ResizeOptions {
   return { width: size, height: size, fit: 'inside', withoutEnlargement: true };
 }
 
-function refuseAsTruncated(cause: unknown): never {
+/** libvips has no error codes. A lack of memory says nothing about the file, so it is retried. */
+function refuseAsTruncated(cause: Error): never {
+  if (/memory|alloc/i.test(cause.message)) throw cause;
   throw new RefusalError('truncated', { cause });
 }
 

@@ -1,13 +1,10 @@
-import { findEventForTime, MINUTE_MS, type UploadRequest } from '@boothline/domain';
+import { findEventForTime, type UploadRequest } from '@boothline/domain';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
 import { tryWrite } from '../database/conflicts';
 import { type BoothKey, getCollection } from '../database/references';
 import { type LoadedEvent, loadEventsNear } from '../events/loadEventsNear';
 import type { StoredFile } from './mediaDocuments';
-
-/** A booth's clock correction can move the `capturedAt` of one file between attempts. */
-const CAPTURE_TIME_TOLERANCE_MS = 5 * MINUTE_MS;
 
 export interface Destination {
   status: 'new';
@@ -17,8 +14,8 @@ export interface Destination {
 
 /**
  * Decides where a file belongs. It counts as stored if its event received the same bytes, or if
- * this booth sent them with the same capture time to any event, since events can be edited. A
- * stored photo is marked if `request.printed` is true.
+ * this booth sent them to any event: events can be edited, and a copy of an old photo has a new
+ * capture time. A stored photo is marked if `request.printed` is true.
  */
 export async function resolveDestination(
   firestore: Firestore,
@@ -33,12 +30,7 @@ export async function resolveDestination(
   const event = findEventForTime(events, time);
   const receipt = file
     .data()
-    ?.receipts.find(
-      ({ eventId, boothId, capturedAt }) =>
-        eventId === event?.id ||
-        (boothId === booth.boothId &&
-          Math.abs(capturedAt.toMillis() - time) <= CAPTURE_TIME_TOLERANCE_MS),
-    );
+    ?.receipts.find(({ eventId, boothId }) => eventId === event?.id || boothId === booth.boothId);
   if (!receipt) return event?.albumEnabled ? { status: 'new', event, file } : { status: 'noAlbum' };
 
   if (request.kind === 'photo' && request.printed) {

@@ -201,6 +201,16 @@ test('does not store a file again when another event takes its time', async ({
   expect(await album.listDocuments('photos')).toMatchObject([{ eventId: album.eventId }]);
 });
 
+test('keeps a copy of an earlier photo out of a later album', async ({ agent, album, owner }) => {
+  const bytes = await createTestJpeg();
+  await agent.uploadPhoto(bytes);
+  const laterEvent = createTestEvent([agent.boothId], 10);
+  await owner.call('saveEvent', laterEvent);
+
+  expect(await agent.uploadPhoto(bytes, { capturedAt: laterEvent.startsAt })).toEqual(STORED);
+  expect(await album.listDocuments('photos')).toMatchObject([{ eventId: album.eventId }]);
+});
+
 test('follows an edit of the events during an upload', async ({ agent, album, owner }) => {
   const { bytes, pending } = await sendParts(agent);
   await owner.call('deleteEvent', { eventId: album.eventId });

@@ -39,6 +39,7 @@ function createClipTile(clip: PublicClip, time: string): HTMLElement {
 /** Renders the Guestbook tab. Call the returned function with each later summary. */
 export function mountGuestbook({
   clipCount,
+  revision,
   timeZone,
 }: AlbumSummary): (next: AlbumSummary) => void {
   const formatTime = createTimeFormatter(timeZone);
@@ -61,8 +62,13 @@ export function mountGuestbook({
   });
   getElement('clips').append(grid, status);
 
+  let appliedRevision = revision;
   return (next) => {
-    // After a failure `totalCount` is unchanged, so the next summary repeats the refresh.
-    if (next.clipCount !== list.totalCount) list.refresh(next.clipCount).catch(() => undefined);
+    if (next.revision === appliedRevision) return;
+    // After a failure `appliedRevision` is unchanged, so the next summary repeats the refresh.
+    list.refresh(next.clipCount).then(
+      () => (appliedRevision = next.revision),
+      () => undefined,
+    );
   };
 }

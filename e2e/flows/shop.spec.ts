@@ -67,6 +67,7 @@ test('acceptance 12: a cancelled purchase adds nothing, and a completed one can 
   await app.tapButton('Account');
   await app.tapButton(/Restore purchases/);
   await expect(app.getText('2 designs added to Mine')).toBeVisible();
+  await app.tapButton('Done');
   await app.goBack();
   await app.openTab('Templates');
   await expect(app.getButton(/Eucalyptus|Balloon Arch/)).toHaveCount(2);

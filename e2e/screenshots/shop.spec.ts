@@ -1,5 +1,6 @@
 import { seedShop } from '../../dev/seed/seedShop';
-import { expect } from '../support/fixtures';
+import { seedStaffMember } from '../../dev/seed/seedStaffMember';
+import { createEmail, expect } from '../support/fixtures';
 import { captureScreen, SMALL_PHONE, test } from '../support/screenshots';
 
 test('shop', async ({ app, page, backend, email }) => {
@@ -24,12 +25,32 @@ test('shop', async ({ app, page, backend, email }) => {
   await page.setViewportSize(SMALL_PHONE);
   await app.chooseOption('Weddings');
   await app.tapButton(/Restore purchases/);
-  await app.getText(/already in Mine/).scrollIntoViewIfNeeded();
+  await expect(app.getText(/already in Mine/)).toBeVisible();
   await captureScreen(page, 'shop-small-restored');
+  await app.tapButton('Done');
   await app.tapButton(/Amalfi/);
   await page.route(/verifyPurchase$/, (route) => route.abort());
   await app.tapButton(/^Buy for/);
   await app.tapButton('Buy');
   await expect(app.getButton('Finish purchase')).toBeVisible();
   await captureScreen(page, 'shop-small-unverified');
+});
+
+test('shop for staff, and on Account', async ({ app, page, backend, email }) => {
+  await seedShop(backend);
+  const staffEmail = createEmail('staff');
+  await seedStaffMember(backend, email, staffEmail);
+  await app.signIn(email);
+  await app.tapButton('Account');
+  await captureScreen(page, 'shop-account-row');
+  await app.tapButton('Sign out');
+  await app.tapButton('Sign out');
+  await expect(app.getField('Email')).toBeVisible();
+
+  await app.signIn(staffEmail);
+  await app.openTab('Templates');
+  await app.chooseOption('Shop');
+  await app.chooseOption('Birthdays');
+  await app.tapButton(/Disco Fever/);
+  await captureScreen(page, 'shop-item-staff');
 });

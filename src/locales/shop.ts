@@ -54,6 +54,7 @@ export const shopStrings = {
     restore: 'Restore purchases',
     restored: (count: number): string =>
       `${count === 1 ? '1 design' : `${count} designs`} added to Mine`,
+    done: 'Done',
     upToDate: 'Everything you own is already in Mine',
     nothingToRestore: 'No purchases to restore',
     restoreStoreFailed: 'The store didn’t respond, so a recent purchase may be missing. Try again.',

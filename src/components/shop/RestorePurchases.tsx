@@ -1,12 +1,14 @@
 import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
 
 import { useIsOffline } from '../../hooks/useConnection';
 import { type RestoreResult, useRestorePurchases } from '../../hooks/useShop';
 import { strings } from '../../locales/en';
+import { Button } from '../ui/Button';
 import { ListRow } from '../ui/List';
 import { ErrorNotice, Notice } from '../ui/Notice';
+import { Sheet } from '../ui/Sheet';
 import { Spinner } from '../ui/Spinner';
+import { Text } from '../ui/Text';
 
 function RestoreOutcome({ result }: { result: RestoreResult }): ReactElement {
   const { addedCount, ownedCount, refusals, hasStoreFailed } = result;
@@ -32,33 +34,35 @@ function RestoreOutcome({ result }: { result: RestoreResult }): ReactElement {
   );
 }
 
-/** A row of a `ListGroup`, with the outcome below it. For the owner only. */
+/** A row of a `ListGroup`, which reports its outcome in a sheet. For the owner only. */
 export function RestorePurchases(): ReactElement {
   const restore = useRestorePurchases();
   const isOffline = useIsOffline();
   const [result, setResult] = useState<RestoreResult | null>(null);
 
-  function restorePurchases(): void {
+  function closeOutcome(): void {
     setResult(null);
-    restore.run(undefined, setResult);
+    restore.reset();
   }
 
   return (
-    <View>
+    <>
       <ListRow
         icon="bag-check"
         tone="primary"
         title={strings.shop.restore}
         accessory={restore.isRunning && <Spinner color="primary" />}
         isDisabled={isOffline || restore.isRunning}
-        onPress={restorePurchases}
+        onPress={() => restore.run(undefined, setResult)}
       />
-      {(result !== null || restore.error !== null) && (
-        <View className="gap-2 px-4 pb-3">
-          <ErrorNotice error={restore.error} />
-          {result && <RestoreOutcome result={result} />}
-        </View>
-      )}
-    </View>
+      <Sheet isOpen={result !== null || restore.error !== null} onClose={closeOutcome}>
+        <Text role="heading" variant="figure">
+          {strings.shop.restore}
+        </Text>
+        <ErrorNotice error={restore.error} />
+        {result && <RestoreOutcome result={result} />}
+        <Button variant="secondary" label={strings.shop.done} onPress={closeOutcome} />
+      </Sheet>
+    </>
   );
 }

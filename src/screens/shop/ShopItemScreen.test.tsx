@@ -195,9 +195,9 @@ describe('Restore purchases on Account', () => {
   });
 
   test.each([
-    [new Error('Network error'), /The store didn’t respond/],
-    [new AppError('storeUnavailable', ''), 'No purchases to restore'],
-  ])('still asks the server after %s', async (error, expectedText) => {
+    ['a store failure', new Error('Network error'), /The store didn’t respond/],
+    ['finding no store', new AppError('storeUnavailable', ''), 'No purchases to restore'],
+  ])('still asks the server after %s', async (_cause, error, expectedText) => {
     const { services } = await renderApp();
     services.billing.restore.mockRejectedValueOnce(error);
     await pressButton('Account');

@@ -64,8 +64,9 @@ export function mountGuestbook({
 
   let appliedRevision = revision;
   return (next) => {
-    if (next.revision === appliedRevision) return;
-    // After a failure `appliedRevision` is unchanged, so the next summary repeats the refresh.
+    const isShownOutdated = list.items.length > 0 && next.revision !== appliedRevision;
+    if (!isShownOutdated && next.clipCount === list.totalCount) return;
+    // After a failure both conditions are unchanged, so the next summary repeats the refresh.
     list.refresh(next.clipCount).then(
       () => (appliedRevision = next.revision),
       () => undefined,

@@ -2,17 +2,19 @@ import type { Page } from '@playwright/test';
 
 import { seedDemoCompany } from '../../dev/seed/seedDemoCompany';
 import type { SimulatedFleet } from '../../dev/console/simulatedFleet';
+import { checkAccessibility } from './accessibility';
 import { getAddresses, test as base } from './fixtures';
 
 const TRANSITION_MS = 400;
 export const SMALL_PHONE = { width: 360, height: 640 };
 
-/** Writes `screenshots/NAME-light.png` and `screenshots/NAME-dark.png`. */
+/** Writes `screenshots/NAME-light.png` and `screenshots/NAME-dark.png`, and runs axe on both. */
 export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(TRANSITION_MS);
     await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
+    await checkAccessibility(page, `${name}-${colorScheme}`);
   }
 }
 

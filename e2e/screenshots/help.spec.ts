@@ -1,7 +1,11 @@
+import { HOUR_MS } from '@boothline/domain';
+
 import { ASK_ASSISTANT_URL, openAssistant, sendQuestion } from '../support/assistant';
 import { expect } from '../support/fixtures';
 import { captureScreen, SMALL_PHONE, test } from '../support/screenshots';
 import { pairStandInAgent } from '../support/standInAgent';
+
+test.slow();
 
 test('guides', async ({ app, page, context, email }) => {
   await app.signIn(email);
@@ -9,6 +13,10 @@ test('guides', async ({ app, page, context, email }) => {
   await captureScreen(page, 'help-link-empty-fleet');
   await page.getByRole('link', { name: 'How to set up a booth' }).tap();
   await captureScreen(page, 'help-guide');
+  await app.goBack();
+
+  await app.tapButton('Add Booth');
+  await captureScreen(page, 'help-link-add-booth');
   await app.goBack();
 
   await app.openTab('Help');
@@ -29,16 +37,60 @@ test('guides', async ({ app, page, context, email }) => {
 
 test('guide links on a booth', async ({ app, page, backend, owner, email }) => {
   const agent = await pairStandInAgent(backend, owner, 'Mirror 1');
-  await agent.sendHeartbeat({ isDisplayDown: true });
+  await agent.sendHeartbeat({
+    isDisplayDown: true,
+    uploads: {
+      waitingCount: 0,
+      refusedCount: 1,
+      refusedFiles: [{ fileName: 'IMG_0412.jpg', reason: 'tooLarge' }],
+    },
+  });
   await app.signIn(email);
   await app.openBooth('Mirror 1');
   await captureScreen(page, 'help-link-no-printer');
   await agent.reportPrinter({ error: 'Paper jam', errorCode: 'paperJam' });
   await captureScreen(page, 'help-link-printer-error');
+  await app.tapButton(/^Lock & schedule/);
+  await captureScreen(page, 'help-link-display-down');
+});
+
+test('guide links in empty states', async ({ app, page, backend, owner, email }) => {
+  const { boothId } = await pairStandInAgent(backend, owner, 'Mirror 1');
+  await owner.call('saveEvent', {
+    name: 'Garden Wedding',
+    customerName: 'Customer',
+    startsAt: new Date().toISOString(),
+    endsAt: new Date(Date.now() + HOUR_MS).toISOString(),
+    timeZone: 'UTC',
+    boothIds: [boothId],
+    albumEnabled: true,
+  });
+  await app.signIn(email);
+  await app.openEvent('Garden Wedding');
+  for (const section of ['Gallery', 'Guestbook']) {
+    await app.chooseOption(section);
+    await page.getByRole('link', { name: /^How/ }).scrollIntoViewIfNeeded();
+    await captureScreen(page, `help-link-${section.toLowerCase()}`);
+  }
+  await app.chooseOption('Details');
+  await app.tapButton(/Printer not reported/);
+  await captureScreen(page, 'help-link-readiness');
+  await page.getByRole('link', { name: 'How to connect a printer' }).tap();
+  await expect(page.getByRole('heading', { name: 'No printer reported' })).toBeInViewport();
+
+  await app.open();
+  await app.tapButton('Stats');
+  await captureScreen(page, 'help-link-stats');
+  await app.goBack();
+  await app.tapButton('Account');
+  await app.tapButton(/^Team/);
+  await captureScreen(page, 'help-link-team');
+  await app.open();
+  await app.openTab('Templates');
+  await captureScreen(page, 'help-link-templates');
 });
 
 test('assistant', async ({ app, page, email, demoFleet: _ }) => {
-  test.slow();
   await app.signIn(email);
   await openAssistant(app);
   await expect(app.getText('Ask about your booths')).toBeVisible();

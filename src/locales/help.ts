@@ -29,6 +29,7 @@ export const helpStrings = {
       printerError: 'Help with printer errors',
       noPrinter: 'How to connect a printer',
       displayDown: 'How to fix the display',
+      softwareCrash: 'Help with crashes',
       missingPhotos: 'How photos get here',
       refusedUploads: 'Why files can’t be uploaded',
       guestbook: 'How to set up the guestbook',

@@ -18,7 +18,7 @@ describe('searchGuides', () => {
     expect(searchGuides(query)[0]?.guideId).toBe(guideId);
   });
 
-  test.each(['', '?!', 'zzzzqq', '写真'])('"%s" finds nothing', (query) => {
+  test.each(['', '?!', 'zzzzqq', 'invoices', '写真'])('"%s" finds nothing', (query) => {
     expect(searchGuides(query)).toEqual([]);
   });
 });
@@ -50,6 +50,9 @@ describe('findPassages', () => {
     ['guestbok mic not working', 'guestbook', 'the-camera-or-microphone-doesnt-work'],
     ['What does conversion mean?', 'stats', 'what-the-numbers-mean'],
     ['How do I invite an attendant?', 'team', 'invite-staff'],
+    ['dslrbooth keeps crashing', 'booth-controls', 'the-booth-software-keeps-closing'],
+    ['I paid for a template and it’s missing', 'templates', 'buy-a-design'],
+    ['does it work with a Canon Selphy', 'printer-errors', 'other-makes-of-printer'],
     ['can I log in with face id', 'account', 'add-a-passkey'],
   ])('"%s" is answered by %s#%s', (question, guideId, anchor) => {
     expect(findPassages(question)).toContainEqual(expect.objectContaining({ guideId, anchor }));

@@ -5,6 +5,7 @@ import { splitTokens, toSearchTerm } from './searchTerms';
 
 const SECTIONS = Object.values(GUIDES).flatMap((guide) => guide.sections);
 const FIELD_BOOSTS = { heading: 3, keywords: 3, guide: 3, body: 1 };
+const MIN_CORRECTED_LENGTH = 5;
 const MAX_RESULT_COUNT = 8;
 const MAX_PASSAGE_COUNT = 2;
 /** The share of the best score below which a result is dropped. */
@@ -39,13 +40,33 @@ function createIndex(): MiniSearch {
 
 let cachedIndex: MiniSearch | undefined;
 
-function searchIndex(query: string, options: SearchOptions = {}): SearchResult[] {
+function searchIndex(query: string, options: SearchOptions): SearchResult[] {
   cachedIndex ??= createIndex();
   return cachedIndex.search(query, options);
 }
 
-function isIndexed(term: string, prefix = false): boolean {
+function isIndexed(term: string, prefix: boolean): boolean {
   return searchIndex(term, { prefix, processTerm: (stem) => stem }).length > 0;
+}
+
+/** MiniSearch counts a transposition as two edits, a distance that also matches unrelated words. */
+function correctTransposition(token: string, prefix: boolean): string | null {
+  const term = toSearchTerm(token);
+  if (term === null || token.length < MIN_CORRECTED_LENGTH || isIndexed(term, prefix)) return term;
+  const candidates = Array.from({ length: token.length - 1 }, (_, index) =>
+    toSearchTerm(token.slice(0, index) + token[index + 1] + token[index] + token.slice(index + 2)),
+  );
+  return candidates.find((candidate) => candidate && isIndexed(candidate, false)) ?? term;
+}
+
+/** Corrects only a term that the guides do not contain. */
+function createTypoOptions(prefix: boolean): SearchOptions {
+  return {
+    prefix,
+    processTerm: (token) => correctTransposition(token, prefix),
+    fuzzy: (term) =>
+      term.length >= MIN_CORRECTED_LENGTH && !isIndexed(term, prefix) && (term.length >= 8 ? 2 : 1),
+  };
 }
 
 function selectSections(results: SearchResult[], minScoreRatio: number): GuideSection[] {
@@ -55,11 +76,7 @@ function selectSections(results: SearchResult[], minScoreRatio: number): GuideSe
 
 /** Ranks sections for text that is still being typed. It tolerates prefixes and typos. */
 export function searchGuides(query: string): GuideSection[] {
-  const results = searchIndex(query, {
-    prefix: true,
-    // A transposition counts as two edits.
-    fuzzy: (term) => term.length >= 4 && !isIndexed(term, true) && (term.length >= 5 ? 2 : 1),
-  });
+  const results = searchIndex(query, createTypoOptions(true));
   return selectSections(results, MIN_RESULT_SCORE_RATIO).slice(0, MAX_RESULT_COUNT);
 }
 
@@ -68,7 +85,7 @@ export function findPassages(question: string): GuideSection[] {
   const termCount = new Set(splitTokens(question).flatMap((token) => toSearchTerm(token) ?? []))
     .size;
   const results = searchIndex(question, {
-    fuzzy: (term) => term.length >= 5 && !isIndexed(term) && (term.length >= 8 ? 2 : 1),
+    ...createTypoOptions(false),
     filter: ({ queryTerms, match }) =>
       queryTerms.length / termCount > MIN_TERM_COVERAGE &&
       Object.values(match).some((fields) => fields.some((field) => field !== 'body')),

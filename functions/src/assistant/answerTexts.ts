@@ -17,7 +17,7 @@ export const ANSWER_TEXTS = {
   lowPaper: (count: number, thresholdPct: number): string =>
     count === 0
       ? `No booth reports ${thresholdPct}% or less of its paper or ribbon.`
-      : `${formatSubject(count, 'is', 'are')} at or below your ${thresholdPct}% level:`,
+      : `${formatSubject(count, 'is', 'are')} low on paper or ribbon:`,
   unknownLevels: (count: number): string =>
     `${formatSubject(count, 'doesn’t', 'don’t')} report a level.`,
   offline: (count: number): string =>
@@ -40,6 +40,8 @@ export const ANSWER_TEXTS = {
   otherBooths: (count: number): string => `+${formatBoothCount(count)}`,
   moreEvents: 'The Calendar may have more.',
   noLevel: 'no paper level',
+  crashing: 'The booth software keeps closing.',
+  runsOut: (time: string): string => `runs out around ${time}`,
   lastKnown: 'last known',
   lastSeen: (time: string): string => `last seen ${time}`,
   printsLeft: (count: number): string => `${count} ${count === 1 ? 'print' : 'prints'} left`,

@@ -13,6 +13,8 @@ function createBooth(id: string, name: string, fields: Partial<BoothSummary> = {
     status: 'running',
     lastSeen: '12 Jun, 18:00',
     printerError: null,
+    paperRunsOut: null,
+    isSoftwareCrashing: false,
     ...levels,
     ...fields,
   };
@@ -79,6 +81,15 @@ describe('findRuleAnswer', () => {
     expect(findRuleAnswer('Is Classic online?', FLEET)?.text).toContain(
       'offline, last seen 12 Jun, 18:00, last known 80% paper',
     );
+  });
+
+  test.each([
+    [LOW_PAPER_QUESTION, { paperRunsOut: '12 Jun, 21:40' }, 'runs out around 12 Jun, 21:40'],
+    ['Any problems?', { isSoftwareCrashing: true }, 'software keeps closing'],
+  ])('"%s" lists a booth with %j', (question, fields, expectedText) => {
+    const booths = createBooths(1, fields);
+
+    expect(findRuleAnswer(question, { ...FLEET, booths })?.text).toContain(expectedText);
   });
 
   test('says how many levels are unknown', () => {

@@ -3,7 +3,9 @@ import {
   DAY_MS,
   DEFAULT_THRESHOLD_PCT,
   getBoothStatus,
+  getPaperRunOutTime,
   getPrinterErrorText,
+  isCrashUnresolved,
   isOnlineStatus,
   MAX_BOOTHS_PER_ORGANIZATION,
   type Member,
@@ -12,6 +14,7 @@ import {
 } from '@boothline/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
+import type { StoredBooth } from '../database/documents';
 import { getAlertPrefsRef, getCollection } from '../database/references';
 import type { Dependencies } from '../dependencies';
 
@@ -26,6 +29,9 @@ export interface BoothSummary {
   ribbonPct: number | null;
   remainingPrints: number | null;
   isEstimated: boolean;
+  /** The forecast, if it is before the end of the booth's event. */
+  paperRunsOut: string | null;
+  isSoftwareCrashing: boolean;
   printerError: PrinterErrorText | null;
 }
 
@@ -52,12 +58,15 @@ export interface FleetSummary {
 }
 
 export function isLowOnPaper(booth: BoothSummary, thresholdPct: number): boolean {
-  return [booth.paperPct, booth.ribbonPct].some((level) => level !== null && level <= thresholdPct);
+  return (
+    booth.paperRunsOut !== null ||
+    [booth.paperPct, booth.ribbonPct].some((level) => level !== null && level <= thresholdPct)
+  );
 }
 
 export function hasIssue(booth: BoothSummary, thresholdPct: number): boolean {
   const hasPrinterIssue = booth.printerError !== null || isLowOnPaper(booth, thresholdPct);
-  return hasPrinterIssue || !isOnlineStatus(booth.status);
+  return hasPrinterIssue || booth.isSoftwareCrashing || !isOnlineStatus(booth.status);
 }
 
 function createTimeFormat(timeZone: string, timeZoneName?: 'short'): Intl.DateTimeFormat {
@@ -67,7 +76,10 @@ function createTimeFormat(timeZone: string, timeZoneName?: 'short'): Intl.DateTi
 
 function summarizePrinter(
   report: PrinterReport | undefined,
-): Omit<BoothSummary, 'id' | 'name' | 'status' | 'lastSeen'> {
+): Pick<
+  BoothSummary,
+  'paperPct' | 'ribbonPct' | 'remainingPrints' | 'isEstimated' | 'printerError'
+> {
   const printer = report?.isUnreadable ? undefined : report;
   return {
     paperPct: printer?.paperPct ?? null,
@@ -75,6 +87,28 @@ function summarizePrinter(
     remainingPrints: printer?.remainingPrints ?? null,
     isEstimated: printer?.isEstimated ?? false,
     printerError: printer ? getPrinterErrorText(printer) : null,
+  };
+}
+
+function summarizeBooth(
+  stored: StoredBooth,
+  timeFormat: Intl.DateTimeFormat,
+  now: number,
+): Pick<BoothSummary, 'name' | 'status' | 'lastSeen' | 'paperRunsOut' | 'isSoftwareCrashing'> {
+  const booth = {
+    ...stored,
+    lastSeenAt: stored.lastSeenAt.toMillis(),
+    restartDeadline: stored.restartDeadline?.toMillis() ?? null,
+    paperRunsOutAt: stored.paperRunsOutAt?.toMillis(),
+  };
+  const status = getBoothStatus(booth, now);
+  const runOutTime = getPaperRunOutTime(booth, now);
+  return {
+    name: booth.name,
+    status,
+    lastSeen: timeFormat.format(booth.lastSeenAt),
+    paperRunsOut: runOutTime === null ? null : timeFormat.format(runOutTime),
+    isSoftwareCrashing: isCrashUnresolved(booth, status),
   };
 }
 
@@ -105,18 +139,11 @@ export async function loadFleetSummary(
     now: timeFormat.format(now),
     thresholdPct: prefs.data()?.thresholdPct ?? DEFAULT_THRESHOLD_PCT,
     booths: booths.docs
-      .map((snapshot) => {
-        const { name, state, online, ...times } = snapshot.data();
-        const lastSeenAt = times.lastSeenAt.toMillis();
-        const restartDeadline = times.restartDeadline?.toMillis() ?? null;
-        return {
-          id: snapshot.id,
-          name,
-          status: getBoothStatus({ state, online, lastSeenAt, restartDeadline }, now),
-          lastSeen: timeFormat.format(lastSeenAt),
-          ...summarizePrinter(printersById.get(snapshot.id)),
-        };
-      })
+      .map((snapshot) => ({
+        id: snapshot.id,
+        ...summarizeBooth(snapshot.data(), timeFormat, now),
+        ...summarizePrinter(printersById.get(snapshot.id)),
+      }))
       .sort((first, second) => first.name.localeCompare(second.name, 'en', { numeric: true })),
     events: events.docs
       .map((snapshot) => snapshot.data())

@@ -30,6 +30,7 @@ function describeBooth(booth: BoothSummary): string {
     ribbonPct !== null && ribbonPct !== paperPct && `${ribbonPct}% ribbon`,
     remainingPrints !== null &&
       `${booth.isEstimated ? 'about ' : ''}${ANSWER_TEXTS.printsLeft(remainingPrints)}`,
+    booth.paperRunsOut !== null && ANSWER_TEXTS.runsOut(booth.paperRunsOut),
   ]
     .filter(Boolean)
     .join(', ');
@@ -42,7 +43,8 @@ function describeBooth(booth: BoothSummary): string {
       ];
   const error =
     printerError && ` **${escapeMarkdown(printerError.title.trim())}**: ${printerError.advice}`;
-  return `${formatBoothLink(booth)}: ${facts.filter(Boolean).join(', ')}.${error ?? ''}`;
+  const crash = booth.isSoftwareCrashing ? ` ${ANSWER_TEXTS.crashing}` : '';
+  return `${formatBoothLink(booth)}: ${facts.filter(Boolean).join(', ')}.${error ?? ''}${crash}`;
 }
 
 function formatList(introduction: string, lines: string[], footnote: string | false): string {

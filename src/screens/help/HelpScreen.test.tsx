@@ -19,14 +19,13 @@ import {
 } from '../../testing/renderApp';
 
 const UNAVAILABLE = 'Assistant unavailable, try again';
-const booth = createBooth();
 
 const pressLink = (name: string) =>
   applyChange(() => fireEvent.press(screen.getByRole('link', { name })));
 const getHeading = (name: string) => screen.getByRole('heading', { name });
 
 async function openAssistant(answer?: Answer) {
-  const fake = await renderApp({ booths: [booth] });
+  const fake = await renderApp({ booths: [createBooth()] });
   if (answer) fake.chat.nextAnswer = answer;
   await openTab('Help');
   await chooseOption('Assistant');
@@ -68,7 +67,10 @@ describe('the guides', () => {
   });
 
   test('a printer error links to its guide', async () => {
-    await renderApp({ booths: [booth], printerStatuses: [createPrinterStatus({ error: 'Jam' })] });
+    await renderApp({
+      booths: [createBooth()],
+      printerStatuses: [createPrinterStatus({ error: 'Jam' })],
+    });
     await pressButton(/Online/);
 
     await pressLink('Help with printer errors');
@@ -154,6 +156,7 @@ describe('the Assistant', () => {
   });
 
   test('model output has no images, and links only guides and source booths', async () => {
+    const booth = createBooth();
     const href = `booth:${booth.id}`;
     await openAssistant({
       origin: 'model',

@@ -6,6 +6,7 @@ export const HELP_TOPICS = {
   printerError: { guideId: 'printer-errors' },
   noPrinter: { guideId: 'printer-errors', anchor: 'no-printer-reported' },
   displayDown: { guideId: 'lock', anchor: 'the-booths-display-isnt-working' },
+  softwareCrash: { guideId: 'booth-controls', anchor: 'the-booth-software-keeps-closing' },
   missingPhotos: { guideId: 'uploads' },
   refusedUploads: { guideId: 'uploads', anchor: 'a-file-cant-be-uploaded' },
   guestbook: { guideId: 'guestbook' },

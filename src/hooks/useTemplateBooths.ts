@@ -1,4 +1,11 @@
-import { type BoothStatus, type BoothTemplates, getBoothStatus } from '@boothline/domain';
+import {
+  type BoothStatus,
+  type BoothTemplates,
+  getBoothStatus,
+  getSlotArrangement,
+  hasSameSlots,
+  type Layout,
+} from '@boothline/domain';
 import { useMemo } from 'react';
 
 import { useSessionScope } from '../providers/SessionProvider';
@@ -11,6 +18,12 @@ export interface TemplateBooth {
   name: string;
   status: BoothStatus;
   current: BoothTemplates['current'];
+}
+
+/** Returns the booths whose software is set up for other photo positions than those of `layout`. */
+export function listBoothsWithOtherSlots(booths: TemplateBooth[], layout: Layout): TemplateBooth[] {
+  const arrangement = getSlotArrangement(layout);
+  return booths.filter(({ current }) => current && !hasSameSlots(current, arrangement));
 }
 
 /** Returns every booth with the template that it has now, sorted by name. */

@@ -108,6 +108,8 @@ export const templateStrings = {
     slotsDifferTitle: 'The photo positions are different',
     slotsDifferMessage: (boothNames: string): string =>
       `After sending, enter these in the booth software on ${boothNames}, or the photos won’t line up.`,
+    eventSlotsDifferMessage: (boothNames: string): string =>
+      `For this event, enter these in the booth software on ${boothNames}, or the photos won’t line up.`,
     sendAnyway: 'Send anyway',
     positions: 'Photo positions',
     positionsNote: (width: number, height: number): string =>

@@ -17,7 +17,7 @@ export interface Typeface {
   kerning: string[];
 }
 
-/* eslint-disable @typescript-eslint/no-require-imports -- An import would evaluate 770 kB at launch. */
+/** Not imports, which would evaluate all 770 kB whenever the domain is loaded. */
 const TYPEFACE_LOADERS: Record<FontId, () => Typeface> = {
   script: () => require('./typefaces/script.json'),
   serif: () => require('./typefaces/serif.json'),

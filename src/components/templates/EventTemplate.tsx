@@ -7,6 +7,7 @@ import { useTemplate } from '../../hooks/useTemplates';
 import { strings } from '../../locales/en';
 import { useSessionScope } from '../../providers/SessionProvider';
 import { ListGroup } from '../ui/List';
+import { EventSlotWarning } from './EventSlotWarning';
 import { TemplateRow } from './TemplateRow';
 
 /** An event's template, and how many of its booths have it. Nothing for an event without one. */
@@ -22,15 +23,18 @@ export function EventTemplate({ event, now }: { event: Event; now: number }): Re
   ).length;
   const text = strings.templates;
   return (
-    <ListGroup title={text.eventField}>
-      <TemplateRow
-        name={name}
-        layout={layout}
-        detail={
-          now < event.endsAt ? text.eventArrival(arrivedCount, event.boothIds.length) : undefined
-        }
-        onPress={() => navigation.navigate('TemplateDetail', { templateId: item.id })}
-      />
-    </ListGroup>
+    <>
+      <ListGroup title={text.eventField}>
+        <TemplateRow
+          name={name}
+          layout={layout}
+          detail={
+            now < event.endsAt ? text.eventArrival(arrivedCount, event.boothIds.length) : undefined
+          }
+          onPress={() => navigation.navigate('TemplateDetail', { templateId: item.id })}
+        />
+      </ListGroup>
+      {now < event.endsAt && <EventSlotWarning layout={layout} boothIds={event.boothIds} />}
+    </>
   );
 }

@@ -1,15 +1,13 @@
-import {
-  canSendLayout,
-  getSlotArrangement,
-  hasSameSlots,
-  isOnlineStatus,
-  SEND_TEMPLATE_MAX_BOOTH_COUNT,
-} from '@boothline/domain';
+import { canSendLayout, isOnlineStatus, SEND_TEMPLATE_MAX_BOOTH_COUNT } from '@boothline/domain';
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useIsOffline } from '../../hooks/useConnection';
-import { type TemplateBooth, useTemplateBooths } from '../../hooks/useTemplateBooths';
+import {
+  listBoothsWithOtherSlots,
+  type TemplateBooth,
+  useTemplateBooths,
+} from '../../hooks/useTemplateBooths';
 import { useSendTemplate } from '../../hooks/useTemplates';
 import { strings } from '../../locales/en';
 import { playSuccessHaptic } from '../../services/haptics';
@@ -69,10 +67,7 @@ export function SendForm({
   const chosenBooths = booths.filter(({ id }) => chosenIds.includes(id));
   const isAllChosen = chosenBooths.length === booths.length;
   const hasTooMany = chosenBooths.length > SEND_TEMPLATE_MAX_BOOTH_COUNT;
-  const arrangement = getSlotArrangement(layout);
-  const differingBooths = chosenBooths.filter(
-    ({ current }) => current && !hasSameSlots(current, arrangement),
-  );
+  const differingBooths = listBoothsWithOtherSlots(chosenBooths, layout);
 
   function sendTemplate(): void {
     setIsWarningOpen(false);

@@ -10,7 +10,10 @@ import type { PasskeyConfig } from './passkeys/relyingParty';
 import type { GalleryFiles } from './publicPages/galleryFiles';
 import type { PurchaseVerifier } from './shop/purchaseVerifier';
 
-/** Everything that the functions use outside their own process. */
+/**
+ * Everything that the functions use outside their own process. In production, only the
+ * `BaseDependencies` exist before the first request.
+ */
 export interface Dependencies {
   firestore: Firestore;
   auth: Auth;
@@ -22,8 +25,8 @@ export interface Dependencies {
   push: PushService;
   mediaStore: MediaStore;
   clock: Clock;
-  /** The origin of album links, without a trailing slash. Read it only while handling a request. */
+  /** The origin of album links, without a trailing slash. */
   readonly publicOrigin: string;
-  /** The URL of the `completeUpload` function. Read it only while handling a request. */
+  /** The URL of the `completeUpload` function. */
   readonly uploadCompletionUrl: string;
 }

@@ -32,7 +32,7 @@ function parsePageRequest(after: unknown, pageSize = PUBLIC_PAGE_SIZE): PageRequ
 
 /** The routes under `/a`, described in docs/albums.md. Each response lists its fields by name. */
 export function createAlbumRoutes(dependencies: Dependencies, pageSender: PageSender): Router {
-  const { firestore, mediaStore } = dependencies;
+  const { firestore } = dependencies;
   const authorizeRequest = createAlbumAuthorizer(dependencies);
   const media = new AlbumMedia(firestore);
   const router = Router();
@@ -40,7 +40,7 @@ export function createAlbumRoutes(dependencies: Dependencies, pageSender: PageSe
   async function listPhotos(album: AlbumAccess, after?: unknown): Promise<PublicPage<PublicPhoto>> {
     const { items, hasMore } = await media.listPage(album, 'photos', parsePageRequest(after));
     const photos = items.map(async ({ id, time, width, height, thumbnailKey }) => {
-      const thumbnailUrl = await mediaStore.getUrl(thumbnailKey, PUBLIC_URL_TTL_SEC);
+      const thumbnailUrl = await dependencies.mediaStore.getUrl(thumbnailKey, PUBLIC_URL_TTL_SEC);
       return { id, time, width, height, thumbnailUrl };
     });
     return { items: await Promise.all(photos), hasMore };
@@ -98,7 +98,9 @@ export function createAlbumRoutes(dependencies: Dependencies, pageSender: PageSe
     const isResized = 'previewKey' in item && (variant === 'thumbnail' || variant === 'preview');
     const key = isResized ? item[`${variant}Key`] : item.key;
     const downloadName = variant === 'download' ? createFileNamer(album.summary)(item) : undefined;
-    response.redirect(await mediaStore.getUrl(key, PUBLIC_URL_TTL_SEC, { downloadName }));
+    response.redirect(
+      await dependencies.mediaStore.getUrl(key, PUBLIC_URL_TTL_SEC, { downloadName }),
+    );
   });
 
   return router;

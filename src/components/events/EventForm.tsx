@@ -111,7 +111,11 @@ export function EventForm({ initialValues, event }: EventFormProps): ReactElemen
         hasError={booths.fieldState.invalid}
         onChange={booths.field.onChange}
       />
-      <TemplateField templateId={template.value} onChange={template.onChange} />
+      <TemplateField
+        templateId={template.value}
+        boothIds={booths.field.value}
+        onChange={template.onChange}
+      />
       <EventTextField control={control} name="address" />
       <EventTextField control={control} name="customerPhone" />
       <EventTextField control={control} name="notes" />

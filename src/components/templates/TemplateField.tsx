@@ -3,16 +3,22 @@ import { type ReactElement, useState } from 'react';
 import { useTemplate } from '../../hooks/useTemplates';
 import { strings } from '../../locales/en';
 import { ListGroup, ListRow } from '../ui/List';
+import { EventSlotWarning } from './EventSlotWarning';
 import { TemplatePicker } from './TemplatePicker';
 import { TemplateRow } from './TemplateRow';
 
 interface TemplateFieldProps {
   templateId: string | null;
+  boothIds: string[];
   onChange(templateId: string | null): void;
 }
 
 /** The event form's choice of a template. */
-export function TemplateField({ templateId, onChange }: TemplateFieldProps): ReactElement {
+export function TemplateField({
+  templateId,
+  boothIds,
+  onChange,
+}: TemplateFieldProps): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
   const template = useTemplate(templateId).item?.saved;
   const text = strings.templates;
@@ -36,6 +42,7 @@ export function TemplateField({ templateId, onChange }: TemplateFieldProps): Rea
           <ListRow icon="close" title={text.eventNone} onPress={() => onChange(null)} />
         )}
       </ListGroup>
+      {template && <EventSlotWarning layout={template.layout} boothIds={boothIds} />}
       {isPicking && (
         <TemplatePicker
           selectedId={templateId}

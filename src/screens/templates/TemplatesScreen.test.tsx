@@ -1,4 +1,8 @@
-import { getSlotArrangement, getStandardSlotLayout } from '@boothline/domain';
+import {
+  getSlotArrangement,
+  getStandardSlotLayout,
+  SEND_TEMPLATE_MAX_BOOTH_COUNT,
+} from '@boothline/domain';
 import { screen } from '@testing-library/react-native';
 
 import type { FakeServicesOptions } from '../../../dev/app/testing/fakeServices';
@@ -134,6 +138,52 @@ test('shows the positions to enter before it sends other slots', async () => {
   expect(services.templates.sendTemplate).not.toHaveBeenCalled();
   await pressButton('Send anyway');
   expect(screen.getByText('Queued')).toBeOnTheScreen();
+});
+
+test('shows the positions to enter for an event whose template has other slots', async () => {
+  await renderApp({
+    templates: [template],
+    booths: [createBoothWith(getStandardSlotLayout('strip4'))],
+    events: [createEvent({ templateId: template.id })],
+  });
+  await openTab('Calendar');
+  await pressButton(/Garden Wedding/);
+  await chooseOption('Details');
+  expect(screen.getByText(/booth software on Mirror 1/)).toBeOnTheScreen();
+
+  await pressButton('Edit');
+
+  expect(screen.getByLabelText('Photo 2, X 48, Y 480, Width 504, Height 396')).toBeOnTheScreen();
+});
+
+test('lists every delivery of the largest send', async () => {
+  const { services } = await openTemplate();
+  const boothIds = Array.from(
+    { length: SEND_TEMPLATE_MAX_BOOTH_COUNT },
+    (_, index) => `booth${index}`,
+  );
+
+  await applyChange(() =>
+    services.templates.sendTemplate({ templateId: template.id, boothIds, sendId: 'send1' }),
+  );
+
+  expect(screen.getAllByText('Queued')).toHaveLength(SEND_TEMPLATE_MAX_BOOTH_COUNT);
+});
+
+test('renaming after a failed save publishes nothing until Retry', async () => {
+  const { saveTemplate } = (await openTemplate()).services.templates;
+  saveTemplate.mockRejectedValueOnce(new AppError('templateLimitReached', 'templateLimitReached'));
+  async function renameTemplate(name: string) {
+    await pressButton('Rename');
+    await fillField('Template name', name);
+    await pressButton('Save');
+  }
+  await renameTemplate('Barn');
+
+  await renameTemplate('Loft');
+
+  expect(saveTemplate).toHaveBeenCalledTimes(1);
+  expect(getButton('Retry')).toBeOnTheScreen();
 });
 
 test('repeats a failed send under the same sendId', async () => {

@@ -12,10 +12,7 @@ function FakeBillingSheet({ billing }: { billing: FakeBilling }): ReactElement |
   const request = useStore(billing.openRequest);
   if (!request) return null;
   return (
-    <Sheet isOpen onClose={() => request.answer(false)}>
-      <Text role="heading" variant="figure">
-        Test store
-      </Text>
+    <Sheet isOpen onClose={() => request.answer(false)} title="Test store">
       <ListGroup>
         <ListRow icon="bag-handle" tone="primary" title="Boothline" detail={request.productId} />
         <ListRow title="One-time charge" value={request.price} />

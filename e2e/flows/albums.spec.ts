@@ -61,13 +61,13 @@ test('gallery: photos arrive live, and are viewed, saved and deleted from storag
   await app.swipe(-280);
   await expect(app.getText('Mirror 1 · Printed')).toBeVisible();
   const download = page.waitForEvent('download');
-  // Chromium discards the tap that follows a fling.
+  // Chromium can discard a tap that follows a fling.
   await app.getButton('Save').click();
   expect(await readFile(await (await download).path())).toEqual(originals[1]);
-  await app.tapButton('Close');
+  await app.getButton('Close').click();
 
   await tiles.first().click({ delay: 700 });
-  await page.getByRole('checkbox').last().tap();
+  await page.getByRole('checkbox').last().click();
   await app.tapButton('Delete');
   await app.tapButton('Delete 2 photos');
   await expect(tiles).toHaveCount(1);

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
 
+import { checkAccessibility } from './accessibility';
+
 export const DISPLAY_SCREENS = {
   landscape: { width: 1280, height: 720 },
   portrait: { width: 720, height: 1280 },
@@ -13,4 +15,5 @@ export async function captureDisplay(page: Page, name: string) {
     await page.waitForTimeout(RENDER_DELAY_MS);
     await page.screenshot({ path: `screenshots/display-${name}-${orientation}.png`, scale: 'css' });
   }
+  await checkAccessibility(page, `display-${name}`);
 }

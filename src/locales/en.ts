@@ -169,6 +169,7 @@ export const strings = {
   },
 
   booth: {
+    title: 'Booth',
     statuses: {
       idle: 'Idle',
       running: 'Running',
@@ -473,6 +474,7 @@ export const strings = {
   },
 
   events: {
+    title: 'Event',
     live: 'Live',
     ended: 'Ended',
     current: 'Current event',

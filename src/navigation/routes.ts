@@ -1,6 +1,9 @@
 import type { GuideTarget } from '@boothline/domain/src/help';
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackScreenProps,
+} from '@react-navigation/native-stack';
 
 export type TabParamList = {
   Fleet: undefined;
@@ -50,6 +53,8 @@ export type RootStackParamList = {
   Passkeys: undefined;
   DeleteAccount: undefined;
 };
+
+export const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
   RootStackParamList,

@@ -4,7 +4,6 @@ import { useOwnerInvitations } from '../../hooks/useInvitations';
 import { strings } from '../../locales/en';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 import { InvitationCard } from './InvitationCard';
 
 /** Asks an owner without booths about each invitation once. Account keeps showing them. */
@@ -16,10 +15,7 @@ export function InvitationPrompt(): ReactElement | null {
   const dismissPrompt = (): void =>
     setDismissedIds([...dismissedIds, ...invitations.map(({ id }) => id)]);
   return (
-    <Sheet isOpen onClose={dismissPrompt}>
-      <Text role="heading" variant="figure">
-        {strings.join.title}
-      </Text>
+    <Sheet isOpen onClose={dismissPrompt} title={strings.join.title}>
       {invitations.map((invitation) => (
         <InvitationCard key={invitation.id} invitation={invitation} replacesOrganization />
       ))}

@@ -1,15 +1,12 @@
 import { isInvitationExpired, type SentInvitation } from '@boothline/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useCancelInvitation, useResendInvitation } from '../../hooks/useTeam';
 import { strings } from '../../locales/en';
 import { formatDate } from '../../locales/format';
 import { Button } from '../ui/Button';
-import { IconTile } from '../ui/Icon';
 import { ErrorNotice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 interface SentInvitationSheetProps {
   invitation: SentInvitation;
@@ -27,18 +24,17 @@ export function SentInvitationSheet({
   const resend = useResendInvitation();
   const cancel = useCancelInvitation();
   return (
-    <Sheet isOpen onClose={() => onClose()}>
-      <IconTile name="mail" tone="primary" />
-      <View className="gap-1 pb-2">
-        <Text role="heading" variant="figure">
-          {email}
-        </Text>
-        <Text color="secondary">
-          {isInvitationExpired(invitation, now)
-            ? strings.team.invitationExpired
-            : strings.team.invitationPending(formatDate(expiresAt))}
-        </Text>
-      </View>
+    <Sheet
+      isOpen
+      onClose={() => onClose()}
+      title={email}
+      icon={{ name: 'mail', tone: 'primary' }}
+      message={
+        isInvitationExpired(invitation, now)
+          ? strings.team.invitationExpired
+          : strings.team.invitationPending(formatDate(expiresAt))
+      }
+    >
       <ErrorNotice error={cancel.error ?? resend.error} />
       <Button
         label={strings.team.resend}

@@ -24,7 +24,7 @@ export function MediaImage({ mediaKey }: { mediaKey: string }): ReactElement {
       source={uri === undefined ? null : { uri, cacheKey: mediaKey }}
       recyclingKey={mediaKey}
       transition={FADE_MS}
-      alt=""
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
       onError={() => setFailedUri(uri ?? null)}
     />

@@ -29,7 +29,7 @@ export function SignInLayout({ children }: { children: ReactNode }): ReactElemen
           style={{ paddingTop: insets.top + 16 }}
         >
           <View className="flex-row items-center gap-2.5">
-            <Image source={mark} style={{ width: 44, height: 44 }} aria-hidden />
+            <Image source={mark} style={{ width: 44, height: 44 }} accessibilityLabel="" />
             <Text variant="figure" color="onBrand" allowFontScaling={false}>
               {strings.common.appName}
             </Text>

@@ -31,6 +31,7 @@ export function FullScreenModal({
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      aria-label={title}
       animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent

@@ -42,6 +42,7 @@ export function PickerModal<Item extends { id: string; name: string }>({
 
   return (
     <Modal
+      aria-label={title}
       presentationStyle="pageSheet"
       animationType="slide"
       allowSwipeDismissal

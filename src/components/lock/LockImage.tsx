@@ -47,7 +47,14 @@ export function LockImage({ booth }: { booth: WithId<Booth> }): ReactElement {
             {lockImageKey ? strings.lock.customImage : strings.lock.defaultImage}
           </Text>
         </View>
-        {source && <Image source={source} contentFit="cover" style={StyleSheet.absoluteFill} />}
+        {source && (
+          <Image
+            source={source}
+            contentFit="cover"
+            accessibilityLabel=""
+            style={StyleSheet.absoluteFill}
+          />
+        )}
       </ScreenPreview>
       <Text variant="caption" color="secondary" className="text-center">
         {screen ? strings.lock.screenSize(screen.width, screen.height) : strings.lock.unknownScreen}

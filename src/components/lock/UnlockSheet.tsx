@@ -5,9 +5,7 @@ import { View } from 'react-native';
 import { strings } from '../../locales/en';
 import { formatDuration } from '../../locales/formatEvent';
 import { Button } from '../ui/Button';
-import { IconTile } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 
 const UNLOCK_CHOICES = [15, 30, 60, UNLOCK_MAX_MINUTES];
 
@@ -25,14 +23,13 @@ export function UnlockSheet({
   onClose,
 }: UnlockSheetProps): ReactElement {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose}>
-      <IconTile name="lock-open" tone="locked" />
-      <View className="gap-1 pb-2">
-        <Text role="heading" variant="figure">
-          {strings.lock.unlockTitle(boothName)}
-        </Text>
-        <Text color="secondary">{strings.lock.unlockMessage}</Text>
-      </View>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={strings.lock.unlockTitle(boothName)}
+      icon={{ name: 'lock-open', tone: 'locked' }}
+      message={strings.lock.unlockMessage}
+    >
       <View className="flex-row flex-wrap gap-3">
         {UNLOCK_CHOICES.map((minutes) => (
           <View key={minutes} className="min-w-[40%] grow">

@@ -46,6 +46,7 @@ export function MessagePreview({
           <Image
             source={{ uri: imageUri }}
             contentFit="contain"
+            accessibilityLabel=""
             style={{ flex: 1, alignSelf: 'stretch' }}
           />
         )}

@@ -16,11 +16,9 @@ import type { HelpTopic } from '../../services/help/helpTopics';
 import type { WithId } from '../../services/subscription';
 import { GuideLink } from '../help/GuideLink';
 import { Button } from '../ui/Button';
-import { IconTile } from '../ui/Icon';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { StatusLine } from '../ui/StatusLine';
-import { Text } from '../ui/Text';
 
 const text = strings.readiness;
 
@@ -78,15 +76,16 @@ export function FixSheet(props: FixSheetProps): ReactElement {
   const canResend = check === 'schedule' || check === 'template';
 
   return (
-    <Sheet isOpen onClose={onClose}>
-      <IconTile
-        name={isPassed ? 'checkmark-circle' : 'construct'}
-        tone={isPassed ? 'success' : 'warning'}
-      />
-      <Text role="heading" variant="figure">
-        {title}
-      </Text>
-      <Text color="secondary">{getAdvice(props)}</Text>
+    <Sheet
+      isOpen
+      onClose={onClose}
+      title={title}
+      icon={{
+        name: isPassed ? 'checkmark-circle' : 'construct',
+        tone: isPassed ? 'success' : 'warning',
+      }}
+      message={getAdvice(props)}
+    >
       {!isPassed && !isOnline && (
         <Notice
           tone="warning"

@@ -8,7 +8,6 @@ import { ListRow } from '../ui/List';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
 import { Spinner } from '../ui/Spinner';
-import { Text } from '../ui/Text';
 
 function RestoreOutcome({ result }: { result: RestoreResult }): ReactElement {
   const { addedCount, ownedCount, refusals, hasStoreFailed } = result;
@@ -55,10 +54,11 @@ export function RestorePurchases(): ReactElement {
         isDisabled={isOffline || restore.isRunning}
         onPress={() => restore.run(undefined, setResult)}
       />
-      <Sheet isOpen={result !== null || restore.error !== null} onClose={closeOutcome}>
-        <Text role="heading" variant="figure">
-          {strings.shop.restore}
-        </Text>
+      <Sheet
+        isOpen={result !== null || restore.error !== null}
+        onClose={closeOutcome}
+        title={strings.shop.restore}
+      >
         <ErrorNotice error={restore.error} />
         {result && <RestoreOutcome result={result} />}
         <Button variant="secondary" label={strings.shop.done} onPress={closeOutcome} />

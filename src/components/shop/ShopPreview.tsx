@@ -29,7 +29,7 @@ function PreviewImage({ uri }: { uri: string }): ReactElement {
       source={{ uri }}
       recyclingKey={uri}
       transition={FADE_MS}
-      alt=""
+      accessibilityLabel=""
       style={StyleSheet.absoluteFill}
       onError={() => setFailedKey(attemptKey)}
     />

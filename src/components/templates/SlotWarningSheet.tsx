@@ -1,13 +1,10 @@
 import type { Layout } from '@boothline/domain';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { strings } from '../../locales/en';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { IconTile } from '../ui/Icon';
 import { Sheet } from '../ui/Sheet';
-import { Text } from '../ui/Text';
 import { SlotTable } from './SlotTable';
 
 interface SlotWarningSheetProps {
@@ -28,14 +25,13 @@ export function SlotWarningSheet({
 }: SlotWarningSheetProps): ReactElement {
   const text = strings.templateDelivery;
   return (
-    <Sheet isOpen={isOpen} onClose={onClose}>
-      <IconTile name="crop" tone="warning" />
-      <View className="gap-1">
-        <Text role="heading" variant="figure">
-          {text.slotsDifferTitle}
-        </Text>
-        <Text color="secondary">{text.slotsDifferMessage(boothNames.join(', '))}</Text>
-      </View>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={text.slotsDifferTitle}
+      icon={{ name: 'crop', tone: 'warning' }}
+      message={text.slotsDifferMessage(boothNames.join(', '))}
+    >
       <Card>
         <SlotTable layout={layout} />
       </Card>

@@ -1,12 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { strings } from '../../locales/en';
 import { Button } from './Button';
-import { type IconName, IconTile } from './Icon';
+import { type IconName } from './Icon';
 import { ErrorNotice } from './Notice';
 import { Sheet } from './Sheet';
-import { Text } from './Text';
 
 interface ConfirmSheetProps {
   isOpen: boolean;
@@ -39,14 +37,13 @@ export function ConfirmSheet({
   children,
 }: ConfirmSheetProps): ReactElement {
   return (
-    <Sheet isOpen={isOpen} onClose={onClose}>
-      <IconTile name={icon} tone={isDestructive ? 'danger' : 'primary'} />
-      <View className="gap-1 pb-2">
-        <Text role="heading" variant="figure">
-          {title}
-        </Text>
-        <Text color="secondary">{message}</Text>
-      </View>
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={title}
+      icon={{ name: icon, tone: isDestructive ? 'danger' : 'primary' }}
+      message={message}
+    >
       {children}
       <ErrorNotice error={error} />
       <Button

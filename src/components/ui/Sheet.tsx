@@ -4,15 +4,28 @@ import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '../../locales/en';
+import type { Tone } from '../../theme/tones';
+import { type IconName, IconTile } from './Icon';
+import { Text } from './Text';
 
 interface SheetProps {
   isOpen: boolean;
+  title: string;
+  message?: string;
+  icon?: { name: IconName; tone: Tone };
   /** Called for a tap outside the sheet and for Android's back button. */
   onClose(): void;
   children: ReactNode;
 }
 
-export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
+export function Sheet({
+  isOpen,
+  title,
+  message,
+  icon,
+  onClose,
+  children,
+}: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   // The keyboard of the screen behind would cover the sheet's buttons.
   useEffect(() => {
@@ -22,6 +35,7 @@ export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
   return (
     <Modal
       visible={isOpen}
+      aria-label={title}
       transparent
       animationType="fade"
       statusBarTranslucent
@@ -39,6 +53,13 @@ export function Sheet({ isOpen, onClose, children }: SheetProps): ReactElement {
           <View className="shrink overflow-hidden rounded-t-3xl bg-surface">
             <ScrollView bounces={false}>
               <View className="gap-3 px-5 pt-6" style={{ paddingBottom: insets.bottom + 20 }}>
+                {icon && <IconTile {...icon} />}
+                <View className="gap-1 pb-1">
+                  <Text role="heading" variant="figure">
+                    {title}
+                  </Text>
+                  {message ? <Text color="secondary">{message}</Text> : null}
+                </View>
                 {children}
               </View>
             </ScrollView>

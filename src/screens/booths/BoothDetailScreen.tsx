@@ -77,7 +77,7 @@ export function BoothDetailScreen({
       />
     );
     navigation.setOptions({
-      title: name ?? '',
+      title: name ?? strings.booth.title,
       headerRight: canEdit ? renderEditButton : undefined,
     });
   }, [navigation, boothId, name, canEdit]);

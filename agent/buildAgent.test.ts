@@ -148,6 +148,11 @@ describe.runIf(process.platform === 'linux')('the built agent, outside the check
     });
   });
 
+  test("keeps the worker's source in Latin-1, which V8 stores at one byte a character", async () => {
+    const source = await readFile(path.join(outputDirectory, 'worker.js'), 'utf8');
+    expect(source.split('\n').filter((line) => /[\u0100-\uffff]/.test(line))).toEqual([]);
+  });
+
   test('restarts after a crash', async () => {
     const { supervisor, readSetupUrl } = await startAgent(await createTemporaryDirectory());
     const childrenPath = `/proc/${supervisor.pid}/task/${supervisor.pid}/children`;

@@ -20,9 +20,9 @@ const HEMISPHERE_PAIR = new RegExp(`^${ANGLE}([NS])${SEPARATOR}?${ANGLE}([EW])$`
 /** Replaces the typographic signs of maps and encyclopedias, and drops enclosing brackets. */
 function normalizeText(text: string): string {
   return text
-    .replace(/[−–]/g, '-')
-    .replace(/[′’]/g, "'")
-    .replace(/[″”]/g, '"')
+    .replace(/[\u2212\u2013]/g, '-')
+    .replace(/[\u2032\u2019]/g, "'")
+    .replace(/[\u2033\u201d]/g, '"')
     .replace(/[\s\p{Cf}]+/gu, ' ')
     .replace(/^[ (]+|[ )]+$/g, '')
     .toUpperCase();

@@ -9,6 +9,7 @@ import {
   getUnfinishedCommands,
   type MessageSnapshot,
 } from '../database/references';
+import { selectBoothDocuments } from '../database/selectBoothDocuments';
 import type { Dependencies } from '../dependencies';
 
 /** An expired message stays `sent`, so the listener is replaced this often to leave it out. */
@@ -39,8 +40,6 @@ export class WorkListeners {
     signal: AbortSignal,
   ): void {
     const { firestore, clock } = this.dependencies;
-    const isForBooth = (snapshot: CommandSnapshot | MessageSnapshot): boolean =>
-      snapshot.get('boothId') === boothId;
     let work: Partial<Work> = {};
     function updateWork(update: Partial<Work>): void {
       work = { ...work, ...update };
@@ -51,14 +50,20 @@ export class WorkListeners {
     this.commandPool.observeQuery(
       orgId,
       getUnfinishedCommands(firestore, orgId),
-      { onDocuments: (all) => updateWork({ commands: all.filter(isForBooth) }), onError },
+      {
+        onDocuments: (all) => updateWork({ commands: selectBoothDocuments(all, boothId) }),
+        onError,
+      },
       signal,
     );
     const now = clock.now();
     this.messagePool.observeQuery(
       `${orgId}/${Math.floor(now / MESSAGE_LISTENER_WINDOW_MS)}`,
       getSentMessages(firestore, orgId, now),
-      { onDocuments: (all) => updateWork({ messages: all.filter(isForBooth) }), onError },
+      {
+        onDocuments: (all) => updateWork({ messages: selectBoothDocuments(all, boothId) }),
+        onError,
+      },
       signal,
     );
   }

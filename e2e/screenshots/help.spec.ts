@@ -38,7 +38,6 @@ test('guides', async ({ app, page, context, email }) => {
 test('guide links on a booth', async ({ app, page, backend, owner, email }) => {
   const agent = await pairStandInAgent(backend, owner, 'Mirror 1');
   await agent.sendHeartbeat({
-    isDisplayDown: true,
     uploads: {
       waitingCount: 0,
       refusedCount: 1,
@@ -50,6 +49,7 @@ test('guide links on a booth', async ({ app, page, backend, owner, email }) => {
   await captureScreen(page, 'help-link-no-printer');
   await agent.reportPrinter({ error: 'Paper jam', errorCode: 'paperJam' });
   await captureScreen(page, 'help-link-printer-error');
+  await agent.sendHeartbeat({ isDisplayDown: true });
   await app.tapButton(/^Lock & schedule/);
   await captureScreen(page, 'help-link-display-down');
 });

@@ -47,7 +47,8 @@ export const shopStrings = {
     unverifiedTitle: 'Paid, but not in Mine yet',
     unverifiedMessage: 'You won’t be charged again. Finish now, or use Restore purchases later.',
     pendingTitle: 'Waiting for the payment',
-    pendingMessage: 'Once the store approves it, use Restore purchases to add the design.',
+    pendingMessage:
+      'Once the store approves it, use Restore purchases within 3 days, or it may be refunded.',
     added: 'Added to Mine',
     open: 'Open template',
     addAgain: 'Add to Mine',

@@ -26,7 +26,12 @@ function replaceJwsPart({ signedTransaction }, partIndex, change) {
 
 describe.for(['ios', 'android'])('%s', (platform) => {
   test('accepts a transaction that the store signed', async () => {
-    const expected = { transactionId: '1', productId: 'template.a', status: 'purchased' };
+    const expected = {
+      transactionId: '1',
+      productId: 'template.a',
+      status: 'purchased',
+      signedAt: expect.any(Number),
+    };
     expect(await verifyTransaction(signTransaction(platform))).toEqual(expected);
   });
 

@@ -1,11 +1,18 @@
 import type { StoreTransaction } from '@boothline/domain';
 import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 
-import { retryOnConflict } from '../database/conflicts';
+import { requireUnchanged, retryOnConflict } from '../database/conflicts';
 import { getCollection, getServerCollection } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { computeHash } from '../security/secrets';
 import { PurchaseError } from './purchaseError';
+import type { TransactionBinding } from './shopDocuments';
+
+/** The later signature decides, because Apple can reverse a refund. A refund wins a tie. */
+function isStatusChange(existing: TransactionBinding, next: TransactionBinding): boolean {
+  if (existing.isRevoked === next.isRevoked) return false;
+  return next.isRevoked ? next.signedAt >= existing.signedAt : next.signedAt > existing.signedAt;
+}
 
 async function findShopItemId(firestore: Firestore, productId: string): Promise<string> {
   const items = getServerCollection(firestore, 'shopItems');
@@ -25,7 +32,10 @@ export async function recordPurchase(
   expectedItemId?: string,
 ): Promise<void> {
   const { platform } = transaction;
-  const { transactionId, productId, status } = await purchaseVerifier.verify(transaction, orgId);
+  const { transactionId, productId, status, signedAt } = await purchaseVerifier.verify(
+    transaction,
+    orgId,
+  );
   const shopItemId = await findShopItemId(firestore, productId);
   if (expectedItemId !== undefined && shopItemId !== expectedItemId) {
     const message = `The transaction must be for ${expectedItemId}, received ${shopItemId}`;
@@ -36,18 +46,25 @@ export async function recordPurchase(
   const purchaseId = computeHash(`${platform}:${transactionId}`);
   const bindingRef = getServerCollection(firestore, 'storeTransactions').doc(purchaseId);
   const binding = await retryOnConflict(async () => {
-    const existing = (await bindingRef.get()).data();
-    const next = { orgId, ...existing, isRevoked: existing?.isRevoked || status === 'revoked' };
-    if (existing?.isRevoked === next.isRevoked) return next;
+    const snapshot = await bindingRef.get();
+    const existing = snapshot.data();
+    const next = { orgId: existing?.orgId ?? orgId, isRevoked: status === 'revoked', signedAt };
+    if (existing && !isStatusChange(existing, next)) return existing;
 
-    // The revocation is kept, so that the transaction as signed before the refund is refused too.
     const batch = firestore.batch();
     const purchaseRef = getCollection(firestore, next.orgId, 'purchases').doc(purchaseId);
-    if (existing) batch.update(bindingRef, next).delete(purchaseRef);
+    if (existing) batch.update(bindingRef, next, requireUnchanged(snapshot));
     else batch.create(bindingRef, next);
-    if (!next.isRevoked) {
+    if (next.isRevoked) {
+      batch.delete(purchaseRef);
+    } else {
       const verifiedAt = Timestamp.fromMillis(clock.now());
-      const purchase = { orgId, shopItemId, storeTransactionId: transactionId, platform };
+      const purchase = {
+        orgId: next.orgId,
+        shopItemId,
+        storeTransactionId: transactionId,
+        platform,
+      };
       batch.create(purchaseRef, { ...purchase, verifiedAt });
     }
     await batch.commit();

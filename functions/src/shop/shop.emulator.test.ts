@@ -180,6 +180,20 @@ test('a refund removes the Purchase, and the earlier transaction no longer resto
   expect(await countDocuments(owner)).toEqual({ purchases: 0, templates: 0 });
 });
 
+test('a transaction signed after its refund is accepted again', async () => {
+  const owner = await host.signIn();
+  const id = randomUUID();
+  const refunded = createTransaction({
+    id,
+    fields: { revocationDate: 1, signedDate: Date.now() - 1000 },
+  });
+
+  const transactions = [refunded, createTransaction({ id }), refunded];
+  const result = await owner.call('restorePurchases', { transactions });
+
+  expect(result).toEqual({ addedCount: 1, ownedCount: 1, refusals: ['purchaseRevoked'] });
+});
+
 test('a deleted organization’s transaction can be restored into another', async () => {
   const transaction = createTransaction();
   const owner = await host.signIn();

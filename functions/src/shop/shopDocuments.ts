@@ -4,6 +4,8 @@ import type { Layout, ShopItem } from '@boothline/domain';
 export interface TransactionBinding {
   orgId: string;
   isRevoked: boolean;
+  /** Of the transaction that last changed `isRevoked`. */
+  signedAt: number;
 }
 
 export interface ShopDocuments {

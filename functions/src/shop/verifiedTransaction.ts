@@ -7,6 +7,8 @@ export interface VerifiedTransaction {
   transactionId: string;
   productId: string;
   status: 'purchased' | 'pending' | 'revoked';
+  /** Orders the copies of one transaction. 0 on Google Play, where a refund is final. */
+  signedAt: number;
 }
 
 /** Parses the JSON that a store has signed. */

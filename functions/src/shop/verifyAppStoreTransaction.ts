@@ -79,7 +79,10 @@ export async function verifyAppStoreTransaction(
     productId: z.string().min(1),
     revocationDate: z.number().optional(),
   });
-  const { originalTransactionId, productId, revocationDate } = parsePayload(payloadSchema, json);
+  const { originalTransactionId, productId, revocationDate, signedDate } = parsePayload(
+    payloadSchema,
+    json,
+  );
   const status = revocationDate === undefined ? 'purchased' : 'revoked';
-  return { transactionId: originalTransactionId, productId, status };
+  return { transactionId: originalTransactionId, productId, status, signedAt: signedDate };
 }

@@ -35,5 +35,10 @@ export function verifyPlayPurchase(
     purchaseState: z.int(),
   });
   const { purchaseToken, productId, purchaseState } = parsePayload(payloadSchema, purchaseData);
-  return { transactionId: purchaseToken, productId, status: STATUSES[purchaseState] ?? 'pending' };
+  return {
+    transactionId: purchaseToken,
+    productId,
+    status: STATUSES[purchaseState] ?? 'pending',
+    signedAt: 0,
+  };
 }

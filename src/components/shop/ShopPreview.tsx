@@ -5,18 +5,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsLive } from '../../hooks/useConnection';
 import { useIsDarkTheme } from '../../theme/usePalette';
-import { PRINT_SHADOW } from '../templates/PrintPreview';
+import { PrintBackdrop } from '../templates/PrintPreview';
 import { Icon } from '../ui/Icon';
 
 const FADE_MS = 120;
-const STRIP_GAP = 8;
 
 interface ShopPreviewProps {
   item: ShopItem;
   /** The size of the backdrop, in points. */
   width: number;
   height: number;
-  padding: number;
+  padding?: number;
 }
 
 function PreviewImage({ uri }: { uri: string }): ReactElement {
@@ -37,31 +36,19 @@ function PreviewImage({ uri }: { uri: string }): ReactElement {
 }
 
 /** A print on a tinted backdrop, or a strip twice. Its container carries the label. */
-export function ShopPreview({ item, width, height, padding }: ShopPreviewProps): ReactElement {
+export function ShopPreview({ item, ...props }: ShopPreviewProps): ReactElement {
   const { format } = getStandardSlotLayout(item.slotLayoutId);
   const aspectRatio = CANVAS_DIMENSIONS[format].width / CANVAS_DIMENSIONS[format].height;
-  const backgroundColor = item.accentColor + (useIsDarkTheme() ? '38' : '24');
-  const printCount = format === '2x6' ? 2 : 1;
-  const printWidth = Math.min(
-    (width - 2 * padding - (printCount - 1) * STRIP_GAP) / printCount,
-    (height - 2 * padding) * aspectRatio,
-  );
   return (
-    <View
-      aria-hidden
-      pointerEvents="none"
-      className="flex-row items-center justify-center"
-      style={{ width, height, gap: STRIP_GAP, backgroundColor }}
-    >
-      {Array.from({ length: printCount }, (_, index) => (
-        <View
-          key={index}
-          className="items-center justify-center bg-muted"
-          style={[PRINT_SHADOW, { width: Math.floor(printWidth), aspectRatio }]}
-        >
+    <PrintBackdrop
+      {...props}
+      format={format}
+      backgroundColor={item.accentColor + (useIsDarkTheme() ? '38' : '24')}
+      renderPrint={(width) => (
+        <View className="items-center justify-center bg-muted" style={{ width, aspectRatio }}>
           <PreviewImage uri={item.previewUrl} />
         </View>
-      ))}
-    </View>
+      )}
+    />
   );
 }

@@ -1,4 +1,9 @@
-import { CANVAS_DIMENSIONS, getContrastRatio, type Layout } from '@boothline/domain';
+import {
+  CANVAS_DIMENSIONS,
+  getContrastRatio,
+  type Layout,
+  type TemplateFormat,
+} from '@boothline/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -28,17 +33,24 @@ function getBackdropColor({ background, layers }: Layout, isDarkTheme: boolean):
   return `${color}1c`;
 }
 
+interface PrintBackdropProps extends Omit<PrintPreviewProps, 'layout'> {
+  format: TemplateFormat;
+  backgroundColor: string;
+  renderPrint(printWidth: number): ReactElement;
+}
+
 /** A print lying on a tinted backdrop. It is decorative: its container carries the label. */
-export function PrintPreview({
-  layout,
+export function PrintBackdrop({
+  format,
+  backgroundColor,
+  renderPrint,
   width,
   height,
   padding = 14,
   isTwoUp = true,
-}: PrintPreviewProps): ReactElement {
-  const canvas = CANVAS_DIMENSIONS[layout.format];
-  const backgroundColor = getBackdropColor(layout, useIsDarkTheme());
-  const printCount = isTwoUp && layout.format === '2x6' ? 2 : 1;
+}: PrintBackdropProps): ReactElement {
+  const canvas = CANVAS_DIMENSIONS[format];
+  const printCount = isTwoUp && format === '2x6' ? 2 : 1;
   const printWidth = Math.min(
     (width - 2 * padding - (printCount - 1) * STRIP_GAP) / printCount,
     ((height - 2 * padding) * canvas.width) / canvas.height,
@@ -52,9 +64,20 @@ export function PrintPreview({
     >
       {Array.from({ length: printCount }, (_, index) => (
         <View key={index} style={PRINT_SHADOW}>
-          <LayoutDrawing layout={layout} width={Math.floor(printWidth)} />
+          {renderPrint(Math.floor(printWidth))}
         </View>
       ))}
     </View>
+  );
+}
+
+export function PrintPreview({ layout, ...props }: PrintPreviewProps): ReactElement {
+  return (
+    <PrintBackdrop
+      {...props}
+      format={layout.format}
+      backgroundColor={getBackdropColor(layout, useIsDarkTheme())}
+      renderPrint={(width) => <LayoutDrawing layout={layout} width={width} />}
+    />
   );
 }

@@ -1,4 +1,4 @@
-import type { Layout } from '@boothline/domain';
+import type { Dimensions, Layout } from '@boothline/domain';
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -13,9 +13,10 @@ import { PrintPreview } from './PrintPreview';
 const PREVIEW_HEIGHT_RATIO = 1.28;
 const SKELETON_CARD_COUNT = 4;
 
-interface TemplateCardProps {
+interface PrintCardProps {
   name: string;
-  layout: Layout;
+  caption: string;
+  renderPreview(size: Dimensions): ReactElement;
   /** Drawn beside the size, such as a price. */
   accessory?: ReactNode;
   /** Drawn over the preview's corner. */
@@ -24,13 +25,14 @@ interface TemplateCardProps {
 }
 
 /** One cell of a `TemplateGrid`. */
-export function TemplateCard({
+export function PrintCard({
   name,
-  layout,
+  caption,
+  renderPreview,
   accessory,
   badge,
   onPress,
-}: TemplateCardProps): ReactElement {
+}: PrintCardProps): ReactElement {
   const width = useColumnWidth(2);
   return (
     <Pressable
@@ -39,20 +41,34 @@ export function TemplateCard({
       className={`${CARD_CLASS_NAME} grow overflow-hidden active:opacity-70`}
       style={{ width }}
     >
-      <PrintPreview layout={layout} width={width - 2} height={width * PREVIEW_HEIGHT_RATIO} />
+      {renderPreview({ width: width - 2, height: width * PREVIEW_HEIGHT_RATIO })}
       <View className="px-3 pb-2 pt-2.5">
         <Text variant="bodyStrong" numberOfLines={1}>
           {name}
         </Text>
         <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-x-1">
           <Text variant="caption" color="secondary">
-            {strings.templates.formats[layout.format]}
+            {caption}
           </Text>
           {accessory}
         </View>
       </View>
       <View className="absolute left-2 top-2">{badge}</View>
     </Pressable>
+  );
+}
+
+interface TemplateCardProps extends Omit<PrintCardProps, 'caption' | 'renderPreview'> {
+  layout: Layout;
+}
+
+export function TemplateCard({ layout, ...props }: TemplateCardProps): ReactElement {
+  return (
+    <PrintCard
+      {...props}
+      caption={strings.templates.formats[layout.format]}
+      renderPreview={(size) => <PrintPreview layout={layout} {...size} />}
+    />
   );
 }
 

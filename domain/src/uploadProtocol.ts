@@ -81,4 +81,3 @@ export const uploadResponseSchema = z.discriminatedUnion('status', [
 export type UploadResponse = z.infer<typeof uploadResponseSchema>;
 
 export const uploadCompletionRequestSchema = z.object({ uploadId: documentIdSchema });
-export type UploadCompletionRequest = z.infer<typeof uploadCompletionRequestSchema>;

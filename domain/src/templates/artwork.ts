@@ -67,4 +67,3 @@ export const artworkSchema = z.object({
   height: z.number().min(10).max(PATH_MAX_COORDINATE),
   paths: z.array(artworkPathSchema).min(1).max(ARTWORK_MAX_PATH_COUNT),
 });
-export type Artwork = z.infer<typeof artworkSchema>;

@@ -17,8 +17,6 @@ export type RecorderState =
   | { phase: 'countdown' | 'recording'; kind: ClipKind; capture: Capture; startedAt: number }
   | { phase: 'review' | 'saving' | 'saveFailed'; kind: ClipKind; clip: RecordedClip };
 
-export type RecorderPhase = RecorderState['phase'];
-
 export interface RecorderSnapshot {
   state: RecorderState;
   /** The time since `state` began. */

@@ -34,7 +34,7 @@ export function EventTemplate({ event, now }: { event: Event; now: number }): Re
           onPress={() => navigation.navigate('TemplateDetail', { templateId: item.id })}
         />
       </ListGroup>
-      {now < event.endsAt && <EventSlotWarning layout={layout} boothIds={event.boothIds} />}
+      {now < event.startsAt && <EventSlotWarning layout={layout} boothIds={event.boothIds} />}
     </>
   );
 }

@@ -20,6 +20,8 @@ export function TemplateField({
   onChange,
 }: TemplateFieldProps): ReactElement {
   const [isPicking, setIsPicking] = useState(false);
+  // An event in progress may be using a template that was sent by hand, until another is chosen.
+  const [initialId] = useState(templateId);
   const template = useTemplate(templateId).item?.saved;
   const text = strings.templates;
   const openPicker = (): void => setIsPicking(true);
@@ -42,7 +44,9 @@ export function TemplateField({
           <ListRow icon="close" title={text.eventNone} onPress={() => onChange(null)} />
         )}
       </ListGroup>
-      {template && <EventSlotWarning layout={template.layout} boothIds={boothIds} />}
+      {template && templateId !== initialId && (
+        <EventSlotWarning layout={template.layout} boothIds={boothIds} />
+      )}
       {isPicking && (
         <TemplatePicker
           selectedId={templateId}

@@ -1,6 +1,7 @@
 import {
   getSlotArrangement,
   getStandardSlotLayout,
+  HOUR_MS,
   SEND_TEMPLATE_MAX_BOOTH_COUNT,
 } from '@boothline/domain';
 import { screen } from '@testing-library/react-native';
@@ -140,20 +141,29 @@ test('shows the positions to enter before it sends other slots', async () => {
   expect(screen.getByText('Queued')).toBeOnTheScreen();
 });
 
-test('shows the positions to enter for an event whose template has other slots', async () => {
-  await renderApp({
-    templates: [template],
-    booths: [createBoothWith(getStandardSlotLayout('strip4'))],
-    events: [createEvent({ templateId: template.id })],
+describe('an event whose template has other slots than its booth', () => {
+  async function openEvent(fields) {
+    const booths = [createBoothWith(getStandardSlotLayout('strip4'))];
+    await renderApp({ templates: [template], booths, events: [createEvent(fields)] });
+    await openTab('Calendar');
+    await pressButton(/Garden Wedding/);
+    await chooseOption('Details');
+  }
+
+  test('shows the positions to enter until it starts', async () => {
+    await openEvent({ templateId: template.id, startsAt: Date.now() + HOUR_MS });
+
+    expect(screen.getByText(/booth software on Mirror 1/)).toBeOnTheScreen();
   });
-  await openTab('Calendar');
-  await pressButton(/Garden Wedding/);
-  await chooseOption('Details');
-  expect(screen.getByText(/booth software on Mirror 1/)).toBeOnTheScreen();
 
-  await pressButton('Edit');
+  test('shows them in its form when the template is chosen', async () => {
+    await openEvent({ templateId: null });
+    await pressButton('Edit');
+    await pressButton(/^Choose a template/);
+    await pressButton(/^Garden strip/);
 
-  expect(screen.getByLabelText('Photo 2, X 48, Y 480, Width 504, Height 396')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Photo 2, X 48, Y 480, Width 504, Height 396')).toBeOnTheScreen();
+  });
 });
 
 test('lists every delivery of the largest send', async () => {

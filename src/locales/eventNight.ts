@@ -30,6 +30,7 @@ export const eventNightStrings = {
       passed: 'Template delivered',
       failed: 'Template not delivered',
       none: 'No template to deliver',
+      kept: (name: string): string => `No template chosen, so the booth keeps “${name}”`,
     },
     printerHealthy: 'Printer healthy',
     prints: (remaining: string, expected: string): string =>

@@ -30,8 +30,11 @@ export function formatCheck(check: ReadinessCheck, facts: CheckFacts): string {
   switch (check) {
     case 'schedule':
       return text.schedule[result];
-    case 'template':
-      return event.templateId === null ? text.template.none : text.template[result];
+    case 'template': {
+      if (event.templateId !== null) return text.template[result];
+      const currentName = booth.templates?.current?.name;
+      return currentName === undefined ? text.template.none : text.template.kept(currentName);
+    }
     case 'printer':
       return printer?.error ?? text.printerHealthy;
     case 'prints': {

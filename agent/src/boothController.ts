@@ -35,6 +35,7 @@ type BoothDependencies = Pick<
 /** Derives the booth's state from its software, its lock and its commands, and emits its changes. */
 export class BoothController extends ChangeEmitter {
   private isPoweringOff = false;
+  private isStopping = false;
   private wasRunning = false;
   private readonly recovery: CrashRecovery;
   private readonly unsubscribe: () => void;
@@ -74,14 +75,15 @@ export class BoothController extends ChangeEmitter {
   async stopSoftware(): Promise<void> {
     // Set first, so that the state goes from `running` to `stopped` without passing `idle`.
     this.setStopped(true);
+    // `stop` can discover an earlier crash, and a relaunch that is queued behind it would run.
+    this.isStopping = true;
     this.recovery.cancel();
     try {
       await this.dependencies.software.stop();
       // A relaunch that was in progress has cleared the flag.
       this.setStopped(true);
     } finally {
-      // The software may have crashed just before it was asked to close.
-      this.recovery.cancel();
+      this.isStopping = false;
       this.followSoftware();
     }
   }
@@ -117,11 +119,12 @@ export class BoothController extends ChangeEmitter {
 
   private followSoftware(): void {
     const isRunning = this.dependencies.software.isRunning();
+    const isExitExpected = this.isStopping || this.isPoweringOff;
     if (isRunning) {
       this.recovery.cancel();
       this.setStopped(false);
       if (this.hasSoftwareCrashed()) this.saveRecord({ hasCrashed: false });
-    } else if (this.wasRunning && !this.isPoweringOff && this.isLastExitCrash()) {
+    } else if (this.wasRunning && !isExitExpected && this.isLastExitCrash()) {
       void this.recovery.recoverSoftware();
     }
     this.wasRunning = isRunning;

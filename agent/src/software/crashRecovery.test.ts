@@ -3,6 +3,7 @@ import { expect, test, vi } from 'vitest';
 
 import { createConfiguredBooth } from '../testing/configuredBooth';
 import { advanceTime } from '../testing/testBooth';
+import { sleep } from '../time/sleep';
 import type { SoftwareExit } from './boothSoftware';
 import { MAX_RELAUNCH_COUNT, RELAUNCH_DELAY_MS, RELAUNCH_WINDOW_MS } from './crashRecovery';
 
@@ -70,6 +71,17 @@ test.each(['stop', 'restart', 'shutdown'])('%s cancels a pending relaunch', asyn
   await booth.sendCommand('c1', type);
   await advanceTime(2 * RELAUNCH_DELAY_MS);
   expect(booth.software.isRunning()).toBe(false);
+});
+
+test('a slow Stop that finds the software already crashed relaunches nothing', async () => {
+  const booth = await createRunningBooth();
+  vi.spyOn(booth.software, 'stop').mockImplementation(async () => {
+    booth.software.setRunning(false, 'crash');
+    await sleep(2 * RELAUNCH_DELAY_MS);
+  });
+  await booth.sendCommand('c1', 'stop');
+  await advanceTime(4 * RELAUNCH_DELAY_MS);
+  expect(booth.getState()).toBe('stopped');
 });
 
 test('waits for a locked booth to unlock', async () => {

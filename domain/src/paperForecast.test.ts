@@ -92,6 +92,25 @@ test.each([
   });
 });
 
+test('a sudden fall to 0 prints is not a new roll', () => {
+  const printer = { ...PRINTER, remainingPrints: 0 };
+  const update = updatePrintHistory(createHistory(20, 2, 60), PRINTER, printer, 21 * MINUTE_MS);
+  expect(update.isNewRoll).toBe(false);
+});
+
+const NO_PRINTER = { ...PRINTER, model: '', remainingPrints: null, totalPrints: 5 };
+
+test.each([
+  ['disappears', PRINTER, NO_PRINTER],
+  ['reappears', NO_PRINTER, PRINTER],
+])('a printer that %s keeps its history', (_, previous, printer) => {
+  const history = createHistory(20, 2, 200);
+  expect(updatePrintHistory(history, previous, printer, HOUR_MS)).toEqual({
+    history,
+    isNewRoll: false,
+  });
+});
+
 /** Mostly printing, with duplicates, gaps, clock steps, refills, counter resets and failed reads. */
 const stepArbitrary = fc.record({
   delayMs: fc.oneof(

@@ -23,7 +23,8 @@ export interface PrintHistoryUpdate {
 }
 
 function isPrinterSwap(previous: PrinterReport | undefined, printer: PrinterReport): boolean {
-  if (!previous) return false;
+  // A booth that finds no printer reports an empty `model`, with the agent's own `totalPrints`.
+  if (!previous?.model || !printer.model) return false;
   const isCountReset = (printer.totalPrints ?? Infinity) < (previous.totalPrints ?? 0);
   return (
     isCountReset ||
@@ -35,7 +36,8 @@ function isPrinterSwap(previous: PrinterReport | undefined, printer: PrinterRepo
 function isRollChange(last: PrintSample, { time, remainingPrints }: PrintSample): boolean {
   const usedPrints = last.remainingPrints - remainingPrints;
   const maxPrints = MAX_JOB_PRINTS + Math.max(0, time - last.time) / MIN_PRINT_DURATION_MS;
-  return usedPrints < -MAX_REWIND_PRINTS || usedPrints > maxPrints;
+  // A printer whose paper or ribbon ends early reports 0 at once, on the same roll.
+  return usedPrints < -MAX_REWIND_PRINTS || (usedPrints > maxPrints && remainingPrints > 0);
 }
 
 function appendSample(history: PrintSample[], sample: PrintSample): PrintSample[] {

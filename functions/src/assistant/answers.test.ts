@@ -51,6 +51,9 @@ describe('findRuleAnswer', () => {
     ['How much paper does MIRROR 1 have left?', ['low']],
     ['What events are on today?', ['fine']],
     ['what’s on tomorrow', ['jammed']],
+    ['Which booths at tonight’s event are low on paper?', ['low']],
+    ['Is Glam jammed or offline at the event now?', ['jammed']],
+    ['What is the status of today’s events?', ['fine']],
   ])('"%s" links the booths %j', (question, boothIds) => {
     const answer = findRuleAnswer(question, FLEET);
 

@@ -143,6 +143,18 @@ test('a failure stores nothing, and its retry reaches the model once more', asyn
   expect(requests).toHaveLength(2);
 });
 
+test('stores nothing for a member who is removed while the model answers', async () => {
+  const { host, owner } = await startModelHost(async (response) => {
+    await owner.call('removeMember', { userId: staff.userId });
+    response.end(createCompletionBody('Answer'));
+  });
+  const staff = await signInStaff(host, owner);
+
+  await expect(askQuestion(staff, 'PIN?')).rejects.toMatchObject(matchCallableError('notMember'));
+
+  expect((await host.firestore.collection(getChatMessagesPath(staff.userId)).get()).size).toBe(0);
+});
+
 test('the model receives no PIN, token, link or customer detail', async () => {
   const { host, owner, requests } = await startModelHost((response) =>
     response.end(createCompletionBody('Answer')),

@@ -66,6 +66,8 @@ export async function askAssistant(
     (await assistant
       .answerQuestion({ question: text, history, fleet })
       .catch(rethrowAsUnavailable));
+  // A removal during a model's answer has deleted the chat, which this write would recreate.
+  if (answer.origin === 'model') await requireMember(firestore, caller);
 
   // `createdAt` orders the chat, so it increases even if the clock does not.
   const time = Math.max(clock.now(), (history.at(-1)?.createdAt.toMillis() ?? 0) + 1);

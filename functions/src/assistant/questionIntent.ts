@@ -60,7 +60,10 @@ export function findNamedBooths(
 export function classifyQuestion(maskedText: string): Intent | null {
   if (COMMAND_PATTERN.test(maskedText) && COMMAND_OBJECT_PATTERN.test(maskedText)) return 'command';
   if (INSTRUCTION_PATTERN.test(maskedText)) return null;
-  if (EVENT_PATTERN.test(maskedText)) {
+  const topic = TOPIC_PATTERNS.find(([, pattern]) => pattern.test(maskedText))?.[0] ?? null;
+  // A question about a problem at an event is not a request for the list of events.
+  const isAboutProblem = topic !== null && topic !== 'overview';
+  if (!isAboutProblem && EVENT_PATTERN.test(maskedText)) {
     if (/\btomorrows?\b/.test(maskedText)) return 'tomorrow';
     if (/\b(todays?|tonights?|now|this evening)\b/.test(maskedText)) return 'today';
   }
@@ -68,8 +71,7 @@ export function classifyQuestion(maskedText: string): Intent | null {
     return STATUS_PATTERN.test(maskedText) ? 'namedBooths' : null;
   }
   if (/^(hows|how is|how are) (my|the|our) (fleet|booths)\b/.test(maskedText)) return 'overview';
-  if (!LIST_PATTERN.test(maskedText)) return null;
-  return TOPIC_PATTERNS.find(([, pattern]) => pattern.test(maskedText))?.[0] ?? null;
+  return LIST_PATTERN.test(maskedText) ? topic : null;
 }
 
 /** Replaces each booth's name with "booth", since the guides contain no such name. */

@@ -81,9 +81,10 @@ async function redeemPairingCode(
     );
     await clearOfflineAlerts(batch, refs, booth.data(), now);
     await cancelUnfinishedCommands(batch, refs, now);
-    // The status of an earlier refresh describes the previous PC.
+    // An earlier refresh describes the previous PC. `configReceivedAt` outlasts its retention.
     const refreshes = await refs.commands.where('type', '==', 'lockRefresh').limit(1).get();
-    if (!refreshes.empty) queueLockRefresh(firestore, batch, pairingCode);
+    if (!refreshes.empty || booth.get('configReceivedAt'))
+      queueLockRefresh(firestore, batch, pairingCode);
   } else {
     if (await isBoothLimitReached(firestore, orgId)) {
       throw new AgentError('boothLimitReached', BOOTH_LIMIT_MESSAGE);

@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 
 import { test } from '../../../dev/testing/serverTest';
 import { pairTestAgent } from '../../../dev/testing/testAgent';
+import { HISTORY_RETENTION_MS } from '../retention/deleteOldDocuments';
 
 const pollCommandIds = async (agent, fields = {}) =>
   (await agent.poll(fields)).body.commands.map(({ id }) => id);
@@ -82,6 +83,21 @@ test('the schedule leaves each booth its newest', async ({ agent, host, owner })
 
 test('a moved counter baseline queues one', async ({ agent }) => {
   await agent.reportPrinter({ totalPrints: 500 }, { totalPrints: 501 }, { totalPrints: 3 });
+
+  expect(await listStatuses(agent)).toEqual(['pending']);
+});
+
+test('pairing again queues one after the retention of the last', async ({
+  agent,
+  clock,
+  host,
+  owner,
+}) => {
+  await agent.sendResult(await agent.receiveCommand('lockRefresh'));
+  clock.advance(HISTORY_RETENTION_MS);
+  await host.runSchedules();
+
+  await pairTestAgent(host, owner, { boothId: agent.boothId });
 
   expect(await listStatuses(agent)).toEqual(['pending']);
 });

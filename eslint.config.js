@@ -49,6 +49,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**/*.tsx'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal",
+          message: 'React Native accepts a string child only inside <Text>.',
+        },
+      ],
+    },
+  },
+  {
     files: ['agent/**', 'benchmarks/**', 'dev/**', 'e2e/**', 'functions/**', 'scripts/**'],
     ignores: ['dev/app/**'],
     // These rules concern React and Metro, which Node programs do not use.

@@ -35,7 +35,6 @@ export function RefusedUploads({ boothId }: { boothId: string }): ReactElement |
   );
   return (
     <>
-      {' '}
       <Notice
         tone="warning"
         icon="cloud-upload"

@@ -67,7 +67,9 @@ test('a PIN set in the app shuts the booth down with no network', async ({
   await app.getField('New shutdown PIN').fill('0420');
   await app.tapButton('Save');
 
-  await display.getByRole('button', { name: 'Shut down' }).click();
+  const shutdownButton = display.getByRole('button', { name: 'Shut down' });
+  await expect(shutdownButton).toBeInViewport({ ratio: 1 });
+  await shutdownButton.click();
   displayBooth.booth.setNetworkConnected(false);
   await expect(display.getByRole('group', { name: 'PIN' })).toBeVisible();
   await display.keyboard.type('0420\n');

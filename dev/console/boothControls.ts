@@ -28,6 +28,7 @@ export const boothControlsSchema = z
 export type BoothControls = z.infer<typeof boothControlsSchema>;
 
 function applyLevels(printer: PrinterReport, controls: BoothControls): PrinterReport {
+  if (controls.paperPct === undefined && controls.ribbonPct === undefined) return printer;
   const { paperPct = printer.paperPct, ribbonPct = printer.ribbonPct } = controls;
   const remainingPrints =
     paperPct === null || ribbonPct === null

@@ -131,3 +131,11 @@ it('runs a guest session only on a booth with power', async () => {
   await patchBooth({ isPoweredOn: false });
   expect((await runGuestSession()).status).toBe(404);
 });
+
+it('uses one print for a guest session, unless the printer has an error', async () => {
+  await sendRequest('POST', `booths/${boothId}/guest-sessions`, {});
+  await patchBooth({ errorCode: 'paperJam' });
+  await sendRequest('POST', `booths/${boothId}/guest-sessions`, {});
+
+  expect(fleet.listBooths()).toMatchObject([{ printer: { totalPrints: 1, remainingPrints: 399 } }]);
+});

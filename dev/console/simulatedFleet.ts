@@ -9,6 +9,7 @@ import {
   type SimulatedBoothOptions,
   type SimulatedBoothSnapshot,
 } from '../booths/simulatedBooth';
+import { applyPrint } from '../seed/demoBooths';
 import { applyControls, type BoothControls } from './boothControls';
 
 export type BoothSetup = Pick<
@@ -123,7 +124,11 @@ export async function openSimulatedFleet(
 
     async runGuestSession(boothId) {
       const booth = findEntry(boothId)?.booth;
-      return booth?.getSnapshot().isPoweredOn ? booth.runGuestSession() : null;
+      if (!booth?.getSnapshot().isPoweredOn) return null;
+      const { printer } = booth.getSnapshot();
+      const canPrint = printer !== null && printer.error === null && printer.remainingPrints !== 0;
+      if (canPrint) booth.setPrinter(applyPrint(printer));
+      return booth.runGuestSession({ copies: canPrint ? 1 : 0 });
     },
 
     async stop() {

@@ -25,6 +25,25 @@ export function getRemainingPrints(model: PrinterModel, levelPct: number): numbe
   return Math.round((PRINTER_MODELS[model].rollCapacity * levelPct) / 100);
 }
 
+/** Returns `printer` after one more print. Unknown figures stay unknown. */
+export function applyPrint(printer: PrinterReport): PrinterReport {
+  const totalPrints = printer.totalPrints === null ? null : printer.totalPrints + 1;
+  if (printer.remainingPrints === null) return { ...printer, totalPrints };
+  const { rollCapacity } = PRINTER_MODELS[printer.model as PrinterModel];
+  const remainingPrints = printer.remainingPrints - 1;
+  const getLevelPct = (prints: number): number => Math.round((100 * prints) / rollCapacity);
+  const usedPct = getLevelPct(printer.remainingPrints) - getLevelPct(remainingPrints);
+  const reduceLevel = (levelPct: number | null): number | null =>
+    levelPct === null ? null : Math.max(0, levelPct - usedPct);
+  return {
+    ...printer,
+    totalPrints,
+    remainingPrints,
+    paperPct: reduceLevel(printer.paperPct),
+    ribbonPct: reduceLevel(printer.ribbonPct),
+  };
+}
+
 /** Dye-sublimation media is a matched roll and ribbon, so both are at `levelPct`. */
 export function createPrinterReport(
   model: PrinterModel,

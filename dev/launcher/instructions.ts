@@ -1,9 +1,11 @@
+import { FUNCTIONS_PATH } from '../backend/functionsRuntime';
 import { LOOPBACK_HOST } from '../backend/loopbackEnvironment';
 import { DEMO_OWNER_EMAIL } from '../seed/seedDemoCompany';
 import { DEMO_STAFF_EMAIL } from '../seed/seedStaffMember';
 import { AUTH_PORT, EXPO_PORT, FIRESTORE_PORT, HOST_PORT } from './ports';
 
 const HOST_URL = `http://${LOOPBACK_HOST}:${HOST_PORT}`;
+const AGENT_PATH = `${FUNCTIONS_PATH}/handleAgentRequest`;
 
 export const BACKEND_INSTRUCTIONS = `
 The Boothline backend is ready. Ctrl-C stops it and saves its data.
@@ -12,6 +14,7 @@ The Boothline backend is ready. Ctrl-C stops it and saves its data.
   Auth       ${LOOPBACK_HOST}:${AUTH_PORT}
   Firestore  ${LOOPBACK_HOST}:${FIRESTORE_PORT}
   Console    ${HOST_URL}/dev/
+  Agent      ${HOST_URL}${AGENT_PATH}
 `;
 
 export function getAppInstructions(lanAddress: string | undefined): string {
@@ -25,5 +28,6 @@ Boothline is ready. Ctrl-C stops it and saves its data.
   Phone    ${phoneInstruction}
   Sign in  ${DEMO_OWNER_EMAIL} or ${DEMO_STAFF_EMAIL}. The code appears here.
   Console  ${HOST_URL}/dev/ shows mail and controls the simulated booths.
+  Agent    A real booth's server address is http://${lanAddress ?? LOOPBACK_HOST}:${HOST_PORT}${AGENT_PATH}
 `;
 }

@@ -8,6 +8,7 @@ export const SIGN_IN_CODE_TTL_MS = 10 * MINUTE_MS;
 export const SIGN_IN_CODE_MAX_ATTEMPTS = 5;
 export const EMAIL_MAX_LENGTH = 254;
 export const ORGANIZATION_NAME_MAX_LENGTH = 60;
+export const DEFAULT_ORGANIZATION_NAME = 'My company';
 /** What the user types to confirm a deletion request. */
 export const DELETION_CONFIRMATION = 'DELETE';
 

@@ -1,5 +1,6 @@
 import {
   type AccountErrorCode,
+  DEFAULT_ORGANIZATION_NAME,
   DELETION_CONFIRMATION,
   MAX_PASSKEYS_PER_USER,
   MAX_TEAM_SIZE,
@@ -37,7 +38,7 @@ export const accountStrings = {
     personalGroup: 'You',
     companyName: 'Company name',
     companyNameInvalid: `Enter a name of up to ${ORGANIZATION_NAME_MAX_LENGTH} characters.`,
-    companyNameHint: 'Your team sees this name, and so does everyone you invite.',
+    companyNameHint: 'Your team sees this name. It’s also on invitations and shared albums.',
     staffAccess: 'Your access',
     staffAccessDetail:
       'You can see the fleet and send commands, messages and templates. The owner manages the rest.',
@@ -51,6 +52,8 @@ export const accountStrings = {
   team: {
     title: 'Team',
     size: (count: number): string => (count === 1 ? 'Just you' : `${count} people`),
+    nameCompany: 'Name your company first',
+    nameCompanyDetail: `Until you do, invitations come from “${DEFAULT_ORGANIZATION_NAME}”`,
     inviteTitle: 'Invite staff',
     inviteHint:
       'Staff see your fleet, get alerts and send commands. They can’t change settings or buy anything.',

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CallableRequest, CallableResponse } from '@boothline/domain';
+import {
+  type CallableRequest,
+  type CallableResponse,
+  DEFAULT_ORGANIZATION_NAME,
+} from '@boothline/domain';
 import { FieldValue, Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 
 import { requireUnchanged, retryOnConflict } from '../database/conflicts';
@@ -9,8 +13,6 @@ import type { Dependencies } from '../dependencies';
 import type { Caller } from '../requests/defineCallable';
 import { requireUserId } from './membership';
 import { requireActiveUser } from './users';
-
-export const DEFAULT_ORGANIZATION_NAME = 'My company';
 
 /** Adds a new organization and its owner's Member to `batch`. Returns the organization's ID. */
 export function addOrganization(

@@ -1,11 +1,11 @@
 import {
   type AlbumSummary,
+  DEFAULT_ORGANIZATION_NAME,
   EVENT_MARGIN_MS,
   getShareStatus,
   SHARE_TOKEN_LENGTH,
 } from '@boothline/domain';
 
-import { DEFAULT_ORGANIZATION_NAME } from '../accounts/createOrganization';
 import { getCollection, getCollectionGroup, getOrganizationRef } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { getFileNamePrefix } from './fileNames';

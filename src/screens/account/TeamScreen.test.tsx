@@ -1,4 +1,4 @@
-import { DAY_MS } from '@boothline/domain';
+import { DAY_MS, DEFAULT_ORGANIZATION_NAME } from '@boothline/domain';
 import { screen } from '@testing-library/react-native';
 
 import { AppError } from '../../services/appError';
@@ -112,4 +112,15 @@ test('disables every write while offline', async () => {
 
   expect(getButton('Send invitation')).toBeDisabled();
   expect(screen.queryByRole('button', { name: /sam@example.com/ })).toBeNull();
+});
+
+test('asks for the company name while it is the default', async () => {
+  const { sources } = await openTeam();
+  expect(screen.queryByText('Name your company first')).not.toBeOnTheScreen();
+  await applyChange(() =>
+    sources.organization.emit({ ...sources.organization.data, name: DEFAULT_ORGANIZATION_NAME }),
+  );
+  await pressButton(/Name your company first/);
+
+  expect(screen.getByLabelText('Company name')).toHaveDisplayValue(DEFAULT_ORGANIZATION_NAME);
 });

@@ -1,4 +1,5 @@
 import {
+  DEFAULT_ORGANIZATION_NAME,
   isInvitationExpired,
   type Member,
   MINUTE_MS,
@@ -14,17 +15,20 @@ import { GuideLink } from '../../components/help/GuideLink';
 import { ListSkeleton } from '../../components/layout/ListSkeleton';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
-import { ListGroup } from '../../components/ui/List';
+import { ListGroup, ListRow } from '../../components/ui/List';
 import { Notice } from '../../components/ui/Notice';
 import { useIsOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
+import { useOrganization } from '../../hooks/useOrganization';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useMembers, useSentInvitations } from '../../hooks/useTeam';
 import { strings } from '../../locales/en';
 import { formatAge } from '../../locales/format';
+import type { RootScreenProps } from '../../navigation/routes';
 
-export function TeamScreen(): ReactElement {
+export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElement {
   const isOffline = useIsOffline();
+  const organization = useOrganization();
   const now = useServerNow(MINUTE_MS);
   const { data: members, error: membersError } = useMembers();
   const { data: invitations, error: invitationsError, refetch } = useSentInvitations(members);
@@ -53,6 +57,17 @@ export function TeamScreen(): ReactElement {
   return (
     <Screen>
       <ScreenContent refreshControl={refreshControl}>
+        {organization?.name === DEFAULT_ORGANIZATION_NAME && (
+          <ListGroup>
+            <ListRow
+              icon="business"
+              tone="primary"
+              title={strings.team.nameCompany}
+              detail={strings.team.nameCompanyDetail}
+              onPress={() => navigation.navigate('CompanyName')}
+            />
+          </ListGroup>
+        )}
         <InviteForm
           onSubmit={() => setOutcome(undefined)}
           onInvited={(email) => setOutcome(strings.team.sent(email))}

@@ -32,6 +32,14 @@ test('a pairing from an earlier release gains a backup, which survives two corru
   }
 });
 
+test('a corrupt pairing survives restarts on a full disk', async () => {
+  const booth = await createPairedBooth();
+  booth.storage.isFull = true;
+  await booth.restartAgent(() => booth.storage.files.set('pairing.json', '{'));
+  await booth.restartAgent();
+  expect(booth.agent.getStatus().connection).toBe('connected');
+});
+
 test('after a corrupt journal, a command delivered again fails and a new one runs', async () => {
   const booth = await createPairedBooth();
   const start = vi.spyOn(booth.software, 'start');

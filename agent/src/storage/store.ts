@@ -44,24 +44,30 @@ export async function openStore<Value extends object>(
   const logWriteFailure = (error: unknown): void =>
     logger.error(`Copying between ${fileName} and ${backupName} failed`, error);
 
-  /** Returns null unless the backup is valid. */
-  async function restoreBackup(): Promise<Value | null> {
+  /** Returns null unless the backup is valid. The file stays if a write fails, for the next start. */
+  async function restoreBackup(corruptContent: string): Promise<Value | null> {
     const backup = (hasBackup && (await storage.read(backupName))) || '';
     const backupValue = parseContent(backup, definition);
     if (backupValue === null) return null;
-    logger.info(`Restoring ${fileName} from ${backupName}`);
+    logger.error(`${fileName} is invalid; restoring it from ${backupName}`);
+    await storage.write(`${fileName}.corrupt`, corruptContent, DURABLE).catch(logWriteFailure);
     await storage.write(fileName, backup, DURABLE).catch(logWriteFailure);
     return backupValue;
   }
 
   const content = await storage.read(fileName);
-  let parsedValue = content === null ? initialValue : parseContent(content, definition);
+  const parsedValue =
+    content === null
+      ? initialValue
+      : (parseContent(content, definition) ?? (await restoreBackup(content)));
   if (parsedValue === null) {
     logger.error(`${fileName} is invalid; renaming it to ${fileName}.corrupt`);
     await storage.rename(fileName, `${fileName}.corrupt`);
-    parsedValue = await restoreBackup();
-  } else if (hasBackup && content !== null && content !== (await storage.read(backupName))) {
-    await storage.write(backupName, content, DURABLE).catch(logWriteFailure);
+  } else if (hasBackup && content !== null) {
+    // A file from an earlier release has no backup yet.
+    const json = JSON.stringify({ formatVersion, ...parsedValue });
+    if (json !== (await storage.read(backupName)))
+      await storage.write(backupName, json, DURABLE).catch(logWriteFailure);
   }
 
   let value = parsedValue ?? initialValue;

@@ -43,6 +43,8 @@ export function TabNavigator(): ReactElement {
     <Tab.Navigator
       screenOptions={{
         headerShown: false,
+        // Five labels cannot grow within the bar's height and width.
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: palette.primary,
         tabBarInactiveTintColor: palette.secondary,
         tabBarLabelStyle: { fontFamily: FONT_FAMILIES.bold, fontSize: 11, lineHeight: 14 },

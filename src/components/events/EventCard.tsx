@@ -1,7 +1,7 @@
 import type { Event } from '@boothline/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { useBoothName } from '../../hooks/useBooth';
 import { strings } from '../../locales/en';
@@ -13,8 +13,13 @@ import { CARD_CLASS_NAME } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { EventBadge } from './EventBadge';
 
+/** Above this text size, a badge beside the name would break its words. */
+const INLINE_BADGE_MAX_FONT_SCALE = 1.3;
+
 export function EventCard({ event, now }: { event: WithId<Event>; now: number }): ReactElement {
   const navigation = useNavigation();
+  const isBadgeInline = useWindowDimensions().fontScale <= INLINE_BADGE_MAX_FONT_SCALE;
+  const badge = <EventBadge event={event} now={now} />;
   const { boothIds, timeZone } = event;
   const firstBoothName = useBoothName(boothIds[0] ?? '');
   const { firstDay, lastDay } = getEventDays(event);
@@ -53,8 +58,9 @@ export function EventCard({ event, now }: { event: WithId<Event>; now: number })
             {note}
           </Text>
         )}
+        {!isBadgeInline && <View className="items-start pt-1">{badge}</View>}
       </View>
-      <EventBadge event={event} now={now} />
+      {isBadgeInline && badge}
     </Pressable>
   );
 }

@@ -38,7 +38,7 @@ function StatTile({ kind, value, isSelected, onPress }: StatTileProps): ReactEle
       <Text variant="title" isTabular numberOfLines={1} adjustsFontSizeToFit className="pt-2">
         {value}
       </Text>
-      <Text variant="label" color="secondary">
+      <Text variant="label" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
         {label}
       </Text>
     </>

@@ -49,6 +49,7 @@ test('fleet without data', async ({ app, page, email }) => {
       if (key.includes('["')) localStorage.removeItem(key);
   });
   await app.open();
+  await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(page, 'fleet-loading');
   await expect(app.getText('No connection')).toBeVisible();
   await captureScreen(page, 'fleet-no-connection');

@@ -4,7 +4,11 @@ import { COUNTDOWN_MS } from '../../agent/src/display/page/guestbook/recorderSta
 import { CAPTURE_PERMISSIONS, failCapture } from '../../agent/src/display/testing/fakeCapture';
 import { GUESTBOOK } from '../../agent/src/display/testing/fakeDisplayModel';
 import { startTestDisplay } from '../../agent/src/display/testing/testDisplay';
-import { captureDisplay, DISPLAY_SCREENS } from '../support/displayScreenshots';
+import {
+  captureDisplay,
+  DISPLAY_SCREENS,
+  writeDisplayScreenshots,
+} from '../support/displayScreenshots';
 
 const tapButton = (page: Page, name: string) => page.getByRole('button', { name }).tap();
 
@@ -39,7 +43,8 @@ for (const [kind, buttonName] of Object.entries({ video: 'Video', audio: 'Voice'
     await captureState(page, 'Ready?', `${kind}-preview`);
     await page.clock.pauseAt((await page.evaluate(() => Date.now())) + COUNTDOWN_MS);
     await tapButton(page, 'Start recording');
-    await captureState(page, 'Here we go', `${kind}-countdown`);
+    await page.getByText('Here we go').waitFor();
+    await writeDisplayScreenshots(page, `guestbook-${kind}-countdown`);
     await page.clock.resume();
     await captureState(page, '0:26 left', `${kind}-recording`);
     await tapButton(page, 'Stop');

@@ -180,6 +180,7 @@ export const strings = {
     } satisfies Record<BoothStatus, string>,
     online: 'Online',
     seen: (age: string): string => `seen ${age}`,
+    shutDown: (age: string): string => `Shut down ${age}`,
     lastSeen: (age: string): string => `Last seen ${age}`,
     edit: 'Edit',
     deletedTitle: 'This booth is gone',

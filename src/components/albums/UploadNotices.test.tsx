@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBooth } from '../../../dev/app/testing/testDocuments';
+import { openEvent } from '../../testing/openEvent';
 import { pressButton, renderApp } from '../../testing/renderApp';
 
 async function openBooth(uploadFields: object) {
@@ -14,6 +15,13 @@ test('the confirmation of Shutdown warns of waiting uploads', async () => {
   expect(screen.getByText('12 files waiting to upload')).toBeOnTheScreen();
   await pressButton('Shutdown');
   expect(screen.getByText(/album stays incomplete/)).toBeOnTheScreen();
+});
+
+test('Event Detail names a file that its booth refused', async () => {
+  const refusedFiles = [{ fileName: 'a.jpg', reason: 'truncated' as const }];
+  const uploads = { waitingCount: 0, refusedCount: 1, refusedFiles };
+  await openEvent({ booths: [createBooth({ uploads })] });
+  expect(screen.getByText('a.jpg: incomplete or damaged')).toBeOnTheScreen();
 });
 
 test('a refused file is named with its reason', async () => {

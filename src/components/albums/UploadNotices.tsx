@@ -1,3 +1,4 @@
+import { REPORTED_REFUSAL_MAX_COUNT } from '@boothline/domain';
 import type { ReactElement } from 'react';
 
 import { useUploadStatus } from '../../hooks/useBooth';
@@ -26,13 +27,13 @@ export function UploadShutdownWarning({ boothIds }: { boothIds: string[] }): Rea
   );
 }
 
-/** Names the latest files that a booth cannot upload, and why. */
-export function RefusedUploads({ boothId }: { boothId: string }): ReactElement | null {
-  const { refusedCount, refusedFiles } = useUploadStatus([boothId]);
+/** Names the latest files that the booths cannot upload, and why. */
+export function RefusedUploads({ boothIds }: { boothIds: string[] }): ReactElement | null {
+  const { refusedCount, refusedFiles } = useUploadStatus(boothIds);
   if (refusedCount === 0) return null;
-  const lines = refusedFiles.map(
-    ({ fileName, reason }) => `${fileName}: ${strings.uploads.reasons[reason]}`,
-  );
+  const lines = refusedFiles
+    .slice(0, REPORTED_REFUSAL_MAX_COUNT)
+    .map(({ fileName, reason }) => `${fileName}: ${strings.uploads.reasons[reason]}`);
   return (
     <>
       <Notice

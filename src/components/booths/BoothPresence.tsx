@@ -18,13 +18,13 @@ export function BoothPresence({
 }): ReactElement {
   const age = formatAge(booth.lastSeenAt, useServerNow());
   const isOnline = isOnlineStatus(status);
+  const wasShutDown = !booth.online && !booth.isConnectionLost && booth.restartDeadline === null;
+  const getOfflineText = wasShutDown ? strings.booth.shutDown : strings.booth.lastSeen;
   return (
     <View className="flex-row items-center gap-2">
       <OnlineDot isOnline={isOnline} />
       <Text variant="caption" color="secondary" className="flex-1">
-        {isOnline
-          ? `${strings.booth.online} · ${strings.booth.seen(age)}`
-          : strings.booth.lastSeen(age)}
+        {isOnline ? `${strings.booth.online} · ${strings.booth.seen(age)}` : getOfflineText(age)}
       </Text>
       <StatusBadge status={status} />
     </View>

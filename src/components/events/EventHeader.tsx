@@ -1,4 +1,4 @@
-import type { Album, Event, StatCounts } from '@boothline/domain';
+import { type Album, DAY_MS, type Event, type StatCounts } from '@boothline/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { formatConversion, formatCount } from '../../locales/format';
 import { formatDuration, formatEventDays, formatEventHours } from '../../locales/formatEvent';
 import type { WithId } from '../../services/subscription';
 import { ShareAlbumButtons } from '../albums/ShareAlbumButtons';
-import { WaitingUploads } from '../albums/UploadNotices';
+import { RefusedUploads, WaitingUploads } from '../albums/UploadNotices';
 import { CARD_CLASS_NAME } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { EventBadge } from './EventBadge';
@@ -51,6 +51,8 @@ function EventFigures({ album, total }: Pick<EventHeaderProps, 'album' | 'total'
 export function EventHeader({ event, album, total, now }: EventHeaderProps): ReactElement {
   const isOwner = useIsOwner();
   const hasStarted = event.startsAt <= now;
+  // A booth reports its latest refusals without their event.
+  const isRecent = hasStarted && now < event.endsAt + DAY_MS;
   return (
     <>
       <View className="gap-1">
@@ -66,6 +68,7 @@ export function EventHeader({ event, album, total, now }: EventHeaderProps): Rea
       {hasStarted && <EventFigures album={album} total={total} />}
       <ShareAlbumButtons event={event} album={album} now={now} />
       {hasStarted && event.albumEnabled && <WaitingUploads boothIds={event.boothIds} />}
+      {isRecent && event.albumEnabled && <RefusedUploads boothIds={event.boothIds} />}
     </>
   );
 }

@@ -37,7 +37,7 @@ function BoothDetail({ booth }: { booth: WithId<Booth> }): ReactElement {
       <CommandPanel booth={booth} status={status} />
       {(booth.lockEnforced || booth.pinEnabled) && <DisplayDownNotice booth={booth} />}
       <WaitingUploads boothIds={[booth.id]} />
-      <RefusedUploads boothId={booth.id} />
+      <RefusedUploads boothIds={[booth.id]} />
       <PrinterCard boothId={booth.id} isStale={!isOnlineStatus(status) || isAppOffline} />
       <BoothEventCards boothId={booth.id} now={now} />
       <PushPrompt isHiddenWhenDenied />

@@ -94,7 +94,7 @@ export function ShopItemScreen({ route }: RootScreenProps<'ShopItem'>): ReactEle
       )}
       {entry && (
         <>
-          <ScrollView>
+          <ScrollView tabIndex={0}>
             <ItemDetails entry={entry} />
           </ScrollView>
           <View

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Platform } from 'react-native';
 
 import type { MediaSharing, RemoteFile } from '../../src/services/albums/mediaSharing';
-import { AppError } from '../../src/services/appError';
+import { ServiceError } from '../../src/services/serviceError';
 
 declare global {
   /** Lets the browser tests read what was handed to the share sheet. */
@@ -19,7 +19,7 @@ async function downloadInBrowser({ url, fileName }: RemoteFile): Promise<void> {
 const browserMediaSharing: MediaSharing = {
   async saveToLibrary(file) {
     if (globalThis.isPhotoAccessDenied) {
-      throw new AppError('photoAccessDenied', 'isPhotoAccessDenied is true');
+      throw new ServiceError('photoAccessDenied', 'isPhotoAccessDenied is true');
     }
     await downloadInBrowser(file);
   },

@@ -15,7 +15,7 @@ import { useSessionScope } from '../providers/SessionProvider';
 import type { AlbumSharing, MediaCollection } from '../services/albums/albumService';
 import type { WithId } from '../services/subscription';
 import { type Action, useAction } from './useAction';
-import { useIsOffline } from './useConnection';
+import { useIsAppOffline } from './useConnection';
 import { useLiveQuery } from './useLiveQuery';
 import { type PagedList, usePagedQuery } from './usePagedQuery';
 
@@ -54,7 +54,7 @@ export function useMediaUrl(key: string): UseQueryResult<string> {
   return useQuery({
     queryKey: ['mediaUrl', key],
     queryFn: () => albums.getMediaUrl(key),
-    enabled: !useIsOffline(),
+    enabled: !useIsAppOffline(),
     staleTime: URL_STALE_MS,
     gcTime: URL_STALE_MS,
     retry: 2,

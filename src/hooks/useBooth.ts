@@ -25,7 +25,7 @@ export function useLatestRefresh(boothId: string): Command | null | undefined {
   return useLiveQuery(query, (commands) => commands[0] ?? null).data;
 }
 
-export function usePrinterStatus(boothId: string): PrinterStatus | null {
+export function useBoothPrinter(boothId: string): PrinterStatus | null {
   const { printerStatuses } = useSessionScope().queries;
   return useLiveQuery(printerStatuses, (statuses) => statuses[boothId] ?? null).data ?? null;
 }

@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 
 import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
-import { hasErrorCode } from '../services/appError';
+import { hasErrorCode } from '../services/serviceError';
 import type { ControlCommand } from '../services/commands/commandService';
 import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';

@@ -5,7 +5,7 @@ import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
 import { type Action, useAction } from './useAction';
 
-export function useIsOffline(): boolean {
+export function useIsAppOffline(): boolean {
   return useStore(useSessionScope().connection, ({ status }) => status === 'offline');
 }
 

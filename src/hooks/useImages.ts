@@ -6,7 +6,7 @@ import { useServices } from '../providers/ServicesProvider';
 import type { PickedImage } from '../services/images/photoLibrary';
 import { withTimeout } from '../services/withTimeout';
 import { useAction } from './useAction';
-import { useIsOffline } from './useConnection';
+import { useIsAppOffline } from './useConnection';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE_MS;
 
@@ -70,7 +70,7 @@ export function useImageUrl(key: string | null): string | undefined {
   return useQuery({
     queryKey: ['imageUrl', key],
     queryFn: key === null ? skipToken : () => images.getImageUrl(key),
-    enabled: !useIsOffline(),
+    enabled: !useIsAppOffline(),
     retry: 2,
   }).data;
 }

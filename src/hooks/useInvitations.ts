@@ -5,7 +5,7 @@ import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
 import type { DocumentMap } from '../services/subscription';
 import { type Action, useAction } from './useAction';
-import { useIsOffline } from './useConnection';
+import { useIsAppOffline } from './useConnection';
 import { useFetchedQuery, useRefetchingAction } from './useFetchedQuery';
 import { useLiveQuery } from './useLiveQuery';
 
@@ -30,7 +30,7 @@ function isFleetEmpty(booths: DocumentMap<Booth>): boolean {
 /** Returns the invitations of an owner without booths, who may still join another team. */
 export function useOwnerInvitations(): ReceivedInvitation[] {
   const { session, queries } = useSessionScope();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const hasNoBooths = useLiveQuery(queries.booths, isFleetEmpty).data ?? false;
   const canJoin = session.role === 'owner' && hasNoBooths && !isOffline;
   const { data = [] } = useReceivedInvitations(session.userId, canJoin);

@@ -5,7 +5,7 @@ import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
 import type { PairingCode } from '../services/booths/boothService';
 import { withTimeout } from '../services/withTimeout';
-import { useIsOffline } from './useConnection';
+import { useIsAppOffline } from './useConnection';
 import { useLiveQuery } from './useLiveQuery';
 
 export interface Pairing {
@@ -23,7 +23,7 @@ export function usePairing(boothId: string | undefined): Pairing {
   const { data, error, isFetching, refetch } = useQuery({
     queryKey: ['pairingCode', useId()],
     queryFn: () => withTimeout(booths.createPairingCode(boothId)),
-    enabled: !useIsOffline(),
+    enabled: !useIsAppOffline(),
     gcTime: 0,
   });
 

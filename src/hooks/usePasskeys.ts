@@ -8,7 +8,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { strings } from '../locales/en';
 import { useServices } from '../providers/ServicesProvider';
 import { type Action, useAction } from './useAction';
-import { useIsOffline } from './useConnection';
+import { useIsAppOffline } from './useConnection';
 import { useFetchedQuery, useRefetchingAction } from './useFetchedQuery';
 
 const PASSKEYS_KEY = ['passkeys'];
@@ -26,7 +26,7 @@ export function useCanUsePasskeys(): boolean {
 }
 
 export function usePasskeys(): UseQueryResult<PasskeySummary[]> {
-  return useFetchedQuery(PASSKEYS_KEY, useServices().passkeys.listPasskeys, !useIsOffline());
+  return useFetchedQuery(PASSKEYS_KEY, useServices().passkeys.listPasskeys, !useIsAppOffline());
 }
 
 export function useAddPasskey(): Action<void, boolean> {

@@ -7,7 +7,7 @@ import { useServices } from '../providers/ServicesProvider';
 import type { PushPermission } from '../services/push/pushDevice';
 import { cancelPushRemoval } from '../services/push/pushRemoval';
 import { withTimeout } from '../services/withTimeout';
-import { useIsOffline } from './useConnection';
+import { useIsAppOffline } from './useConnection';
 import { useSession } from './useSession';
 
 const PERMISSION_QUERY_KEY = ['pushPermission'];
@@ -24,7 +24,7 @@ export interface Push {
 export function usePush(): Push {
   const { pushDevice, pushRegistration, storage } = useServices();
   const queryClient = useQueryClient();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const { data: permission } = useQuery({
     queryKey: PERMISSION_QUERY_KEY,
     queryFn: () => pushDevice.getPermission(),

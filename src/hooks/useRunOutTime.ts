@@ -3,7 +3,7 @@ import { getPaperRunOutTime, SECOND_MS } from '@boothline/domain';
 import { formatTime } from '../locales/format';
 import { formatEventTime } from '../locales/formatEvent';
 import { useBooth } from './useBooth';
-import { useIsOffline } from './useConnection';
+import { useIsAppOffline } from './useConnection';
 import { useBoothEvent } from './useEvents';
 import { useServerNow } from './useNow';
 
@@ -12,7 +12,7 @@ export function useRunOutTime(boothId: string): string | null {
   const { data: booth } = useBooth(boothId);
   const now = useServerNow(10 * SECOND_MS);
   const event = useBoothEvent(boothId, now);
-  const isAppOffline = useIsOffline();
+  const isAppOffline = useIsAppOffline();
   const time = booth && !isAppOffline ? getPaperRunOutTime(booth, now) : null;
   if (time === null) return null;
   return event ? formatEventTime(event, time, now) : formatTime(time, now);

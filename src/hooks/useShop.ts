@@ -8,7 +8,7 @@ import { useMemo, useState } from 'react';
 
 import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
-import { AppError, hasErrorCode } from '../services/appError';
+import { ServiceError, hasErrorCode } from '../services/serviceError';
 import type { BuyResult } from '../services/shop/billing';
 import type { WithId } from '../services/subscription';
 import { withTimeout } from '../services/withTimeout';
@@ -76,7 +76,7 @@ export function useShop(): Shop {
 
 /** Words a failure of the store as such, whatever the adapter has thrown. */
 function rethrowStoreError(error: unknown): never {
-  throw error instanceof AppError ? error : new AppError('storeFailed', String(error));
+  throw error instanceof ServiceError ? error : new ServiceError('storeFailed', String(error));
 }
 
 export interface Checkout extends Action<void> {

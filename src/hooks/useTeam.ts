@@ -3,10 +3,10 @@ import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 
 import { useServices } from '../providers/ServicesProvider';
-import { hasErrorCode } from '../services/appError';
+import { hasErrorCode } from '../services/serviceError';
 import type { LiveQuery } from '../services/cache/liveQueries';
 import { type Action, useAction } from './useAction';
-import { useIsOffline } from './useConnection';
+import { useIsAppOffline } from './useConnection';
 import { useFetchedQuery, useRefetchingAction } from './useFetchedQuery';
 import { useLiveQuery } from './useLiveQuery';
 import { useSession } from './useSession';
@@ -40,7 +40,7 @@ export function useSentInvitations(
 ): UseQueryResult<SentInvitation[]> {
   const { team } = useServices();
   const queryClient = useQueryClient();
-  const query = useFetchedQuery(SENT_INVITATIONS_KEY, team.listSentInvitations, !useIsOffline());
+  const query = useFetchedQuery(SENT_INVITATIONS_KEY, team.listSentInvitations, !useIsAppOffline());
   useEffect(() => {
     void queryClient.invalidateQueries(
       { queryKey: SENT_INVITATIONS_KEY },

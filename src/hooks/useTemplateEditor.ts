@@ -4,7 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 
 import { useServices } from '../providers/ServicesProvider';
 import { useSessionScope } from '../providers/SessionProvider';
-import { AppError } from '../services/appError';
+import { ServiceError } from '../services/serviceError';
 import { getDraftIdentity, type TemplateItem } from '../services/templates/templateItems';
 import { createEditorStore, type EditorStore } from '../stores/editorStore';
 import { useDraftStore } from './useTemplates';
@@ -62,7 +62,7 @@ export function useTemplateImagePicker(): TemplateImagePicker {
       if (!image) return;
       if (image.bytes.length > TEMPLATE_IMAGE_MAX_BYTES) {
         const message = `An image must have at most ${TEMPLATE_IMAGE_MAX_BYTES} bytes, received ${image.bytes.length}`;
-        throw new AppError('imageTooLarge', message);
+        throw new ServiceError('imageTooLarge', message);
       }
       onAdded(await images.addImage(image), image);
     },

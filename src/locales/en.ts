@@ -7,7 +7,7 @@ import {
   STAFF_UNLOCK_MINUTES,
 } from '@boothline/domain';
 
-import type { AppErrorCode } from '../services/appError';
+import type { ServiceErrorCode } from '../services/serviceError';
 import type { FleetFilter } from '../services/booths/fleetFilter';
 import type { TimeProblem } from '../services/events/eventForm';
 import type { MessageColor } from '../theme/palette';
@@ -113,7 +113,7 @@ export const strings = {
       mailUnavailable: 'We couldn’t send the email. Try again in a moment.',
       boothNotFound: 'This booth has been deleted.',
       boothLimitReached: 'Your fleet is full. Delete a booth you no longer use first.',
-    } satisfies Record<AppErrorCode, string>,
+    } satisfies Record<ServiceErrorCode, string>,
   },
 
   signIn: {

@@ -14,7 +14,7 @@ import {
 import { differenceInCalendarDays, format, isSameDay } from 'date-fns';
 
 import { UNREAD_ALERT_LIMIT } from '../services/alerts/unreadAlertLimit';
-import { AppError } from '../services/appError';
+import { ServiceError } from '../services/serviceError';
 import { strings } from './en';
 
 const countFormat = new Intl.NumberFormat('en');
@@ -83,7 +83,7 @@ export function formatMessageStatus(message: BoothMessage, now: number): string 
 }
 
 export function formatError(error: Error): string {
-  if (!(error instanceof AppError)) return strings.errors.unexpected;
+  if (!(error instanceof ServiceError)) return strings.errors.unexpected;
   const { retryAfterSec, conflict } = error.details;
   if (retryAfterSec) return strings.errors.rateLimitedFor(Math.ceil(retryAfterSec / 60));
   if (conflict) return strings.errors.boothBooked(conflict.boothName, conflict.eventName);

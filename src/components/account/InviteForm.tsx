@@ -5,7 +5,7 @@ import { useController, useForm } from 'react-hook-form';
 import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useInviteMember } from '../../hooks/useTeam';
 import { strings } from '../../locales/en';
 import { formatError } from '../../locales/format';
@@ -23,7 +23,7 @@ interface InviteFormProps {
 }
 
 export function InviteForm({ onSubmit, onInvited }: InviteFormProps): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const invite = useInviteMember();
   const { control, handleSubmit, reset } = useForm({ resolver, defaultValues: { email: '' } });
   const { field, fieldState } = useController({ control, name: 'email' });

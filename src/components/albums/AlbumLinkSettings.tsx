@@ -2,7 +2,7 @@ import { type Album, DAY_MS } from '@boothline/domain';
 import { type ReactElement, useState } from 'react';
 
 import { useSetSharing } from '../../hooks/useAlbum';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { toDay } from '../../services/events/eventDays';
 import { toInterval } from '../../services/stats/statsPeriod';
@@ -19,7 +19,7 @@ const DEFAULT_LIFETIME_MS = 30 * DAY_MS;
 
 /** The owner's off switch and expiry date of an album that is shared. */
 export function AlbumLinkSettings({ album, now }: { album: Album; now: number }): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const setExpiry = useSetSharing(album.eventId);
   const turnOff = useSetSharing(album.eventId);
   const [isConfirming, setIsConfirming] = useState(false);

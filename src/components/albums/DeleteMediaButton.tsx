@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
 import { ToolbarButton } from '../ui/ToolbarButton';
@@ -15,7 +15,7 @@ export function DeleteMediaButton({
   isDisabled = false,
   onPress,
 }: DeleteMediaButtonProps): ReactElement | null {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   if (!useIsOwner()) return null;
   return (
     <ToolbarButton

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import type { MediaExport } from '../../hooks/useMediaExport';
 import { strings } from '../../locales/en';
-import { hasErrorCode } from '../../services/appError';
+import { hasErrorCode } from '../../services/serviceError';
 import { PhotoAccessNotice } from '../layout/PhotoAccessNotice';
 import { ErrorNotice, Notice } from '../ui/Notice';
 

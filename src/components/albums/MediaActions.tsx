@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import type { MediaExport } from '../../hooks/useMediaExport';
 import { strings } from '../../locales/en';
 import { canSaveToLibrary, type MediaItem } from '../../services/albums/mediaSharing';
@@ -13,7 +13,7 @@ interface MediaActionsProps {
 
 /** Share and Save, or Download for a clip that the photo library does not take. */
 export function MediaActions({ item, mediaExport }: MediaActionsProps): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const canSave = canSaveToLibrary(item);
   return (
     <>

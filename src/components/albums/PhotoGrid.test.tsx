@@ -6,7 +6,7 @@ import { Gallery } from 'react-native-zoom-toolkit';
 import { createPhotos } from '../../../dev/app/testing/fakeAlbumServices';
 import { createEvent } from '../../../dev/app/testing/testDocuments';
 import { MEDIA_PAGE_SIZE } from '../../hooks/useAlbum';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import { openEvent } from '../../testing/openEvent';
 import { applyChange, chooseOption, getButton, pressButton } from '../../testing/renderApp';
 
@@ -61,7 +61,7 @@ test('the owner deletes the selected photos after confirming', async () => {
 
 test('a failed deletion keeps the selection', async () => {
   const { services } = await openEvent({ photos: createPhotos(1) });
-  services.albums.deleteMedia.mockRejectedValue(new AppError('unreachable', ''));
+  services.albums.deleteMedia.mockRejectedValue(new ServiceError('unreachable', ''));
   await selectPhotos('20:30');
   await pressButton('Delete');
   await pressButton('Delete 1 photo');
@@ -79,7 +79,9 @@ test('staff can select but not delete', async () => {
 test('saving again after a failure skips the photos that were saved', async () => {
   const { services } = await openEvent({ photos: createPhotos(2) });
   const { saveToLibrary } = services.mediaSharing;
-  saveToLibrary.mockResolvedValueOnce().mockRejectedValueOnce(new AppError('downloadFailed', ''));
+  saveToLibrary
+    .mockResolvedValueOnce()
+    .mockRejectedValueOnce(new ServiceError('downloadFailed', ''));
   await selectPhotos('20:30', '20:29');
   await pressButton('Save');
   await pressButton('Save');
@@ -100,7 +102,7 @@ test('the viewer shares the original', async () => {
 
 test('a denied permission to save leads to Settings', async () => {
   const { services } = await openEvent({ photos: createPhotos(1) });
-  services.mediaSharing.saveToLibrary.mockRejectedValue(new AppError('photoAccessDenied', ''));
+  services.mediaSharing.saveToLibrary.mockRejectedValue(new ServiceError('photoAccessDenied', ''));
   await pressButton(/20:30/);
   await pressButton('Save');
   await pressButton('Open Settings');
@@ -155,7 +157,7 @@ test('a swipe cancels the confirmation of a deletion', async () => {
 
 test('the viewer confirms a deletion without a nested modal, and shows its failure', async () => {
   const { services } = await openEvent({ photos: createPhotos(1) });
-  services.albums.deleteMedia.mockRejectedValue(new AppError('unreachable', ''));
+  services.albums.deleteMedia.mockRejectedValue(new ServiceError('unreachable', ''));
   await pressButton(/20:30/);
   await pressButton('Delete');
   await pressButton('Delete this photo');

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Action } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useMediaExport } from '../../hooks/useMediaExport';
 import type { Selection } from '../../hooks/useSelection';
 import { strings } from '../../locales/en';
@@ -28,7 +28,7 @@ export function PhotoSelectionBar({
   deletePhotos,
 }: PhotoSelectionBarProps): ReactElement {
   const insets = useSafeAreaInsets();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const mediaExport = useMediaExport();
   const selectedPhotos = photos.filter(({ id }) => selection.selectedIds.has(id));
   // Fixed at the tap, so that a change to the list cannot change what is being confirmed.

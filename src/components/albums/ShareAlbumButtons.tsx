@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useSetSharing, useShareLink } from '../../hooks/useAlbum';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
 import type { WithId } from '../../services/subscription';
@@ -27,7 +27,7 @@ export function ShareAlbumButtons({
 }: ShareAlbumButtonsProps): ReactElement | null {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const setSharing = useSetSharing(event.id);
   const shareLink = useShareLink(event.name);
   const status = getShareStatus(album ?? null, now);

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { useMarkAlertRead } from '../../hooks/useAlerts';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { formatTime } from '../../locales/format';
 import type { WithId } from '../../services/subscription';
@@ -16,7 +16,7 @@ import { ALERT_STYLES } from './alertStyles';
 /** A tap opens the booth and marks the alert read. A tap on the dot only marks it. */
 export function AlertRow({ alert }: { alert: WithId<Alert> }): ReactElement {
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const markRead = useMarkAlertRead();
   const { type, title, message, createdAt, clearedAt } = alert;
   const isUnread = alert.readAt === null;

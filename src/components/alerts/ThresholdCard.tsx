@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
 import { useSaveAlertPrefs } from '../../hooks/useAlertPrefs';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { Chip } from '../ui/Chip';
 import { ListGroup } from '../ui/List';
@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 const THRESHOLD_CHOICES = [MIN_THRESHOLD_PCT, 10, 15, 20, 25, 30, 40, MAX_THRESHOLD_PCT];
 
 export function ThresholdCard({ thresholdPct }: { thresholdPct: number }): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const save = useAction(useSaveAlertPrefs());
   return (
     <ListGroup title={strings.alertSettings.threshold}>

@@ -8,7 +8,7 @@ import { useNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import { formatCountdown, formatError } from '../../locales/format';
 import { useServices } from '../../providers/ServicesProvider';
-import { hasErrorCode } from '../../services/appError';
+import { hasErrorCode } from '../../services/serviceError';
 import { Button } from '../ui/Button';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';

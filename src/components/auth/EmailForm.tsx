@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { useRequestSignInCode } from '../../hooks/useAuthActions';
 import { strings } from '../../locales/en';
-import { hasErrorCode } from '../../services/appError';
+import { hasErrorCode } from '../../services/serviceError';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';

@@ -2,7 +2,7 @@ import type { Booth } from '@boothline/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { usePrinterStatus } from '../../hooks/useBooth';
+import { useBoothPrinter } from '../../hooks/useBooth';
 import { useMessages } from '../../hooks/useMessages';
 import { strings } from '../../locales/en';
 import { formatCounter, formatMessageStatus } from '../../locales/format';
@@ -13,7 +13,7 @@ import { ListGroup, ListRow } from '../ui/List';
 /** The rows of Booth Detail that lead to the booth's messages and settings. */
 export function BoothLinks({ booth, now }: { booth: WithId<Booth>; now: number }): ReactElement {
   const navigation = useNavigation();
-  const totalPrints = usePrinterStatus(booth.id)?.totalPrints ?? null;
+  const totalPrints = useBoothPrinter(booth.id)?.totalPrints ?? null;
   const latestMessage = useMessages(booth.id).data?.[0];
   const params = { boothId: booth.id };
   const { on, off } = strings.common;

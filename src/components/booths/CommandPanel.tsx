@@ -10,7 +10,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { useBoothCommands } from '../../hooks/useBoothCommands';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import { formatError } from '../../locales/format';
@@ -40,7 +40,7 @@ interface CommandPanelProps {
 /** The four command tiles, their confirmations, and how the latest command went. */
 export function CommandPanel({ booth, status }: CommandPanelProps): ReactElement {
   const now = useServerNow();
-  const isAppOffline = useIsOffline();
+  const isAppOffline = useIsAppOffline();
   const { latestCommand, error, sendCommand } = useBoothCommands(booth.id);
   const [typeToConfirm, setTypeToConfirm] = useState<ControlCommandType | null>(null);
   const [wasRefused, setWasRefused] = useState(false);

@@ -2,7 +2,7 @@ import { PAIRING_CODE_LENGTH } from '@boothline/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import type { Pairing } from '../../hooks/usePairing';
 import { strings } from '../../locales/en';
 import { formatCountdown } from '../../locales/format';
@@ -49,7 +49,7 @@ interface PairingCodeCardProps {
 
 export function PairingCodeCard({ pairing, remainingMs }: PairingCodeCardProps): ReactElement {
   const { pairingCode, error, renewCode } = pairing;
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
 
   function renderFooter(): ReactElement {
     if (remainingMs > 0) {

@@ -2,7 +2,7 @@ import { getPrinterErrorText, type PrinterStatus } from '@boothline/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { usePrinterStatus } from '../../hooks/useBooth';
+import { useBoothPrinter } from '../../hooks/useBooth';
 import { strings } from '../../locales/en';
 import { formatRemainingPrints } from '../../locales/format';
 import { GuideLink } from '../help/GuideLink';
@@ -33,7 +33,7 @@ export function PrinterCard({
   boothId: string;
   isStale: boolean;
 }): ReactElement {
-  const printer = usePrinterStatus(boothId);
+  const printer = useBoothPrinter(boothId);
   if (!printer) {
     return (
       <ListGroup>

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import type { Selection } from '../../hooks/useSelection';
 import { strings } from '../../locales/en';
 import { SelectionBar } from '../layout/SelectionBar';
@@ -78,7 +78,7 @@ export function BoothSelectionBar({
   selection,
 }: BoothSelectionBarProps): ReactElement {
   const { actions, picker } = useBulkActions(boothIds);
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const isOverLimit = boothIds.length > MAX_BOOTH_COUNT;
   const canSelectAll =
     visibleIds.length <= MAX_BOOTH_COUNT && visibleIds.some((id) => !selection.selectedIds.has(id));

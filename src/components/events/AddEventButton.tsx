@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
 import { Button } from '../ui/Button';
@@ -9,7 +9,7 @@ import { Button } from '../ui/Button';
 /** The next step from an empty day or list. Staff see nothing. */
 export function AddEventButton({ day }: { day: string }): ReactElement | null {
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   if (!useIsOwner()) return null;
   return (
     <Button

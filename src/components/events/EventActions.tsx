@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { Action } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import type { WithId } from '../../services/subscription';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
@@ -19,7 +19,7 @@ interface EventActionsProps {
 /** The owner's Duplicate and Delete. */
 export function EventActions({ event, now, deleteEvent }: EventActionsProps): ReactElement {
   const navigation = useNavigation();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const [isConfirming, setIsConfirming] = useState(false);
 
   function closeConfirmation(): void {

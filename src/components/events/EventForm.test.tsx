@@ -2,7 +2,7 @@ import { DAY_MS } from '@boothline/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   applyChange,
   chooseOption,
@@ -83,7 +83,7 @@ test('the booth picker says which booths are free', async () => {
 
 test('a retry after a lost response adds no second event', async () => {
   const { services } = await fillNewEvent();
-  services.events.saveEvent.mockRejectedValueOnce(new AppError('unreachable', ''));
+  services.events.saveEvent.mockRejectedValueOnce(new ServiceError('unreachable', ''));
   await pressButton('Save');
   await pressButton('Save');
 

@@ -10,7 +10,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { type Control, useController, useForm, useWatch } from 'react-hook-form';
 import type { TextInputProps } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useSaveEvent } from '../../hooks/useEvents';
 import { strings } from '../../locales/en';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -80,7 +80,7 @@ interface EventFormProps {
 
 export function EventForm({ initialValues, event }: EventFormProps): ReactElement {
   const navigation = useNavigation<RootScreenProps<'EditEvent'>['navigation']>();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const save = useSaveEvent(event);
   const [savedId, setSavedId] = useState<string | null>(null);
   const { control, handleSubmit, formState } = useForm({

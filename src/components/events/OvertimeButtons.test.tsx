@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@boothline/domain';
 import { screen } from '@testing-library/react-native';
 
 import { createEvent } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import { openEvent } from '../../testing/openEvent';
 import { applyChange, getButton, pressButton } from '../../testing/renderApp';
 
@@ -17,7 +17,7 @@ test('a double tap extends the event once, and names the booth that lacks the ne
 test('an overlap names the next event', async () => {
   const { services } = await openEvent();
   const conflict = { boothName: 'Mirror 1', eventName: 'Club Night' };
-  services.events.saveEvent.mockRejectedValue(new AppError('eventOverlap', '', { conflict }));
+  services.events.saveEvent.mockRejectedValue(new ServiceError('eventOverlap', '', { conflict }));
   await pressButton('+60 min');
   expect(screen.getByText(/already booked for “Club Night”/)).toBeOnTheScreen();
 });

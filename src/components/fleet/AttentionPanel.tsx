@@ -8,7 +8,7 @@ import {
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { usePrinterStatus } from '../../hooks/useBooth';
+import { useBoothPrinter } from '../../hooks/useBooth';
 import { useRunOutTime } from '../../hooks/useRunOutTime';
 import { strings } from '../../locales/en';
 import type { AttentionEntry } from '../../services/booths/fleetFilter';
@@ -21,7 +21,7 @@ import { Text } from '../ui/Text';
 const MAX_ROW_COUNT = 5;
 
 function useIssueText({ id, name, issue }: AttentionEntry): AlertText {
-  const printer = usePrinterStatus(id);
+  const printer = useBoothPrinter(id);
   const runOutTime = useRunOutTime(id);
   if (issue === 'softwareCrash') return getCrashAlertText(name);
   if (issue === 'paperRunOut') {

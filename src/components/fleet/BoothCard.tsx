@@ -10,8 +10,8 @@ import {
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useBooth, usePrinterStatus } from '../../hooks/useBooth';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useBooth, useBoothPrinter } from '../../hooks/useBooth';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useBoothEvent } from '../../hooks/useEvents';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
@@ -66,8 +66,8 @@ export const BoothCard = memo(function BoothCard({
   onLongPress,
 }: BoothCardProps): ReactElement | null {
   const { data: booth } = useBooth(boothId);
-  const printer = usePrinterStatus(boothId);
-  const isAppOffline = useIsOffline();
+  const printer = useBoothPrinter(boothId);
+  const isAppOffline = useIsAppOffline();
   if (!booth) return null;
   const isOnline = isOnlineStatus(status);
   const waitingCount = booth.uploads?.waitingCount ?? 0;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
 import { GuideLink } from '../help/GuideLink';
@@ -11,7 +11,7 @@ import { EmptyState } from '../ui/EmptyState';
 export function EmptyFleet(): ReactElement {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   return (
     <EmptyState
       icon="camera"

@@ -3,7 +3,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { memo, type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useSelection } from '../../hooks/useSelection';
 import { useIsOwner } from '../../hooks/useSession';
@@ -35,7 +35,7 @@ export const FleetList = memo(function FleetList({
   const navigation = useNavigation();
   const refreshControl = useRefreshControl();
   const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const selection = useSelection();
   const [filter, setFilter] = useState<FleetFilter>('all');
   const [searchText, setSearchText] = useState<string | null>(null);

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { Chat } from '../../hooks/useChat';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { QueryFallback } from '../layout/QueryFallback';
 import { Button } from '../ui/Button';
@@ -64,7 +64,7 @@ export function AssistantChat({
   onDraftChange,
   onOpenGuides,
 }: AssistantChatProps): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const { exchanges, askQuestion } = chat;
   const canSend = !isOffline && !chat.isAnswering;
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { strings } from '../../locales/en';
 import { formatError } from '../../locales/format';
-import { hasErrorCode } from '../../services/appError';
+import { hasErrorCode } from '../../services/serviceError';
 import type { Exchange } from '../../services/help/exchanges';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';

@@ -2,7 +2,7 @@ import { QUESTION_MAX_LENGTH, questionSchema } from '@boothline/domain';
 import type { ReactElement } from 'react';
 import { Pressable, TextInput, View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { FONT_FAMILIES } from '../../theme/fonts';
 import { usePalette } from '../../theme/usePalette';
@@ -25,7 +25,7 @@ export function QuestionComposer({
   onSend,
 }: QuestionComposerProps): ReactElement {
   const palette = usePalette();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const question = questionSchema.safeParse(draft).data;
   const excess = draft.trim().length - QUESTION_MAX_LENGTH;
   const isSendable = canSend && question !== undefined;

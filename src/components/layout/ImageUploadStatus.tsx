@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import type { ImageUpload } from '../../hooks/useImages';
 import { strings } from '../../locales/en';
-import { hasErrorCode } from '../../services/appError';
+import { hasErrorCode } from '../../services/serviceError';
 import { Button } from '../ui/Button';
 import { ErrorNotice, Notice } from '../ui/Notice';
 import { PhotoAccessNotice } from './PhotoAccessNotice';
 
 /** Says why an image is missing, and offers the way forward. */
 export function ImageUploadStatus({ upload }: { upload: ImageUpload }): ReactElement | null {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   if (upload.isBusy) return null;
 
   if (hasErrorCode(upload.pickError, 'photoAccessDenied')) {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useIsOffline, useOfflineSince } from '../../hooks/useConnection';
+import { useIsAppOffline, useOfflineSince } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { formatTime } from '../../locales/format';
 import { useServices } from '../../providers/ServicesProvider';
@@ -11,7 +11,7 @@ import { Text } from '../ui/Text';
 
 export function OfflineBanner(): ReactElement | null {
   const { deviceClock } = useServices();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const offlineSince = useOfflineSince();
   useAnnouncement(isOffline ? strings.offline.title : undefined);
   if (!isOffline) return null;

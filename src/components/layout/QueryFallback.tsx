@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useIsOffline, useRefresh } from '../../hooks/useConnection';
+import { useIsAppOffline, useRefresh } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { formatError } from '../../locales/format';
 import { Button } from '../ui/Button';
@@ -15,7 +15,7 @@ interface QueryFallbackProps {
 
 /** What a screen shows in place of its data: the error, the lack of a connection, or `skeleton`. */
 export function QueryFallback({ error, skeleton, onRetry }: QueryFallbackProps): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const { isRefreshing, refresh } = useRefresh(onRetry);
   if (!error && !isOffline) return skeleton;
 

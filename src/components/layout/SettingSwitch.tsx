@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { ErrorNotice } from '../ui/Notice';
 import { SwitchRow, type SwitchRowProps } from '../ui/SwitchRow';
 
@@ -18,7 +18,7 @@ export function SettingSwitch({
   ...rowProps
 }: SettingSwitchProps): ReactElement {
   const save = useAction(onSave);
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   return (
     <View>
       <SwitchRow {...rowProps} isDisabled={isOffline || isReadOnly} onChange={save.run} />

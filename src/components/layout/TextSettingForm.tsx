@@ -5,7 +5,7 @@ import type { TextInputProps } from 'react-native';
 import { z } from 'zod';
 
 import { useAction } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { Button } from '../ui/Button';
 import { ErrorNotice } from '../ui/Notice';
@@ -37,7 +37,7 @@ export function TextSettingForm({
   onSaved,
   onDirtyChange,
 }: TextSettingFormProps): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const save = useAction(onSave);
   const [hasSaved, setHasSaved] = useState(false);
   const { control, handleSubmit, reset } = useForm({

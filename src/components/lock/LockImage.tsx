@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAction } from '../../hooks/useAction';
 import { useSaveBooth } from '../../hooks/useBooth';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useImageUpload, useImageUrl } from '../../hooks/useImages';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
@@ -22,7 +22,7 @@ import { Text } from '../ui/Text';
 export function LockImage({ booth }: { booth: WithId<Booth> }): ReactElement {
   const { lockImageKey, screen } = booth;
   const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const saveBooth = useSaveBooth(booth.id);
   const upload = useImageUpload('lock', (key) => saveBooth({ lockImageKey: key }));
   const removeImage = useAction(() => saveBooth({ lockImageKey: null }));

@@ -2,7 +2,7 @@ import { type Booth, getBoothStatus, isOnlineStatus } from '@boothline/domain';
 import { type ReactElement, useState } from 'react';
 
 import { useBoothCommands } from '../../hooks/useBoothCommands';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useServerNow, useStatusTime } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import { formatTime } from '../../locales/format';
@@ -27,7 +27,7 @@ export function UnlockNotice({ booth, now }: { booth: Booth; now: number }): Rea
 /** Offers a timed unlock, which lifts the lock and opens the booth's setup page, and shows how it went. */
 export function TimedUnlock({ booth }: { booth: WithId<Booth> }): ReactElement {
   const now = useServerNow();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const status = getBoothStatus(booth, useStatusTime());
   const isOnline = isOnlineStatus(status);
   const { latestCommand, error, sendCommand } = useBoothCommands(booth.id);

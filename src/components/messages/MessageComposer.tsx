@@ -6,7 +6,7 @@ import { Keyboard, View } from 'react-native';
 import { z } from 'zod';
 
 import type { Action } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useImageUpload } from '../../hooks/useImages';
 import { strings } from '../../locales/en';
 import { playSuccessHaptic } from '../../services/haptics';
@@ -35,7 +35,7 @@ export function MessageComposer({
   isBoothOffline,
   send,
 }: MessageComposerProps): ReactElement {
-  const isAppOffline = useIsOffline();
+  const isAppOffline = useIsAppOffline();
   const [color, setColor] = useState<MessageColor>('violet');
   const [imageKey, setImageKey] = useState<string | null>(null);
   const upload = useImageUpload('message', setImageKey);

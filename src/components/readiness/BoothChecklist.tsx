@@ -10,7 +10,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useBooth, usePrinterStatus } from '../../hooks/useBooth';
+import { useBooth, useBoothPrinter } from '../../hooks/useBooth';
 import { useStatusTime } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import { formatCheck } from '../../locales/formatReadiness';
@@ -85,7 +85,7 @@ export function BoothChecklist({
   const navigation = useNavigation();
   const statusTime = useStatusTime();
   const { data: booth } = useBooth(boothId);
-  const printer = usePrinterStatus(boothId);
+  const printer = useBoothPrinter(boothId);
   const [checkToFix, setCheckToFix] = useState<ReadinessCheck | null>(null);
   if (!booth) return null;
 

@@ -9,7 +9,7 @@ import {
 } from '@boothline/domain';
 import { type ReactElement, useState } from 'react';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useResendConfig } from '../../hooks/useReadiness';
 import { strings } from '../../locales/en';
 import type { HelpTopic } from '../../services/help/helpTopics';
@@ -50,7 +50,7 @@ function getHelpTopic({ status, check, result }: FixSheetProps): HelpTopic {
 }
 
 function ResendButton({ boothId }: { boothId: string }): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const resend = useResendConfig(boothId);
   const [isSent, setIsSent] = useState(false);
   return (

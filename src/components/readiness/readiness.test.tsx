@@ -6,7 +6,7 @@ import {
   createEvent,
   createPrinterStatus,
 } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import { applyChange, getButton, openTab, pressButton, renderApp } from '../../testing/renderApp';
 
 const PREPARED_FIELDS = {
@@ -48,7 +48,7 @@ test('a template that the phone has not loaded is unknown, not delivered', async
 
 test('a usual rate that fails to load is unknown, not assumed', async () => {
   const { services } = await renderFleet(PREPARED_FIELDS);
-  services.stats.getRecentBuckets.mockRejectedValue(new AppError('unreachable', ''));
+  services.stats.getRecentBuckets.mockRejectedValue(new ServiceError('unreachable', ''));
   await openTab('Calendar');
   expect(getButton(/Garden Wedding/)).toHaveTextContent(/Unknown$/);
 

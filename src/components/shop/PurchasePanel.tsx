@@ -2,7 +2,7 @@ import { getShopTemplateId } from '@boothline/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useSession';
 import {
   type Checkout,
@@ -28,7 +28,7 @@ function BuyControls({
   shop,
   checkout,
 }: PurchasePanelProps & { checkout: Checkout }): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const text = strings.shop;
   const buttonProps = {
     isLoading: checkout.isRunning,
@@ -71,7 +71,7 @@ function BuyControls({
 export function PurchasePanel({ entry, shop }: PurchasePanelProps): ReactElement {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const checkout = useCheckout(entry);
   const unlock = useUnlockItem();
   const templateId = getShopTemplateId(entry.id);

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { type RestoreResult, useRestorePurchases } from '../../hooks/useShop';
 import { strings } from '../../locales/en';
 import { Button } from '../ui/Button';
@@ -36,7 +36,7 @@ function RestoreOutcome({ result }: { result: RestoreResult }): ReactElement {
 /** A row of a `ListGroup`, which reports its outcome in a sheet. For the owner only. */
 export function RestorePurchases(): ReactElement {
   const restore = useRestorePurchases();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const [result, setResult] = useState<RestoreResult | null>(null);
 
   function closeOutcome(): void {

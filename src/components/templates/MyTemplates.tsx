@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useIsOwner } from '../../hooks/useSession';
 import { useDraftStore, useTemplates } from '../../hooks/useTemplates';
@@ -29,7 +29,7 @@ const STATUS_TONES = {
 } as const;
 
 function SyncBadge({ id, status }: Pick<TemplateItem, 'id' | 'status'>): ReactElement | null {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const isConflictCopy = useStore(useDraftStore(), ({ conflicts }) => id in conflicts);
   if (status === 'saved')
     return isConflictCopy ? <Badge label={strings.templates.myVersion} tone="warning" /> : null;

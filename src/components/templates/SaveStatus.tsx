@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { formatError } from '../../locales/format';
 import type { TemplateItem } from '../../services/templates/templateItems';
@@ -9,7 +9,7 @@ import { StatusLine } from '../ui/StatusLine';
 
 /** Says why the server does not have this design yet. */
 export function SaveStatus({ item }: { item: TemplateItem }): ReactElement | null {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const text = strings.templates;
   if (item.status === 'saved') return null;
   if (item.status === 'draft')

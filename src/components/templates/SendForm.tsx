@@ -2,7 +2,7 @@ import { canSendLayout, isOnlineStatus, SEND_TEMPLATE_MAX_BOOTH_COUNT } from '@b
 import { type ReactElement, useState } from 'react';
 import { Pressable, View } from 'react-native';
 
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import {
   listBoothsWithOtherSlots,
   type TemplateBooth,
@@ -45,7 +45,7 @@ export function SendForm({
   initialBoothIds,
   onSent,
 }: SendFormProps): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const booths = useTemplateBooths();
   const send = useSendTemplate(templateId);
   const [chosenIds, setChosenIds] = useState(initialBoothIds);

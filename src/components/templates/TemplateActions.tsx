@@ -3,7 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { Action } from '../../hooks/useAction';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useDraftStore } from '../../hooks/useTemplates';
 import { strings } from '../../locales/en';
 import { createDraftIdentity } from '../../services/templates/draft';
@@ -21,7 +21,7 @@ interface TemplateActionsProps {
 export function TemplateActions({ item, deleteTemplate }: TemplateActionsProps): ReactElement {
   const navigation = useNavigation();
   const drafts = useDraftStore();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const [confirmation, setConfirmation] = useState<'discard' | 'delete' | null>(null);
   const [copyIdentity] = useState(() => createDraftIdentity());
   const text = strings.templates;

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@boothline/domain';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { useIsOffline, useRefresh } from '../../hooks/useConnection';
+import { useIsAppOffline, useRefresh } from '../../hooks/useConnection';
 import { useBoothNames } from '../../hooks/useFleet';
 import { useServerNow } from '../../hooks/useNow';
 import { useDeliveries } from '../../hooks/useTemplates';
@@ -19,7 +19,7 @@ export function TemplateDeliveries({ templateId }: { templateId: string }): Reac
   const { data, error } = useDeliveries({ field: 'templateId', value: templateId });
   const booths = useBoothNames();
   const now = useServerNow(MINUTE_MS);
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const { isRefreshing, refresh } = useRefresh();
   const text = strings.templateDelivery;
   const deliveries = data?.filter(

@@ -4,14 +4,14 @@ import { DeletionForm } from '../../components/account/DeletionForm';
 import { ListSkeleton } from '../../components/layout/ListSkeleton';
 import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useOrganizationQuery } from '../../hooks/useOrganization';
 import { useSession } from '../../hooks/useSession';
 
 export function DeleteAccountScreen(): ReactElement {
   const { role } = useSession();
   const { data: organization, error } = useOrganizationQuery();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   return (
     <Screen>
       {organization ? (

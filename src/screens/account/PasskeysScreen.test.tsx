@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/app/testing/fakeServices';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   advanceTime,
   createPendingPromise,
@@ -68,7 +68,7 @@ describe('sign-in', () => {
 
   test('says what to do when the phone has no passkey', async () => {
     const { services } = await renderApp({ isSignedIn: false, passkeyDomain });
-    services.passkeys.signInWithPasskey.mockRejectedValue(new AppError('passkeyMissing', ''));
+    services.passkeys.signInWithPasskey.mockRejectedValue(new ServiceError('passkeyMissing', ''));
     await pressButton('Use a passkey');
 
     expect(screen.getByText(/Sign in with a code/)).toBeOnTheScreen();

@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ListGroup, ListRow } from '../../components/ui/List';
 import { ErrorNotice, Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import {
   useAddPasskey,
@@ -32,7 +32,7 @@ function formatUsage({ createdAt, lastUsedAt }: PasskeySummary, now: number): st
 }
 
 export function PasskeysScreen(): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const now = useServerNow(MINUTE_MS);
   const canUsePasskeys = useCanUsePasskeys();
   const { data: passkeys, error, refetch } = usePasskeys();

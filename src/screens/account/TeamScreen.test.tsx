@@ -1,7 +1,7 @@
 import { DAY_MS, DEFAULT_ORGANIZATION_NAME } from '@boothline/domain';
 import { screen } from '@testing-library/react-native';
 
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   applyChange,
   fillField,
@@ -46,7 +46,7 @@ test('refuses a malformed address at the field', async () => {
 
 test("shows the server's refusal and keeps the address", async () => {
   const { services } = await openTeam();
-  services.team.inviteMember.mockRejectedValue(new AppError('inviteeHasFleet', ''));
+  services.team.inviteMember.mockRejectedValue(new ServiceError('inviteeHasFleet', ''));
   await submitInvitation('new@example.com');
 
   expect(screen.getByText(/already runs another fleet/)).toBeOnTheScreen();
@@ -82,13 +82,13 @@ test('removes a member and keeps the album links by default', async () => {
 
 test('repeats a renewal of the album links that failed after the removal', async () => {
   const { services } = await openTeam();
-  services.team.renewAlbumLinks.mockRejectedValueOnce(new AppError('unreachable', ''));
+  services.team.renewAlbumLinks.mockRejectedValueOnce(new ServiceError('unreachable', ''));
   await pressButton(/sam@example.com/);
   await toggleSwitch('Renew album links');
   await pressButton('Remove from team');
   expect(screen.getByText(/haven’t been renewed yet/)).toBeOnTheScreen();
 
-  services.team.removeMember.mockRejectedValue(new AppError('memberNotFound', ''));
+  services.team.removeMember.mockRejectedValue(new ServiceError('memberNotFound', ''));
   await pressButton('Try again');
 
   expect(screen.getByText('sam@example.com removed, and album links renewed')).toBeOnTheScreen();
@@ -96,7 +96,7 @@ test('repeats a renewal of the album links that failed after the removal', async
 
 test('offers Retry when the invitations do not load', async () => {
   const { services } = await renderApp();
-  services.team.listSentInvitations.mockRejectedValue(new AppError('unreachable', ''));
+  services.team.listSentInvitations.mockRejectedValue(new ServiceError('unreachable', ''));
   await pressButton('Account');
   await pressButton(/Team/);
 

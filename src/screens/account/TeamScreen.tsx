@@ -17,7 +17,7 @@ import { QueryFallback } from '../../components/layout/QueryFallback';
 import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { ListGroup, ListRow } from '../../components/ui/List';
 import { Notice } from '../../components/ui/Notice';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
@@ -27,7 +27,7 @@ import { formatAge } from '../../locales/format';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function TeamScreen({ navigation }: RootScreenProps<'Team'>): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const organization = useOrganization();
   const now = useServerNow(MINUTE_MS);
   const { data: members, error: membersError } = useMembers();

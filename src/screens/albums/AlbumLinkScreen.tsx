@@ -15,7 +15,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { ErrorNotice, Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useAlbum, useSetSharing, useShareLink } from '../../hooks/useAlbum';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
@@ -29,7 +29,7 @@ const text = strings.albumLink;
 
 function SharingOff({ eventId }: { eventId: string }): ReactElement {
   const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const setSharing = useSetSharing(eventId);
   return (
     <EmptyState

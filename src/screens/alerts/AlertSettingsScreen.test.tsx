@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBooth } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import { applyChange, pressButton, renderApp, toggleSwitch } from '../../testing/renderApp';
 
 async function openSettings() {
@@ -34,7 +34,7 @@ test('saves the threshold', async () => {
 
 test('a failed save is shown and leaves the switch as it was', async () => {
   const { services } = await openSettings();
-  services.alerts.updatePrefs.mockRejectedValue(new AppError('refused', ''));
+  services.alerts.updatePrefs.mockRejectedValue(new ServiceError('refused', ''));
   await toggleSwitch('Paper low');
 
   expect(screen.getByText(/That was refused/)).toBeOnTheScreen();

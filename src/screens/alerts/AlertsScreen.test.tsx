@@ -3,7 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { screen } from '@testing-library/react-native';
 
 import { createAlert, createBooth } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import { applyChange, getButton, pressButton, renderApp } from '../../testing/renderApp';
 
 function createTwoAlerts() {
@@ -68,7 +68,7 @@ test('marks all alerts read', async () => {
 
 test('shows a failure to mark all alerts read', async () => {
   const { services } = await openAlerts();
-  services.alerts.markAllRead.mockRejectedValue(new AppError('unreachable', ''));
+  services.alerts.markAllRead.mockRejectedValue(new ServiceError('unreachable', ''));
   await pressButton('Mark all read');
 
   expect(screen.getByText(/Can’t reach Boothline/)).toBeOnTheScreen();

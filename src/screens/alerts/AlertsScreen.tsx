@@ -15,7 +15,7 @@ import { ErrorNotice } from '../../components/ui/Notice';
 import { Spinner } from '../../components/ui/Spinner';
 import { Text } from '../../components/ui/Text';
 import { useAlerts, useMarkAllAlertsRead, useUnreadAlertCount } from '../../hooks/useAlerts';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { strings } from '../../locales/en';
@@ -24,7 +24,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 
 function AlertsHeader(): ReactElement {
   const unreadCount = useUnreadAlertCount();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const markAllRead = useMarkAllAlertsRead();
   return (
     <View className="gap-1">
@@ -52,7 +52,7 @@ function AlertsHeader(): ReactElement {
 
 function AlertsContent(): ReactElement {
   const { items: alerts, error, isLoadingMore, loadMore } = useAlerts();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const now = useServerNow(MINUTE_MS);
   const refreshControl = useRefreshControl();
 

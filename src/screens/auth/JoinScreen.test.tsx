@@ -4,7 +4,7 @@ import { Image } from 'expo-image';
 
 import { createFakeServices } from '../../../dev/app/testing/fakeServices';
 import { createBooth } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   advanceTime,
   applyChange,
@@ -49,7 +49,7 @@ describe('an invited user', () => {
 
   test('is told when the invitation has been cancelled', async () => {
     const { services } = await launchUnaffiliated(USER, [INVITATION]);
-    services.team.acceptInvitation.mockRejectedValue(new AppError('invitationNotFound', ''));
+    services.team.acceptInvitation.mockRejectedValue(new ServiceError('invitationNotFound', ''));
     await pressButton('Join team');
 
     expect(screen.getByText('This invitation is no longer open.')).toBeOnTheScreen();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   advanceTime,
   applyChange,
@@ -37,7 +37,7 @@ test('refuses a malformed address at the field', async () => {
 test('says how long a rate limit lasts', async () => {
   const { services } = await renderApp({ isSignedIn: false });
   services.auth.requestSignInCode.mockRejectedValue(
-    new AppError('rateLimited', '', { retryAfterSec: 500 }),
+    new ServiceError('rateLimited', '', { retryAfterSec: 500 }),
   );
   await fillField('Email', 'owner@example.com');
   await pressButton('Email me a code');
@@ -55,7 +55,7 @@ test('signs in as soon as a code is pasted', async () => {
 
 test('shows "Code invalid or expired" for a refused code', async () => {
   const { services } = await openCodeForm();
-  services.auth.signInWithCode.mockRejectedValue(new AppError('signInCodeInvalid', ''));
+  services.auth.signInWithCode.mockRejectedValue(new ServiceError('signInCodeInvalid', ''));
   await fillField('Sign-in code', '123456');
 
   expect(screen.getByText('Code invalid or expired')).toBeOnTheScreen();

@@ -2,7 +2,7 @@ import { PAIRING_CODE_TTL_MS } from '@boothline/domain';
 import { screen } from '@testing-library/react-native';
 
 import { createBooth } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   advanceTime,
   applyChange,
@@ -50,7 +50,9 @@ test('ignores a booth that another phone paired', async () => {
 
 test('explains a refusal and offers Retry', async () => {
   const { services } = await renderApp();
-  services.booths.createPairingCode.mockRejectedValueOnce(new AppError('boothLimitReached', ''));
+  services.booths.createPairingCode.mockRejectedValueOnce(
+    new ServiceError('boothLimitReached', ''),
+  );
   await pressButton('Add Booth');
   expect(screen.getByText(/Your fleet is full/)).toBeOnTheScreen();
 

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/app/testing/fakeServices';
 import { createBooth } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   advanceTime,
   applyChange,
@@ -93,7 +93,7 @@ test('a stalled write stays pending, then shows as expired', async () => {
 
 test('a refused write says so and can be tried again', async () => {
   const { services } = await openBooth();
-  services.commands.sendCommand.mockRejectedValueOnce(new AppError('refused', ''));
+  services.commands.sendCommand.mockRejectedValueOnce(new ServiceError('refused', ''));
   await pressButton('Start');
   expect(screen.getByText('Not sent')).toBeOnTheScreen();
 
@@ -128,7 +128,7 @@ test('a command that is stored shows no error when its repeated write is refused
   const storeCommand = services.commands.sendCommand.getMockImplementation()!;
   services.commands.sendCommand.mockImplementation(async (orgId, command) => {
     await storeCommand(orgId, command);
-    throw new AppError('refused', '');
+    throw new ServiceError('refused', '');
   });
   await pressButton('Start');
 

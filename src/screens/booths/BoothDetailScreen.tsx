@@ -16,7 +16,7 @@ import { Screen, ScreenContent } from '../../components/layout/Screen';
 import { Button } from '../../components/ui/Button';
 import { ListGroup, ListRow } from '../../components/ui/List';
 import { useBooth } from '../../hooks/useBooth';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useServerNow, useStatusTime } from '../../hooks/useNow';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useIsOwner } from '../../hooks/useSession';
@@ -27,7 +27,7 @@ import type { WithId } from '../../services/subscription';
 
 function BoothDetail({ booth }: { booth: WithId<Booth> }): ReactElement {
   const status = getBoothStatus(booth, useStatusTime());
-  const isAppOffline = useIsOffline();
+  const isAppOffline = useIsAppOffline();
   const now = useServerNow(MINUTE_MS);
 
   return (

@@ -12,8 +12,8 @@ import { ListGroup, ListRow } from '../../components/ui/List';
 import { OwnerOnlyNotice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useAction } from '../../hooks/useAction';
-import { usePrinterStatus, useSaveBooth } from '../../hooks/useBooth';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useBoothPrinter, useSaveBooth } from '../../hooks/useBooth';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
 import { formatCount, formatCounter } from '../../locales/format';
@@ -27,7 +27,7 @@ function ResetCounterRow({
   booth: WithId<Booth>;
   totalPrints: number;
 }): ReactElement {
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const reset = useAction(useSaveBooth(booth.id));
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -65,7 +65,7 @@ function ResetCounterRow({
 function CounterSettings({ booth }: { booth: WithId<Booth> }): ReactElement {
   const isOwner = useIsOwner();
   const saveBooth = useSaveBooth(booth.id);
-  const totalPrints = usePrinterStatus(booth.id)?.totalPrints ?? null;
+  const totalPrints = useBoothPrinter(booth.id)?.totalPrints ?? null;
 
   return (
     <ScreenContent>

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBooth } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import { applyChange, fillField, getButton, pressButton, renderApp } from '../../testing/renderApp';
 
 async function openEditBooth() {
@@ -37,7 +37,7 @@ test('refuses a name of 61 characters at the field', async () => {
 
 test('keeps the input after a failed save', async () => {
   const { services } = await openEditBooth();
-  services.booths.updateBooth.mockRejectedValue(new AppError('refused', ''));
+  services.booths.updateBooth.mockRejectedValue(new ServiceError('refused', ''));
   await fillField('Booth name', 'Gold Mirror');
   await pressButton('Save');
 
@@ -47,7 +47,7 @@ test('keeps the input after a failed save', async () => {
 
 test('a failed deletion is shown on the sheet', async () => {
   const { services } = await openEditBooth();
-  services.booths.deleteBooth.mockRejectedValue(new AppError('unreachable', ''));
+  services.booths.deleteBooth.mockRejectedValue(new ServiceError('unreachable', ''));
   await pressButton(/Delete booth/);
   await pressButton('Delete booth');
 

@@ -7,13 +7,13 @@ import { TextSettingForm } from '../../components/layout/TextSettingForm';
 import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { ListGroup, ListRow } from '../../components/ui/List';
 import { useBooth, useDeleteBooth, useSaveBooth } from '../../hooks/useBooth';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import type { RootScreenProps } from '../../navigation/routes';
 
 export function EditBoothScreen({ navigation, route }: RootScreenProps<'EditBooth'>): ReactElement {
   const { boothId } = route.params;
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const isDeleted = useBooth(boothId).data === null;
   const saveBooth = useSaveBooth(boothId);
   const deleteBooth = useDeleteBooth(boothId);

@@ -2,7 +2,7 @@ import { type Booth, MINUTE_MS } from '@boothline/domain';
 import { screen } from '@testing-library/react-native';
 
 import { createBooth } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import { applyChange, pressButton, renderApp, toggleSwitch } from '../../testing/renderApp';
 
 async function openLock(booth: Partial<Booth> = {}, role: 'owner' | 'staff' = 'owner') {
@@ -41,7 +41,7 @@ test('a failed upload can be retried without picking again', async () => {
 
 test('denied photo access is explained, with a link to Settings', async () => {
   const { services } = await openLock();
-  services.photoLibrary.pickImage.mockRejectedValue(new AppError('photoAccessDenied', ''));
+  services.photoLibrary.pickImage.mockRejectedValue(new ServiceError('photoAccessDenied', ''));
   await pressButton('Choose image');
   await pressButton('Open Settings');
 

@@ -2,7 +2,7 @@ import { MESSAGE_TTL_MS } from '@boothline/domain';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBooth } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   advanceTime,
   applyChange,
@@ -58,7 +58,7 @@ test('cannot be sent while its image has failed to upload', async () => {
 
 test('a retry reuses the message’s ID, and the same text sent later does not', async () => {
   const { services } = await composeMessage();
-  services.messages.sendMessage.mockRejectedValueOnce(new AppError('unreachable', ''));
+  services.messages.sendMessage.mockRejectedValueOnce(new ServiceError('unreachable', ''));
   await pressButton('Send');
   await pressButton('Send');
   await fillField('Message', 'Cake time');

@@ -10,7 +10,7 @@ import { ListGroup, ListRow, type ListRowProps } from '../../components/ui/List'
 import { ErrorNotice } from '../../components/ui/Notice';
 import { Skeleton, SkeletonBlock } from '../../components/ui/Skeleton';
 import { useBooth } from '../../hooks/useBooth';
-import { useIsOffline, useRefresh } from '../../hooks/useConnection';
+import { useIsAppOffline, useRefresh } from '../../hooks/useConnection';
 import { useMessages, useSendMessage } from '../../hooks/useMessages';
 import { useServerNow, useStatusTime } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
@@ -27,7 +27,7 @@ const STATUS_STYLES: Record<MessageStatus, Pick<ListRowProps, 'icon' | 'tone'>> 
 function SentMessages({ boothId }: { boothId: string }): ReactElement | null {
   const { data: messages, error } = useMessages(boothId);
   const { isRefreshing, refresh } = useRefresh();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const now = useServerNow(10 * SECOND_MS);
 
   if (error) {

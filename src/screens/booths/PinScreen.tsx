@@ -11,7 +11,7 @@ import { ListGroup, ListRow } from '../../components/ui/List';
 import { OwnerOnlyNotice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useSavePin } from '../../hooks/useBooth';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -31,7 +31,7 @@ interface PinSettingProps {
 /** Switching on asks for the PIN, and takes effect once that is saved. */
 function PinSetting({ boothId, kind, isEnabled }: PinSettingProps): ReactElement {
   const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const savePin = useSavePin(boothId, kind);
   const [isEditing, setIsEditing] = useState(false);
   const stopEditing = useCallback(() => setIsEditing(false), []);

@@ -19,7 +19,7 @@ import {
   useBulkBooths,
   useBulkCommand,
 } from '../../hooks/useBulk';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
 import type { RootScreenProps } from '../../navigation/routes';
@@ -71,7 +71,7 @@ export function BulkCommandScreen({
   route,
 }: RootScreenProps<'BulkCommand'>): ReactElement {
   const booths = useBulkBooths(route.params.boothIds);
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const { batch, send } = useBulkCommand(booths);
   const [typeToConfirm, setTypeToConfirm] = useState<ControlCommandType | null>(null);
   const onlineIds = booths.filter(({ status }) => isOnlineStatus(status)).map(({ id }) => id);

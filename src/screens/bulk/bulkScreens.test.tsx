@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createCommand } from '../../../dev/app/testing/fakeEventNightServices';
 import { createBooth } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   advanceTime,
   applyChange,
@@ -43,7 +43,7 @@ test('a command goes to the online booths, and the offline one is named as skipp
 
 test('a refused write does not hold up the other booth', async () => {
   const { services, eventNightSources } = await selectAllBooths();
-  services.commands.sendCommand.mockRejectedValueOnce(new AppError('refused', ''));
+  services.commands.sendCommand.mockRejectedValueOnce(new ServiceError('refused', ''));
   await stopBooths();
   await applyChange(() =>
     eventNightSources.bulkCommands.emit({ command1: createCommand({ boothId: 'booth2' }) }),
@@ -70,7 +70,7 @@ test('a write that stalls ends as expired', async () => {
 test('a failed listener is reported, and no command is shown as expired', async () => {
   const { eventNightSources, sources } = await selectAllBooths();
   await stopBooths();
-  await applyChange(() => eventNightSources.bulkCommands.fail(new AppError('unreachable', '')));
+  await applyChange(() => eventNightSources.bulkCommands.fail(new ServiceError('unreachable', '')));
   await passCommandTtl(sources);
   expect(screen.getByText(/Couldn’t load the results/)).toBeOnTheScreen();
   expect(screen.getByText('Stop: 2 waiting · 1 skipped')).toBeOnTheScreen();
@@ -89,7 +89,7 @@ test('a confirmation that a lost connection has closed stays closed', async () =
 test('a message that expires while the phone is offline is unconfirmed, with no retry', async () => {
   const { eventNightSources, services, setNetworkConnected } = await selectAllBooths();
   const { sendMessage } = services.messages;
-  sendMessage.mockRejectedValueOnce(new AppError('unreachable', ''));
+  sendMessage.mockRejectedValueOnce(new ServiceError('unreachable', ''));
   await pressButton('Message');
   await fillField('Message', 'Last call');
   await pressButton('Send');
@@ -108,7 +108,7 @@ test('a message that expires while the phone is offline is unconfirmed, with no 
 test('a retry repeats only the failed message, under the same ID', async () => {
   const { services } = await selectAllBooths();
   const { sendMessage } = services.messages;
-  sendMessage.mockRejectedValueOnce(new AppError('unreachable', ''));
+  sendMessage.mockRejectedValueOnce(new ServiceError('unreachable', ''));
   await pressButton('Message');
   await fillField('Message', 'Last call');
   await pressButton('Send');

@@ -9,7 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { IconButton } from '../../components/ui/IconButton';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
@@ -24,7 +24,7 @@ const VIEWS = (['month', 'list'] as const).map((value) => ({
 export function CalendarScreen(): ReactElement {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const now = useServerNow(MINUTE_MS);
   const [view, setView] = useState<'month' | 'list'>('month');
   const [chosenDay, setChosenDay] = useState<string | null>(null);

@@ -4,7 +4,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'react-native';
 
 import { createBooth, createPrinterStatus } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import { HELP_TOPICS } from '../../services/help/helpTopics';
 import {
   advanceTime,
@@ -97,7 +97,7 @@ describe('the Assistant', () => {
   test('a failure keeps the chat and the question, and Retry reuses its ID', async () => {
     const { askMock } = await openAssistant();
     await sendQuestion('First');
-    askMock.mockRejectedValueOnce(new AppError('unreachable', 'No response'));
+    askMock.mockRejectedValueOnce(new ServiceError('unreachable', 'No response'));
 
     await sendQuestion('Second');
     await chooseOption('Guides');
@@ -113,7 +113,7 @@ describe('the Assistant', () => {
 
   test('a failed question stays before a later one', async () => {
     const { askMock } = await openAssistant();
-    askMock.mockRejectedValueOnce(new AppError('assistantUnavailable', 'No answer'));
+    askMock.mockRejectedValueOnce(new ServiceError('assistantUnavailable', 'No answer'));
 
     await sendQuestion('First');
     await sendQuestion('Second');
@@ -139,7 +139,7 @@ describe('the Assistant', () => {
 
   test('a rate limit says when to try again', async () => {
     const { askMock } = await openAssistant();
-    askMock.mockRejectedValueOnce(new AppError('rateLimited', 'Limit', { retryAfterSec: 300 }));
+    askMock.mockRejectedValueOnce(new ServiceError('rateLimited', 'Limit', { retryAfterSec: 300 }));
 
     await sendQuestion('First');
 

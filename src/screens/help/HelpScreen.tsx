@@ -9,7 +9,7 @@ import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { useChat } from '../../hooks/useChat';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 
 const VIEWS = ['guides', 'assistant'] as const;
@@ -18,7 +18,7 @@ type HelpView = (typeof VIEWS)[number];
 /** Holds the chat's state, so that a draft or a failed question survives a look at the guides. */
 export function HelpScreen(): ReactElement {
   const chat = useChat();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const [view, setView] = useState<HelpView>('guides');
   const [draft, setDraft] = useState('');

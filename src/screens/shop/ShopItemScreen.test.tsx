@@ -5,7 +5,7 @@ import {
   createShopItem,
   TRANSACTION,
 } from '../../../dev/app/testing/fakeShopServices';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import { unavailableBilling } from '../../services/shop/billing';
 import type { FakeServicesOptions } from '../../../dev/app/testing/fakeServices';
 import {
@@ -67,7 +67,7 @@ describe('the catalog', () => {
     const { shopSources } = await renderApp();
     shopSources.items.isDelivering = false;
     await openShop();
-    await applyChange(() => shopSources.items.fail(new AppError('refused', 'denied')));
+    await applyChange(() => shopSources.items.fail(new ServiceError('refused', 'denied')));
     shopSources.items.isDelivering = true;
 
     await pressButton('Retry');
@@ -144,7 +144,9 @@ describe('buying', () => {
 
   test('a refusal is explained', async () => {
     const { services } = await renderItem();
-    services.shop.verifyPurchase.mockRejectedValueOnce(new AppError('purchaseAlreadyClaimed', ''));
+    services.shop.verifyPurchase.mockRejectedValueOnce(
+      new ServiceError('purchaseAlreadyClaimed', ''),
+    );
 
     await pressButton(BUY);
 
@@ -196,7 +198,7 @@ describe('Restore purchases on Account', () => {
 
   test.each([
     ['a store failure', new Error('Network error'), /The store didn’t respond/],
-    ['finding no store', new AppError('storeUnavailable', ''), 'No purchases to restore'],
+    ['finding no store', new ServiceError('storeUnavailable', ''), 'No purchases to restore'],
   ])('still asks the server after %s', async (_cause, error, expectedText) => {
     const { services } = await renderApp();
     services.billing.restore.mockRejectedValueOnce(error);

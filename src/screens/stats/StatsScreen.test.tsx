@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   applyChange,
   chooseOption,
@@ -74,7 +74,7 @@ test('Booth Detail leads to that booth’s stats', async () => {
 
 test('a failed query recovers with Retry', async () => {
   const { albumSources } = await openStats();
-  await applyChange(() => albumSources.statBuckets.fail(new AppError('unreachable', '')));
+  await applyChange(() => albumSources.statBuckets.fail(new ServiceError('unreachable', '')));
   await pressButton('Retry');
   expect(screen.getByLabelText('Views: 200')).toBeOnTheScreen();
 });

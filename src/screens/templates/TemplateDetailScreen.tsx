@@ -16,7 +16,7 @@ import { ListGroup } from '../../components/ui/List';
 import { Notice } from '../../components/ui/Notice';
 import { Text } from '../../components/ui/Text';
 import { useColumnWidth } from '../../hooks/useColumnWidth';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useSession';
 import { useDeleteTemplate, useDraftStore } from '../../hooks/useTemplates';
 import { strings } from '../../locales/en';
@@ -54,7 +54,7 @@ function TemplateSummary({ item: { name, layout } }: { item: TemplateItem }): Re
 function MainButton({ item }: { item: TemplateItem }): ReactElement {
   const navigation = useNavigation();
   const drafts = useDraftStore();
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const { draft, status } = item;
 
   if (draft && status !== 'pending') {

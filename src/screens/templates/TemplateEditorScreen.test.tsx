@@ -6,7 +6,7 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createTemplate } from '../../../dev/app/testing/fakeTemplateServices';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import type { Draft } from '../../services/templates/draft';
 import {
   applyChange,
@@ -155,7 +155,7 @@ test('Save returns to a text that its font cannot print', async () => {
 
 test('explains denied photo access, and opens Settings', async () => {
   const { photoLibrary } = (await openEditor()).services;
-  photoLibrary.pickImage.mockRejectedValueOnce(new AppError('photoAccessDenied', 'denied'));
+  photoLibrary.pickImage.mockRejectedValueOnce(new ServiceError('photoAccessDenied', 'denied'));
   await pressButton('Image');
   await pressButton(/Settings/);
 
@@ -177,7 +177,7 @@ test('refuses an image above the size limit', async () => {
 test('a failed upload keeps the design and offers Retry', async () => {
   const { services, templateSources } = await openEditor();
   services.photoLibrary.pickImage.mockResolvedValueOnce(LOGO);
-  services.templates.uploadImage.mockRejectedValueOnce(new AppError('uploadFailed', 'failed'));
+  services.templates.uploadImage.mockRejectedValueOnce(new ServiceError('uploadFailed', 'failed'));
   await pressButton('Image');
   await pressButton('Save');
   expect(screen.getByText('Upload failed')).toBeOnTheScreen();

@@ -9,7 +9,7 @@ import { screen } from '@testing-library/react-native';
 import type { FakeServicesOptions } from '../../../dev/app/testing/fakeServices';
 import { createTemplate } from '../../../dev/app/testing/fakeTemplateServices';
 import { createBooth, createEvent } from '../../../dev/app/testing/testDocuments';
-import { AppError } from '../../services/appError';
+import { ServiceError } from '../../services/serviceError';
 import {
   applyChange,
   chooseOption,
@@ -97,7 +97,7 @@ test('shows the templates after a launch with no network', async () => {
 
 test('offers Retry when the templates cannot load', async () => {
   const { templateSources } = await openTemplates({ templates: [] });
-  await applyChange(() => templateSources.templates.fail(new AppError('refused', 'refused')));
+  await applyChange(() => templateSources.templates.fail(new ServiceError('refused', 'refused')));
   await pressButton('Retry');
 
   expect(screen.getByText('No templates yet')).toBeOnTheScreen();
@@ -182,7 +182,9 @@ test('lists every delivery of the largest send', async () => {
 
 test('renaming after a failed save publishes nothing until Retry', async () => {
   const { saveTemplate } = (await openTemplate()).services.templates;
-  saveTemplate.mockRejectedValueOnce(new AppError('templateLimitReached', 'templateLimitReached'));
+  saveTemplate.mockRejectedValueOnce(
+    new ServiceError('templateLimitReached', 'templateLimitReached'),
+  );
   async function renameTemplate(name: string) {
     await pressButton('Rename');
     await fillField('Template name', name);
@@ -198,7 +200,7 @@ test('renaming after a failed save publishes nothing until Retry', async () => {
 
 test('repeats a failed send under the same sendId', async () => {
   const { sendTemplate } = (await openTemplate()).services.templates;
-  sendTemplate.mockRejectedValueOnce(new AppError('unreachable', 'unreachable'));
+  sendTemplate.mockRejectedValueOnce(new ServiceError('unreachable', 'unreachable'));
   await sendToAllBooths();
   expect(screen.getByText(/Can’t reach Boothline/)).toBeOnTheScreen();
 

@@ -15,7 +15,7 @@ import { TemplateRow } from '../../components/templates/TemplateRow';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { ListGroup, ListRow } from '../../components/ui/List';
-import { useIsOffline } from '../../hooks/useConnection';
+import { useIsAppOffline } from '../../hooks/useConnection';
 import { useServerNow } from '../../hooks/useNow';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useDeliveries, useTemplate } from '../../hooks/useTemplates';
@@ -87,7 +87,7 @@ export function TemplatesSentScreen({
   route,
 }: RootScreenProps<'TemplatesSent'>): ReactElement {
   const { boothId } = route.params;
-  const isOffline = useIsOffline();
+  const isOffline = useIsAppOffline();
   const [isPicking, setIsPicking] = useState(false);
   return (
     <Screen>

@@ -3,7 +3,7 @@ import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { AppError } from '../appError';
+import { ServiceError } from '../serviceError';
 import type { MediaSharing, RemoteFile } from './mediaSharing';
 
 const SHARE_DIRECTORY = 'share';
@@ -15,7 +15,7 @@ async function downloadFile({ url, fileName }: RemoteFile, directory: Directory)
   if (directory.exists) directory.delete();
   directory.create();
   return File.downloadFileAsync(url, new File(directory, fileName)).catch((error: unknown) => {
-    throw new AppError('downloadFailed', `The download of ${fileName} failed: ${error}`);
+    throw new ServiceError('downloadFailed', `The download of ${fileName} failed: ${error}`);
   });
 }
 
@@ -23,7 +23,7 @@ export const phoneMediaSharing: MediaSharing = {
   async saveToLibrary(remoteFile) {
     const isWriteOnly = true;
     if (!(await requestPermissionsAsync(isWriteOnly, [])).granted) {
-      throw new AppError('photoAccessDenied', 'The permission to add photos is denied');
+      throw new ServiceError('photoAccessDenied', 'The permission to add photos is denied');
     }
     // A save continues after its screen has closed, so it can overlap with another export.
     const directory = new Directory(Paths.cache, `save-${++saveCount}`);

@@ -23,7 +23,7 @@ import {
 
 import type { Session } from '../auth/authService';
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import { rethrowAsServiceError } from '../firebase/firebaseErrors';
 import { subscribeToDocument, subscribeToList } from '../firebase/listeners';
 import type { Observer, Unsubscribe, WithId } from '../subscription';
 import { UNREAD_ALERT_LIMIT } from './unreadAlertLimit';
@@ -64,11 +64,11 @@ export function createAlertService({ firestore }: FirebaseClient): AlertService 
         readAt: serverTimestamp(),
       });
     }
-    return batch.commit().catch(rethrowAsAppError);
+    return batch.commit().catch(rethrowAsServiceError);
   }
 
   async function markAllRead(session: Session): Promise<void> {
-    const { docs } = await getDocsFromServer(getUnreadQuery(session)).catch(rethrowAsAppError);
+    const { docs } = await getDocsFromServer(getUnreadQuery(session)).catch(rethrowAsServiceError);
     await markRead(
       session,
       docs.map(({ id }) => id),
@@ -78,7 +78,7 @@ export function createAlertService({ firestore }: FirebaseClient): AlertService 
 
   function mergePrefs({ userId }: Session, fields: DocumentData): Promise<void> {
     return setDoc(doc(firestore, getAlertPrefsPath(userId)), fields, { merge: true }).catch(
-      rethrowAsAppError,
+      rethrowAsServiceError,
     );
   }
 

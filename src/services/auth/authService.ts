@@ -1,7 +1,7 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
 
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import { rethrowAsServiceError } from '../firebase/firebaseErrors';
 import type { Unsubscribe } from '../subscription';
 import { type Membership, subscribeToMembership } from './membershipListener';
 
@@ -28,7 +28,7 @@ export function createAuthService({ auth, firestore, callFunction }: FirebaseCli
       if (verified?.email !== email || verified.code !== code) {
         verified = { email, code, ...(await callFunction('verifySignInCode', { email, code })) };
       }
-      await signInWithCustomToken(auth, verified.customToken).catch(rethrowAsAppError);
+      await signInWithCustomToken(auth, verified.customToken).catch(rethrowAsServiceError);
       verified = null;
     },
     signOut: () => signOut(auth),

@@ -8,7 +8,7 @@ import {
 } from '@boothline/domain';
 import { doc, type Firestore } from 'firebase/firestore';
 
-import { hasErrorCode } from '../appError';
+import { hasErrorCode } from '../serviceError';
 import { subscribeToDocument } from '../firebase/listeners';
 import type { Unsubscribe } from '../subscription';
 

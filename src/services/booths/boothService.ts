@@ -4,7 +4,7 @@ import { collection, doc, writeBatch } from 'firebase/firestore';
 import type { Session } from '../auth/authService';
 import { toCommandDocument } from '../commands/commandService';
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import { rethrowAsServiceError } from '../firebase/firebaseErrors';
 import { subscribeToMap } from '../firebase/listeners';
 import type { DocumentMap, Observer, Unsubscribe } from '../subscription';
 
@@ -63,7 +63,7 @@ export function createBoothService({ firestore, callFunction }: FirebaseClient):
           }),
         )
         .commit()
-        .catch(rethrowAsAppError),
+        .catch(rethrowAsServiceError),
 
     async setPin(boothId, kind, pin) {
       await callFunction('setBoothPin', { boothId, kind, pin });

@@ -19,7 +19,7 @@ import {
 } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import { rethrowAsServiceError } from '../firebase/firebaseErrors';
 import { subscribeToList } from '../firebase/listeners';
 import type { Observer, Unsubscribe, WithId } from '../subscription';
 
@@ -83,7 +83,7 @@ export function createCommandService({ firestore }: FirebaseClient): CommandServ
       await addDoc(
         collection(firestore, getCollectionPath(orgId, 'commands')),
         toCommandDocument(command),
-      ).catch(rethrowAsAppError);
+      ).catch(rethrowAsServiceError);
     },
   };
 }

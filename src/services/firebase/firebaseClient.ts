@@ -4,7 +4,7 @@ import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
 import { type Firestore, getFirestore } from 'firebase/firestore';
 import { getFunctions, httpsCallableFromURL } from 'firebase/functions';
 
-import { rethrowAsAppError } from './firebaseErrors';
+import { rethrowAsServiceError } from './firebaseErrors';
 import type { FirebaseSettings } from './firebaseSettings';
 
 export interface FirebaseClient {
@@ -32,7 +32,7 @@ export function createFirebaseClient(
       functions,
       `${functionsUrl}/${name}`,
     );
-    const { data } = await callable(request).catch(rethrowAsAppError);
+    const { data } = await callable(request).catch(rethrowAsServiceError);
     return data;
   }
 

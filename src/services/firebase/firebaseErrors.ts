@@ -1,9 +1,9 @@
 import { callableErrorDetailsSchema } from '@boothline/domain';
 import { FirebaseError } from 'firebase/app';
 
-import { AppError, type AppErrorCode } from '../appError';
+import { ServiceError, type ServiceErrorCode } from '../serviceError';
 
-const APP_ERROR_CODES: Record<string, AppErrorCode> = {
+const APP_ERROR_CODES: Record<string, ServiceErrorCode> = {
   'permission-denied': 'refused',
   unavailable: 'unreachable',
   'auth/network-request-failed': 'unreachable',
@@ -13,14 +13,14 @@ const APP_ERROR_CODES: Record<string, AppErrorCode> = {
   'functions/unavailable': 'unreachable',
 };
 
-/** Returns the matching AppError, or `error` itself when the app has no words for it. */
-export function toAppError(error: Error): Error {
+/** Returns the matching ServiceError, or `error` itself when the app has no words for it. */
+export function toServiceError(error: Error): Error {
   if (!(error instanceof FirebaseError)) return error;
   const details = callableErrorDetailsSchema.safeParse('details' in error && error.details).data;
   const code = details?.code ?? APP_ERROR_CODES[error.code];
-  return code ? new AppError(code, error.message, details) : error;
+  return code ? new ServiceError(code, error.message, details) : error;
 }
 
-export function rethrowAsAppError(error: Error): never {
-  throw toAppError(error);
+export function rethrowAsServiceError(error: Error): never {
+  throw toServiceError(error);
 }

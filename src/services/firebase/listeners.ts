@@ -9,7 +9,7 @@ import {
 } from 'firebase/firestore';
 
 import type { DocumentMap, Observer, Unsubscribe, WithId } from '../subscription';
-import { toAppError } from './firebaseErrors';
+import { toServiceError } from './firebaseErrors';
 
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
@@ -37,7 +37,7 @@ function createSnapshotObserver<Snapshot extends { metadata: SnapshotMetadata },
       hasServerData ||= isLive;
       if (hasServerData) observer.onData(data, isLive);
     },
-    error: (error) => observer.onError(toAppError(error)),
+    error: (error) => observer.onError(toServiceError(error)),
   };
 }
 

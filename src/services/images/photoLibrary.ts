@@ -2,7 +2,7 @@ import { type Dimensions, IMAGE_MAX_DIMENSION } from '@boothline/domain';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { AppError } from '../appError';
+import { ServiceError } from '../serviceError';
 
 const JPEG_QUALITY = 0.85;
 const OPAQUE_MIME_TYPES = ['image/jpeg', 'image/heic', 'image/heif'];
@@ -68,10 +68,10 @@ export function createPhotoLibrary(access: PhotoAccess): PhotoLibrary {
   return {
     async pickImage(options = {}) {
       if (!(await access.requestPermission())) {
-        throw new AppError('photoAccessDenied', 'The photo library permission is denied');
+        throw new ServiceError('photoAccessDenied', 'The photo library permission is denied');
       }
       const image = await pickScaledImage(options).catch((error: unknown) => {
-        throw new AppError('notAnImage', `The picked file could not be decoded: ${error}`);
+        throw new ServiceError('notAnImage', `The picked file could not be decoded: ${error}`);
       });
       return image && { ...image, bytes: await access.readBytes(image.uri) };
     },

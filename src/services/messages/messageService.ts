@@ -12,7 +12,7 @@ import {
 } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import { rethrowAsServiceError } from '../firebase/firebaseErrors';
 import { subscribeToList } from '../firebase/listeners';
 import type { Observer, Unsubscribe, WithId } from '../subscription';
 
@@ -56,6 +56,6 @@ export function createMessageService({ firestore }: FirebaseClient): MessageServ
           sentAt: serverTimestamp(),
           expiresAt: Timestamp.fromMillis(message.expiresAt),
         });
-      }).catch(rethrowAsAppError),
+      }).catch(rethrowAsServiceError),
   };
 }

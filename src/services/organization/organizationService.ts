@@ -2,7 +2,7 @@ import { DELETION_CONFIRMATION, getOrganizationPath, type Organization } from '@
 import { doc, updateDoc } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import { rethrowAsServiceError } from '../firebase/firebaseErrors';
 import { subscribeToDocument } from '../firebase/listeners';
 import type { Observer, Unsubscribe } from '../subscription';
 
@@ -23,7 +23,7 @@ export function createOrganizationService({
     subscribeToOrganization: (orgId, observer) =>
       subscribeToDocument<Organization>(doc(firestore, getOrganizationPath(orgId)), observer),
     renameOrganization: (orgId, name) =>
-      updateDoc(doc(firestore, getOrganizationPath(orgId)), { name }).catch(rethrowAsAppError),
+      updateDoc(doc(firestore, getOrganizationPath(orgId)), { name }).catch(rethrowAsServiceError),
     async createOrganization() {
       await callFunction('createOrganization', {});
     },

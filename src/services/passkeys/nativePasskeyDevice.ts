@@ -2,16 +2,16 @@ import { passkeyAssertionSchema, passkeyAttestationSchema } from '@boothline/dom
 import Constants from 'expo-constants';
 import * as Passkeys from 'react-native-passkeys';
 
-import { AppError } from '../appError';
+import { ServiceError } from '../serviceError';
 import type { PasskeyDevice } from './passkeyDevice';
 
 /** iOS names a failure in `code`, Android in `message`, and WebAuthn in `name`. */
 function handlePromptError(error: Error & { code?: unknown }): null {
   const description = `${error.name} ${String(error.code)} ${error.message}`;
   if (/User_?Cancelled|NotAllowedError/i.test(description)) return null;
-  if (/NoCredentials/.test(description)) throw new AppError('passkeyMissing', description);
+  if (/NoCredentials/.test(description)) throw new ServiceError('passkeyMissing', description);
   const isDuplicate = /InvalidStateError/.test(description);
-  throw new AppError(isDuplicate ? 'passkeyDuplicate' : 'passkeyFailed', description);
+  throw new ServiceError(isDuplicate ? 'passkeyDuplicate' : 'passkeyFailed', description);
 }
 
 /** `domain` is the one in the build's `associatedDomains`, if it has one. */

@@ -2,7 +2,7 @@ import type { PasskeySummary } from '@boothline/domain';
 import { signInWithCustomToken } from 'firebase/auth';
 
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import { rethrowAsServiceError } from '../firebase/firebaseErrors';
 import { withTimeout } from '../withTimeout';
 import type { PasskeyDevice } from './passkeyDevice';
 
@@ -45,7 +45,7 @@ export function createPasskeyService(
       const { customToken } = await withTimeout(
         callFunction('finishPasskeySignIn', { credential }),
       );
-      await withTimeout(signInWithCustomToken(auth, customToken).catch(rethrowAsAppError));
+      await withTimeout(signInWithCustomToken(auth, customToken).catch(rethrowAsServiceError));
     },
   };
 }

@@ -1,6 +1,6 @@
 import type { StoreTransaction } from '@boothline/domain';
 
-import { AppError } from '../appError';
+import { ServiceError } from '../serviceError';
 
 export interface Product {
   productId: string;
@@ -24,7 +24,7 @@ export interface Billing {
 }
 
 async function rejectAsUnavailable(): Promise<never> {
-  throw new AppError('storeUnavailable', 'This build has no Billing adapter');
+  throw new ServiceError('storeUnavailable', 'This build has no Billing adapter');
 }
 
 export const unavailableBilling: Billing = {

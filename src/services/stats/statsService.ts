@@ -17,7 +17,7 @@ import {
 } from 'firebase/firestore';
 
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsAppError } from '../firebase/firebaseErrors';
+import { rethrowAsServiceError } from '../firebase/firebaseErrors';
 import { readDocument, subscribeToList } from '../firebase/listeners';
 import type { Observer, Unsubscribe, WithId } from '../subscription';
 
@@ -69,7 +69,7 @@ export function createStatsService({ firestore }: FirebaseClient): StatsService 
       const buckets = collection(firestore, getCollectionPath(orgId, 'statBuckets'));
       const { docs } = await getDocsFromServer(
         query(buckets, orderBy('hourStart', 'desc'), limit(RECENT_BUCKET_LIMIT)),
-      ).catch(rethrowAsAppError);
+      ).catch(rethrowAsServiceError);
       return docs.map(readDocument<StatBucket>);
     },
 

@@ -2,7 +2,7 @@ import { getImageNames, MINUTE_MS, SECOND_MS } from '@boothline/domain';
 
 import type { ConnectionStore } from '../../stores/connectionStore';
 import { type DraftStore, type SaveResult, setEntry } from '../../stores/draftStore';
-import { AppError, hasErrorCode } from '../appError';
+import { ServiceError, hasErrorCode } from '../serviceError';
 import type { Unsubscribe } from '../subscription';
 import { withTimeout } from '../withTimeout';
 import type { Draft, TemplateContent } from './draft';
@@ -23,13 +23,13 @@ interface DraftSyncDependencies {
 
 /** Whether the same request may succeed later without the operator changing anything. */
 function isTransientError(error: Error): boolean {
-  if (!(error instanceof AppError)) return true;
+  if (!(error instanceof ServiceError)) return true;
   return hasErrorCode(error, 'timeout', 'unreachable', 'uploadFailed', 'rateLimited');
 }
 
 /** Whether the draft's conflict copy has been edited since, so that the draft may not replace it. */
 function isDraftIdTaken(error: Error): boolean {
-  return error instanceof AppError && error.details.field === 'draftId';
+  return error instanceof ServiceError && error.details.field === 'draftId';
 }
 
 /** Sends each pending save to the server, one at a time, whenever the app is online. */

@@ -3,7 +3,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { createFakeServices } from '../../../dev/app/testing/fakeServices';
 import { createTemplate } from '../../../dev/app/testing/fakeTemplateServices';
 import { createConnectionStore } from '../../stores/connectionStore';
-import { AppError } from '../appError';
+import { ServiceError } from '../serviceError';
 import { createLiveQueryRegistry } from '../cache/liveQueries';
 import { createDraftIdentity, type TemplateContent } from './draft';
 import { SAVE_RETRY_DELAY_MS } from './draftSync';
@@ -122,7 +122,7 @@ test('remembers a conflict across a restart', async () => {
 
 test('saves under a new draftId if its conflict copy has been edited since', async () => {
   const { drafts, identity, connect, service, getSavedNames } = await startLibrary();
-  const refusal = new AppError('invalidRequest', 'draftId is taken', { field: 'draftId' });
+  const refusal = new ServiceError('invalidRequest', 'draftId is taken', { field: 'draftId' });
   service.saveTemplate.mockRejectedValueOnce(refusal);
   drafts.requestSave(identity, createContent('Edited'));
 
@@ -137,7 +137,7 @@ test.each([
   ['templateLimitReached', 1],
 ] as const)('after the error %s, has made %i requests', async (code, expectedCount) => {
   const { drafts, identity, connect, service } = await startLibrary();
-  service.saveTemplate.mockRejectedValueOnce(new AppError(code, code));
+  service.saveTemplate.mockRejectedValueOnce(new ServiceError(code, code));
   drafts.requestSave(identity, createContent('Edited'));
 
   await connect();
@@ -148,7 +148,7 @@ test.each([
 
 test('uploads an image again if the server has removed it', async () => {
   const { drafts, images, identity, connect, service, getSavedNames } = await startLibrary();
-  service.saveTemplate.mockRejectedValueOnce(new AppError('templateImageMissing', 'missing'));
+  service.saveTemplate.mockRejectedValueOnce(new ServiceError('templateImageMissing', 'missing'));
   drafts.requestSave(identity, createContent('Edited', await images.addImage(PICKED_IMAGE)));
 
   await connect();

@@ -9,7 +9,7 @@ import {
 } from '@boothline/domain';
 import { collection, limit, orderBy, query, where } from 'firebase/firestore';
 
-import { AppError } from '../appError';
+import { ServiceError } from '../serviceError';
 import type { FirebaseClient } from '../firebase/firebaseClient';
 import { subscribeToList, subscribeToMap } from '../firebase/listeners';
 import type { DocumentMap, Observer, Unsubscribe, WithId } from '../subscription';
@@ -73,7 +73,7 @@ export function createTemplateService({
       });
       const response = await fetch(url, { method: 'PUT', headers, body: bytes }).catch(() => null);
       if (response?.ok) return;
-      throw new AppError(
+      throw new ServiceError(
         'uploadFailed',
         `The PUT of ${imageName} failed with status ${response?.status ?? 'none'}`,
       );

@@ -6,7 +6,7 @@ import type { TemplateImagePicker } from '../../../hooks/useTemplateEditor';
 import { useDraftStore } from '../../../hooks/useTemplates';
 import { strings } from '../../../locales/en';
 import { formatError } from '../../../locales/format';
-import { hasErrorCode } from '../../../services/appError';
+import { hasErrorCode } from '../../../services/serviceError';
 import { isTextOutsideMargin } from '../../../services/templates/layoutEdits';
 import { type EditorStore, getSelectedLayer } from '../../../stores/editorStore';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';

@@ -2,7 +2,7 @@ import type { CallableErrorCode, CallableErrorDetails } from '@boothline/domain'
 
 import type { PasskeyDeviceErrorCode } from './passkeys/passkeyDevice';
 
-export type AppErrorCode =
+export type ServiceErrorCode =
   | CallableErrorCode
   | PasskeyDeviceErrorCode
   | 'storeUnavailable'
@@ -17,17 +17,17 @@ export type AppErrorCode =
   | 'downloadFailed';
 
 /** A failure that the app has words for. `formatError` turns it into the user's text. */
-export class AppError extends Error {
+export class ServiceError extends Error {
   constructor(
-    readonly code: AppErrorCode,
+    readonly code: ServiceErrorCode,
     message: string,
     readonly details: Omit<CallableErrorDetails, 'code'> = {},
   ) {
     super(message);
-    this.name = 'AppError';
+    this.name = 'ServiceError';
   }
 }
 
-export function hasErrorCode(error: unknown, ...codes: AppErrorCode[]): boolean {
-  return error instanceof AppError && codes.includes(error.code);
+export function hasErrorCode(error: unknown, ...codes: ServiceErrorCode[]): boolean {
+  return error instanceof ServiceError && codes.includes(error.code);
 }

@@ -28,7 +28,10 @@ test('a pin shows the status and the age of the position, and opens the booth', 
 });
 
 test('each of several booths at one spot can be reached', async () => {
-  await openMap([locateBooth('Mirror', 51.5), locateBooth('Studio', 51.5, { online: false })]);
+  await openMap([
+    locateBooth('Mirror', 51.5),
+    locateBooth('Studio', 51.5, { online: false, isConnectionLost: true }),
+  ]);
   await pressButton('2 booths, 1 online');
   await pressButton(/Studio/);
 

@@ -46,13 +46,19 @@ interface BatchDocuments<Document> {
   hasListenerFailed: boolean;
 }
 
+/** `query` may change only to another of the same batch, whose documents stay shown meanwhile. */
 export function useBatchDocuments<Document extends { boothId: string }>(
   query: LiveQuery<DocumentMap<Document>>,
 ): BatchDocuments<Document> {
-  const { data = {}, isSuccess, isError } = useLiveQuery(query);
+  const {
+    data = {},
+    isSuccess,
+    isError,
+    isPlaceholderData,
+  } = useLiveQuery(query, undefined, { keepsPreviousData: true });
   return {
     byBoothId: new Map(Object.values(data).map((document) => [document.boothId, document])),
-    isLive: useIsLive() && isSuccess,
+    isLive: useIsLive() && isSuccess && !isPlaceholderData,
     hasListenerFailed: isError,
   };
 }

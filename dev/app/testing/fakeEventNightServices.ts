@@ -1,4 +1,4 @@
-import type { Alert, BoothMessage } from '@boothline/domain';
+import { type Alert, type BoothMessage, isCommandFinished } from '@boothline/domain';
 
 import type { ControlCommand } from '../../../src/services/commands/commandService';
 import type { Services } from '../../../src/services/createServices';
@@ -36,8 +36,16 @@ export function createFakeEventNightServices(alerts: FakeSource<WithId<Alert>[]>
         alerts.select((items) => items.slice(0, count), observer),
     },
     bulk: {
-      subscribeToCommands: (_session, _expiresAt, observer) =>
-        sources.bulkCommands.subscribe(observer),
+      subscribeToCommands: (_session, { isFinishedOnly }, observer) =>
+        sources.bulkCommands.select(
+          (commands) =>
+            Object.fromEntries(
+              Object.entries(commands).filter(
+                ([, { status }]) => !isFinishedOnly || isCommandFinished(status),
+              ),
+            ),
+          observer,
+        ),
       subscribeToMessages: (_session, _expiresAt, observer) =>
         sources.bulkMessages.subscribe(observer),
     },

@@ -1,4 +1,4 @@
-import { type ControlCommandType, isOnlineStatus } from '@boothline/domain';
+import { type ControlCommandType, isOnlineStatus, SECOND_MS } from '@boothline/domain';
 import { type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -32,6 +32,8 @@ import {
 } from '../../services/bulk/bulkResults';
 import { playTapHaptic } from '../../services/haptics';
 
+/** The time that a new listener gets to load. */
+const EXPIRY_LEAD_MS = 10 * SECOND_MS;
 const text = strings.bulk;
 
 interface CommandResultsProps {
@@ -45,8 +47,13 @@ function CommandResults({ batch, ...listProps }: CommandResultsProps): ReactElem
   const { queries } = useSessionScope();
   const now = useServerNow();
   const { type, expiresAt } = batch;
+  // Only from the expiry on does it matter whether a booth has received its unfinished command.
+  const isFinishedOnly = now < expiresAt - EXPIRY_LEAD_MS;
   const { byBoothId, isLive, hasListenerFailed } = useBatchDocuments(
-    useMemo(() => queries.getBulkCommands(expiresAt), [queries, expiresAt]),
+    useMemo(
+      () => queries.getBulkCommands({ expiresAt, isFinishedOnly }),
+      [queries, expiresAt, isFinishedOnly],
+    ),
   );
 
   function getResult({ id }: BulkBooth): BulkResult {
@@ -100,7 +107,13 @@ export function BulkCommandScreen({
   return (
     <Screen>
       {batch ? (
-        <CommandResults batch={batch} booths={booths} header={header} onOpenBooth={openBooth} />
+        <CommandResults
+          key={batch.expiresAt}
+          batch={batch}
+          booths={booths}
+          header={header}
+          onOpenBooth={openBooth}
+        />
       ) : (
         <CardList
           items={booths}

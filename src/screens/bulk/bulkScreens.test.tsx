@@ -59,6 +59,19 @@ async function passCommandTtl(sources) {
   }
 }
 
+test('a command that its booth is still running does not read as expired', async () => {
+  const { sources, eventNightSources } = await selectAllBooths();
+  await stopBooths();
+  const resultDeadline = Date.now() + 10 * COMMAND_TTL_MS;
+  const command = createCommand({ boothId: 'booth2', status: 'acked', resultDeadline });
+  await applyChange(() => eventNightSources.bulkCommands.emit({ command1: command }));
+  for (let step = 0; step < 3; step += 1) {
+    await advanceTime(COMMAND_TTL_MS / 2);
+    await applyChange(() => sources.booths.emit());
+  }
+  expect(getButton(/Studio/)).toHaveTextContent(/Pending/);
+});
+
 test('a write that stalls ends as expired', async () => {
   const { services, sources } = await selectAllBooths();
   services.commands.sendCommand.mockImplementation(createPendingPromise);

@@ -7,11 +7,17 @@ import type { FirebaseClient } from '../firebase/firebaseClient';
 import { subscribeToMap } from '../firebase/listeners';
 import type { DocumentMap, Observer, Unsubscribe } from '../subscription';
 
+export interface CommandBatchFilter {
+  expiresAt: number;
+  /** Leaves out the two updates of each command that precede its result. */
+  isFinishedOnly: boolean;
+}
+
 /** The documents of one bulk action share their author and `expiresAt`, so one listener serves. */
 export interface BulkService {
   subscribeToCommands(
     session: Session,
-    expiresAt: number,
+    filter: CommandBatchFilter,
     observer: Observer<DocumentMap<ControlCommand>>,
   ): Unsubscribe;
   subscribeToMessages(
@@ -35,8 +41,11 @@ export function createBulkService({ firestore }: FirebaseClient): BulkService {
   }
 
   return {
-    subscribeToCommands: (session, expiresAt, observer) =>
-      subscribeToMap(queryBatch(session, 'commands', expiresAt), observer),
+    subscribeToCommands(session, { expiresAt, isFinishedOnly }, observer) {
+      const statusFilter = isFinishedOnly ? [where('status', 'in', ['done', 'failed'])] : [];
+      const commands = query(queryBatch(session, 'commands', expiresAt), ...statusFilter);
+      return subscribeToMap(commands, observer);
+    },
     subscribeToMessages: (session, expiresAt, observer) =>
       subscribeToMap(queryBatch(session, 'messages', expiresAt), observer),
   };

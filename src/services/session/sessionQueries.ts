@@ -12,6 +12,7 @@ import { type ActivityEntry, createActivityQuery } from '../activity/activityQue
 import type { ActivityPage } from '../activity/activityService';
 import { type AlbumQueries, createAlbumQueries } from '../albums/albumQueries';
 import type { Session } from '../auth/authService';
+import type { CommandBatchFilter } from '../bulk/bulkService';
 import type { LiveQuery } from '../cache/liveQueries';
 import type { ControlCommand } from '../commands/commandService';
 import type { ConnectionMonitor } from '../connection/connectionMonitor';
@@ -36,7 +37,7 @@ export interface SessionQueries
   getLatestCommand(boothId: string): LiveQuery<WithId<ControlCommand>[]>;
   getLatestRefresh(boothId: string): LiveQuery<WithId<Command>[]>;
   getActivity(page: ActivityPage): LiveQuery<ActivityEntry[]>;
-  getBulkCommands(expiresAt: number): LiveQuery<DocumentMap<ControlCommand>>;
+  getBulkCommands(filter: CommandBatchFilter): LiveQuery<DocumentMap<ControlCommand>>;
   getBulkMessages(expiresAt: number): LiveQuery<DocumentMap<BoothMessage>>;
   getMessages(boothId: string): LiveQuery<WithId<BoothMessage>[]>;
 }
@@ -86,9 +87,9 @@ export function createSessionQueries(
       subscribe: (observer) => services.alerts.subscribeToAlerts(session, count, observer),
     }),
     getActivity: (page) => createActivityQuery(services.activity, session, page),
-    getBulkCommands: (expiresAt) => ({
-      queryKey: [orgId, 'bulkCommands', expiresAt],
-      subscribe: (observer) => services.bulk.subscribeToCommands(session, expiresAt, observer),
+    getBulkCommands: (filter) => ({
+      queryKey: [orgId, 'bulkCommands', filter],
+      subscribe: (observer) => services.bulk.subscribeToCommands(session, filter, observer),
     }),
     getBulkMessages: (expiresAt) => ({
       queryKey: [orgId, 'bulkMessages', expiresAt],

@@ -31,7 +31,21 @@ test('stores an event, with null for each absent field', async ({ agent, host, o
     address: null,
     notes: null,
     templateId: null,
+    scheduledAt: (await agent.listRefreshes()).at(-1).createdAt,
   });
+});
+
+test('only a change of the times or booths moves scheduledAt', async ({ agent, host, owner }) => {
+  const request = createTestEvent([agent.boothId]);
+  const { eventId: id } = await owner.call('saveEvent', request);
+  const getScheduledAt = async () => (await listEvents(host, owner))[0].scheduledAt.toMillis();
+  const firstTime = await getScheduledAt();
+
+  await owner.call('saveEvent', { ...request, id, notes: 'Back door' });
+  expect(await getScheduledAt()).toBe(firstTime);
+
+  await owner.call('saveEvent', { ...createTestEvent([agent.boothId], 5), id });
+  expect(await getScheduledAt()).toBeGreaterThan(firstTime);
 });
 
 test.for([

@@ -33,8 +33,10 @@ export class AppDriver {
     await this.page.goto(this.previewUrl + path);
   }
 
+  /** Looks only in the topmost modal while one is open, since its buttons appear after a delay. */
   async tapButton(name: string | RegExp) {
-    await this.getButton(name).last().tap();
+    const scope = this.page.locator('body, [aria-modal]').last();
+    await scope.getByRole('button', { name, exact: true }).last().tap();
   }
 
   async openTab(name: string) {

@@ -20,7 +20,6 @@ export interface ImageUpload {
   pickImage(): void;
   retryUpload(): void;
   clearImage(): void;
-  openSettings(): void;
 }
 
 /** Picks, scales and uploads an image. A rejection of `onUploaded` counts as a failed upload. */
@@ -60,7 +59,6 @@ export function useImageUpload(
       pick.reset();
       upload.reset();
     },
-    openSettings: () => void photoLibrary.openSettings(),
   };
 }
 

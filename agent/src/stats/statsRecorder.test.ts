@@ -83,6 +83,18 @@ test('sends a long offline period in batches, then keeps only the latest minutes
   expect(saved.minutes).toHaveLength(MAX_SENT_MINUTE_COUNT);
 });
 
+test('sends the unsent counts of a corrupt stats file, and none twice', async () => {
+  const booth = await createConfiguredBooth();
+  booth.activity.emitEvent({ type: 'view' });
+  await advanceTime(STATS_DEBOUNCE_MS);
+  booth.server.failures = { sendStats: 'unreachable' };
+  booth.activity.emitEvent({ type: 'print', copies: 3 });
+  await booth.restartAgent(() => booth.storage.files.set(STATS_STORE.fileName, '\0\0\0'));
+  booth.server.failures = {};
+  await advanceTime(MINUTE_MS);
+  expect(sumCounts(getMinutes(booth.server))).toEqual({ views: 1, sessions: 0, prints: 3 });
+});
+
 test.each([
   ['booth1', 1],
   ['booth2', 0],

@@ -39,6 +39,7 @@ export const STATS_STORE: StoreDefinition<StatsRecord> = {
   formatVersion: 1,
   schema: statsRecordSchema,
   initialValue: { owner: null, minutes: [], unresolved: [] },
+  hasBackup: true,
 };
 
 type StatsDependencies = Pick<AgentDependencies, 'activity' | 'logger'> & {

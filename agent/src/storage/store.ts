@@ -11,7 +11,7 @@ export interface StoreDefinition<Value> {
   formatVersion: number;
   schema: z.ZodType<Value>;
   initialValue: Value;
-  /** Keeps a copy that replaces a corrupt file. For rare writes that only a person could redo. */
+  /** Keeps a copy that replaces a corrupt file. For values that the agent cannot obtain again. */
   hasBackup?: boolean;
 }
 

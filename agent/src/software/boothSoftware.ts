@@ -2,7 +2,7 @@ import type { ChangeSource } from '../changeEmitter';
 
 /**
  * `requested`: the agent closed the software or was given another. `clean`: exit code 0. `crash`:
- * another exit code, or a signal. `unknown`: the process was not a child of this agent.
+ * another exit code, or a signal. `unknown`: the system did not give the agent an exit code.
  */
 export type SoftwareExit = 'requested' | 'clean' | 'crash' | 'unknown';
 

@@ -1,4 +1,3 @@
-import type { ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 
@@ -14,8 +13,8 @@ import { launchProcess } from './launchProcess';
 import type { ProcessTable } from './processTable';
 
 const EXIT_POLL_INTERVAL_MS = 25;
-/** A scan can miss a child shortly before Node reports its exit code. */
-const EXIT_CODE_TIMEOUT_MS = SECOND_MS;
+/** A scan can miss a process shortly before its exit code arrives. */
+const EXIT_CODE_TIMEOUT_MS = 3 * SECOND_MS;
 const DEFAULT_STARTUP_PERIOD_MS = 1.5 * SECOND_MS;
 const DEFAULT_EXIT_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -32,13 +31,14 @@ interface ProcessBoothSoftwareOptions {
 /** One uninterrupted period in which the software has processes. */
 interface SoftwareRun {
   executablePath: string | null;
-  /** Null unless this agent launched the software and that process outlasted the startup. */
-  child: ChildProcess | null;
+  /** Resolves when the main process exits, or at once if its exit code cannot be known. */
+  exit: Promise<SoftwareExit>;
   isExitRequested: boolean;
 }
 
-function hasExited({ exitCode, signalCode }: ChildProcess): boolean {
-  return exitCode !== null || signalCode !== null;
+/** `exitCode` is null after a signal. */
+function classifyExitCode(exitCode: number | null): SoftwareExit {
+  return exitCode === 0 ? 'clean' : 'crash';
 }
 
 /** Booth software that runs as a process on this PC, whoever launched it. */
@@ -90,11 +90,10 @@ export class ProcessBoothSoftware extends ChangeEmitter implements BoothSoftware
       }
 
       const child = await launchProcess(executablePath);
-      const exit = once(child, 'exit');
-      void exit.then(() => this.refresh());
-      await Promise.race([exit, sleep(startupPeriodMs)]);
+      const exit = once(child, 'exit').then(() => classifyExitCode(child.exitCode));
+      const earlyExit = await Promise.race([exit, sleep(startupPeriodMs)]);
       // A launcher that has already exited says nothing about the process that it started.
-      await this.scanProcesses(hasExited(child) ? null : child);
+      await this.scanProcesses(earlyExit ? undefined : exit);
       if (this.isRunning()) return;
 
       const fileName = path.basename(executablePath);
@@ -147,23 +146,47 @@ export class ProcessBoothSoftware extends ChangeEmitter implements BoothSoftware
     return processIds.filter((id) => id !== process.pid && id !== process.ppid);
   }
 
-  private async classifyExit(run: SoftwareRun): Promise<SoftwareExit> {
-    const { executablePath, child, isExitRequested } = run;
-    if (isExitRequested || executablePath !== this.options.getExecutablePath()) return 'requested';
-    if (!child) return 'unknown';
-    if (!hasExited(child)) await Promise.race([once(child, 'exit'), sleep(EXIT_CODE_TIMEOUT_MS)]);
-    if (!hasExited(child)) return 'unknown';
-    return child.exitCode === 0 ? 'clean' : 'crash';
+  private async waitForExit(processIds: number[]): Promise<SoftwareExit> {
+    const { processTable, logger } = this.options;
+    if (!processTable.waitForExitCode) return 'unknown';
+    try {
+      return classifyExitCode(await processTable.waitForExitCode(processIds));
+    } catch (error) {
+      logger.error(`Reading the exit code of process ${processIds.join()} failed`, error);
+      return 'unknown';
+    }
   }
 
-  /** `child` is the process that was just launched, if any. */
-  private async scanProcesses(child: ChildProcess | null = null): Promise<void> {
+  /** Scans as soon as the main process exits, and follows a successor that it leaves running. */
+  private async followRun(run: SoftwareRun): Promise<void> {
+    const exit = await run.exit;
+    if (exit === 'unknown') return;
+    await this.refresh();
+    if (exit !== 'clean' || this.run !== run) return;
+    // A process that remains after the timeout is a successor, not a helper that is closing.
+    await sleep(this.options.exitTimeoutMs ?? DEFAULT_EXIT_TIMEOUT_MS);
+    await this.refresh();
+    if (this.run !== run) return;
+    run.exit = this.waitForExit(this.processIds);
+    return this.followRun(run);
+  }
+
+  private async classifyExit(run: SoftwareRun): Promise<SoftwareExit> {
+    const { executablePath, exit, isExitRequested } = run;
+    if (isExitRequested || executablePath !== this.options.getExecutablePath()) return 'requested';
+    return (await Promise.race([exit, sleep(EXIT_CODE_TIMEOUT_MS)])) ?? 'unknown';
+  }
+
+  /** `childExit` is the exit of the process that was just launched, if any. */
+  private async scanProcesses(childExit?: Promise<SoftwareExit>): Promise<void> {
     const wasRunning = this.isRunning();
     const executablePath = this.options.getExecutablePath();
     const processIds = await this.findProcesses();
-    if (processIds.length > 0) {
-      this.run ??= { executablePath, child, isExitRequested: false };
-    } else if (this.run) {
+    if (processIds.length > 0 && !this.run) {
+      const exit = childExit ?? this.waitForExit(processIds);
+      this.run = { executablePath, exit, isExitRequested: false };
+      void this.followRun(this.run);
+    } else if (processIds.length === 0 && this.run) {
       this.lastExit = await this.classifyExit(this.run);
       this.run = null;
     }

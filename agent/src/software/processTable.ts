@@ -7,6 +7,11 @@ export interface ProcessTable {
   scanIntervalMs: number;
   /** Returns the processes of exactly this executable, never those of another with its name. */
   findProcesses(executablePath: string): Promise<number[]>;
+  /**
+   * Resolves with the exit code of the oldest of `processIds`, which need not be a child. Rejects
+   * if the system refuses it. Absent where only the parent can read an exit code.
+   */
+  waitForExitCode?(processIds: number[]): Promise<number>;
   isAlive(processId: number): boolean;
   /** Asks the process to close, as a user would. */
   requestExit(processId: number): Promise<void>;

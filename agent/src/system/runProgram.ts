@@ -5,17 +5,21 @@ import { SECOND_MS } from '@boothline/domain';
 
 export const PROGRAM_TIMEOUT_MS = 20 * SECOND_MS;
 
-/** Runs a program without a shell and returns its standard output. Rejects on a nonzero exit. */
+/**
+ * Runs a program without a shell and returns its standard output. Rejects on a nonzero exit.
+ * A `timeoutMs` of 0 means no timeout.
+ */
 export type RunProgram = (
   file: string,
   args: string[],
   environment?: Record<string, string>,
+  timeoutMs?: number,
 ) => Promise<string>;
 
-export const runProgram: RunProgram = async (file, args, environment) => {
+export const runProgram: RunProgram = async (file, args, environment, timeoutMs) => {
   const { stdout } = await promisify(execFile)(file, args, {
     env: { ...process.env, ...environment },
-    timeout: PROGRAM_TIMEOUT_MS,
+    timeout: timeoutMs ?? PROGRAM_TIMEOUT_MS,
     windowsHide: true,
   });
   return stdout;

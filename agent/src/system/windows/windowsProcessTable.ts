@@ -14,6 +14,20 @@ import { getPowerShellArguments, type RunProgram } from '../runProgram';
 const FIND_BY_PATH_SCRIPT =
   'Get-CimInstance Win32_Process | Where-Object { $_.ExecutablePath -in $env:BOOTHLINE_PATH, $env:BOOTHLINE_REAL_PATH -or (-not $_.ExecutablePath -and $_.Name -eq $env:BOOTHLINE_NAME) } | ForEach-Object { $_.ProcessId }';
 
+/**
+ * Prints the exit code of the oldest process, since any others are its helpers. `ExitCode` needs a
+ * handle that was opened before the exit. `get_Handle()` throws for an elevated process, whereas
+ * PowerShell would turn the error of the `Handle` property into null.
+ */
+const WAIT_FOR_EXIT_SCRIPT = [
+  `$ErrorActionPreference = 'Stop'`,
+  `$processes = Get-Process -Id $env:BOOTHLINE_PROCESS_IDS.Split(',') -ErrorAction SilentlyContinue`,
+  '$process = $processes | Sort-Object StartTime | Select-Object -First 1',
+  '[void]$process.get_Handle()',
+  '$process.WaitForExit()',
+  '$process.ExitCode',
+].join('; ');
+
 export function createWindowsProcessTable(runProgram: RunProgram): ProcessTable {
   let lastScan = { key: '', processIds: [] as number[] };
 
@@ -42,6 +56,15 @@ export function createWindowsProcessTable(runProgram: RunProgram): ProcessTable 
       const key = [executablePath, ...candidateIds].join();
       if (key !== lastScan.key) lastScan = { key, processIds: await findByPath(executablePath) };
       return lastScan.processIds;
+    },
+    /** Windows ends this PowerShell with the agent, because it is not spawned detached. */
+    async waitForExitCode(processIds) {
+      const args = getPowerShellArguments(WAIT_FOR_EXIT_SCRIPT);
+      const environment = { BOOTHLINE_PROCESS_IDS: processIds.join() };
+      const output = await runProgram('powershell.exe', args, environment, 0);
+      const exitCode = parseInt(output, 10);
+      if (Number.isNaN(exitCode)) throw new Error(`Expected an exit code, received "${output}"`);
+      return exitCode;
     },
     isAlive(processId) {
       try {

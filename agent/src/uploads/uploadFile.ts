@@ -4,6 +4,7 @@ import { uploadRequestSchema, type UploadRequest, type UploadResponse } from '@b
 
 import type { SessionContext } from '../session/sessionContext';
 import { retryWhileLocked } from '../storage/storage';
+import { findOriginal } from './copiedPhotos';
 import { getFileVersion, isSameVersion, type FileRecord } from './fileRecord';
 import { inspectFile } from './inspectFile';
 import { getPhotoContentType } from './photoNames';
@@ -49,8 +50,15 @@ export async function uploadFile(
   const { filePath, byteCount, clip } = record;
   if (!record.sha256) {
     const inspection = await inspectFile(record);
+    const isPhotoValid = !clip && 'sha256' in inspection;
+    const original = isPhotoValid
+      ? await findOriginal(record, inspection.sha256, uploadQueue.journal)
+      : null;
     if (!(await isCurrent(record, context))) return;
-    if ('sha256' in inspection || attempt.canRefuse) uploadQueue.updateRecord(record, inspection);
+    if ('sha256' in inspection || attempt.canRefuse) {
+      const { capturedAt } = original ?? record;
+      uploadQueue.updateRecord(record, { ...inspection, capturedAt });
+    }
     // After a kill, the journal must tell which variant of a print may be on the server.
     await uploadQueue.journal.flush();
   }

@@ -9,6 +9,7 @@ import {
 import { ChangeEmitter } from '../changeEmitter';
 import type { ConfigCache } from '../config/configCache';
 import type { CaptureClock } from '../time/captureClock';
+import { getFirstSaveTime } from './copiedPhotos';
 import type { FileJournal } from './fileJournal';
 import { isSameVersion, isStored, type FileRecord, type FileVersion } from './fileRecord';
 import { FILE_STATES, getFileState, type AlbumEvent, type FileState } from './fileState';
@@ -152,11 +153,11 @@ export class UploadQueue extends ChangeEmitter {
 
   private resolveCaptureTime(record: FileRecord): void {
     const { captureClock } = this.dependencies;
-    const { capturedAt: stamp, modifiedAt, clip } = record;
+    const { capturedAt: stamp, clip } = record;
     if (typeof stamp === 'number') return;
     const capturedAt = clip
       ? captureClock.resolveStamp(stamp)
-      : captureClock.resolveFileTime(modifiedAt, stamp);
+      : captureClock.resolveFileTime(getFirstSaveTime(record), stamp);
     if (capturedAt !== null) this.journal.saveRecord(Object.assign(record, { capturedAt }));
   }
 }

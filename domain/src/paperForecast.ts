@@ -3,6 +3,8 @@ import { PRINT_HISTORY_WINDOW_MS, type PrintSample } from './printHistory';
 import { MINUTE_MS } from './time';
 
 export const RUN_OUT_ALERT_LEAD_MS = 30 * MINUTE_MS;
+/** How long after an event's end the owner can still add overtime. */
+export const OVERTIME_GRACE_MS = 30 * MINUTE_MS;
 export const MIN_FORECAST_PRINTS = 10;
 export const MIN_FORECAST_SPAN_MS = 5 * MINUTE_MS;
 const PEAK_SPAN_MS = 10 * MINUTE_MS;

@@ -6,6 +6,7 @@ import { type AccountFunctions, createAccountFunctions } from './accounts/create
 import { requestSignInCode } from './accounts/requestSignInCode';
 import { verifySignInCode } from './accounts/verifySignInCode';
 import { createAgentApi } from './agentApi/createAgentApi';
+import { clearRunOutAlerts } from './alerts/clearRunOutAlerts';
 import { askAssistant, clearChat } from './assistant/chatCallables';
 import { createPairingCode } from './booths/createPairingCode';
 import { deleteBooth } from './booths/deleteBooth';
@@ -46,6 +47,7 @@ type ScheduleName =
   | 'expireCommands'
   | 'supersedeRefreshes'
   | 'detectOfflineBooths'
+  | 'clearRunOutAlerts'
   | 'checkPushReceipts'
   | 'deleteOldDocuments'
   | 'deleteUnusedImages';
@@ -94,6 +96,7 @@ export function createFunctions(dependencies: Dependencies): Functions {
     expireCommands: onSchedule(EVERY_MINUTE, () => expireCommands(dependencies)),
     supersedeRefreshes: onSchedule(EVERY_5_MINUTES, () => supersedeRefreshes(dependencies)),
     detectOfflineBooths: onSchedule(EVERY_MINUTE, () => detectOfflineBooths(dependencies)),
+    clearRunOutAlerts: onSchedule(EVERY_5_MINUTES, () => clearRunOutAlerts(dependencies)),
     checkPushReceipts: onSchedule(EVERY_15_MINUTES, () => dependencies.push.checkReceipts()),
     deleteOldDocuments: onSchedule(EVERY_30_MINUTES, () => deleteOldDocuments(dependencies)),
     deleteUnusedImages: onSchedule(EVERY_15_MINUTES, () => deleteUnusedImages(dependencies)),

@@ -1,6 +1,7 @@
 import {
   getPaperForecast,
   getPrintRate,
+  OVERTIME_GRACE_MS,
   type PaperForecast,
   type PrinterReport,
   type PrintSample,
@@ -14,7 +15,9 @@ import type { BoothRefs } from '../database/references';
 /** Stored on the Booth, which every heartbeat writes anyway. */
 export interface ForecastState {
   printHistory?: PrintSample[];
-  /** The event during which the current roll raised its `paperRunOut` alert. */
+  /** The end of the last event that `printHistory` covers, in milliseconds. */
+  printHistoryEventEnd?: number;
+  /** The event of the booth's open `paperRunOut` alert. */
   runOutAlertEventId?: string | null;
 }
 
@@ -22,7 +25,7 @@ export interface ForecastChange {
   update: Partial<StoredBooth>;
   /** The forecast for which a `paperRunOut` alert must be raised. */
   dueForecast: PaperForecast | null;
-  /** The roll that raised an alert has been changed. */
+  /** The open alert's roll has been changed, or `dueForecast` replaces it in another event. */
   isAlertCleared: boolean;
 }
 
@@ -60,14 +63,18 @@ export async function getForecastChange(
 
   const alertedEventId = isNewRoll ? null : (booth.runOutAlertEventId ?? null);
   const isDue = event && forecast?.isAlertDue && event.id !== alertedEventId;
+  // Prints outside an event predict nothing, and would cause a read in each later heartbeat.
+  // Overtime can still resume an event that has just ended, and then needs its history.
+  const isHistoryObsolete =
+    hasRate && !event && time >= (booth.printHistoryEventEnd ?? 0) + OVERTIME_GRACE_MS;
   return {
     update: {
-      // Prints outside an event predict nothing, and would cause a read in each later heartbeat.
-      printHistory: hasRate && !event ? history.slice(-1) : history,
+      printHistory: isHistoryObsolete ? history.slice(-1) : history,
+      ...(event && { printHistoryEventEnd: event.endsAt }),
       paperRunsOutAt: forecast && Timestamp.fromMillis(forecast.runsOutAt),
       runOutAlertEventId: isDue ? event.id : alertedEventId,
     },
     dueForecast: isDue ? forecast : null,
-    isAlertCleared: isNewRoll && Boolean(booth.runOutAlertEventId),
+    isAlertCleared: Boolean(booth.runOutAlertEventId && (isNewRoll || isDue)),
   };
 }

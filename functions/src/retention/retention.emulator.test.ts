@@ -37,6 +37,22 @@ test('the schedule deletes a command exactly at the end of its retention', async
   expect(await agent.getCommand(commandId)).toBeUndefined();
 });
 
+test.for([
+  [['done', 'failed'], ['pending']],
+  [['failed', 'done'], []],
+])(
+  'refreshes that ended as %j leave %j after their retention',
+  async ([results, expectedStatuses], { agent, clock, host }) => {
+    for (const status of results)
+      await agent.sendResult(await agent.receiveCommand('lockRefresh'), { status });
+
+    clock.advance(HISTORY_RETENTION_MS);
+    await deleteOldDocuments({ firestore: host.firestore, clock });
+
+    expect((await agent.listRefreshes()).map(({ status }) => status)).toEqual(expectedStatuses);
+  },
+);
+
 test('a queued template outlasts a delivered one, and still reaches its booth', async ({
   agent,
   clock,

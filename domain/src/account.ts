@@ -35,6 +35,8 @@ export interface User {
   /** Null while an invitation is unanswered, and after a departure. */
   orgId: string | null;
   departure?: Departure;
+  /** The organization that removed the user, until the member's data has been deleted. */
+  cleanupOrgId?: string;
 }
 
 /**

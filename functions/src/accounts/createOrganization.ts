@@ -11,6 +11,7 @@ import { requireUnchanged, retryOnConflict } from '../database/conflicts';
 import { getCollection, getOrganizationRef, getUserRef } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import type { Caller } from '../requests/defineCallable';
+import { finishRemoval } from '../team/finishRemoval';
 import { requireUserId } from './membership';
 import { requireActiveUser } from './users';
 
@@ -44,6 +45,7 @@ export async function createOrganization(
 ): Promise<CallableResponse<'createOrganization'>> {
   const { firestore } = dependencies;
   const userId = requireUserId(caller);
+  await finishRemoval(firestore, userId);
   await retryOnConflict(async () => {
     const snapshot = await getUserRef(firestore, userId).get();
     const user = requireActiveUser(userId, snapshot.data());

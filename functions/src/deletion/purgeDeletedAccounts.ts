@@ -6,6 +6,7 @@ import type { DeletionRequest, PurgeTarget } from '../accounts/accountDocuments'
 import { requireUnchanged, tryWrite } from '../database/conflicts';
 import { getOrganizationRef, getServerCollection, getUserRef } from '../database/references';
 import type { Dependencies } from '../dependencies';
+import { finishRemovals } from '../team/finishRemoval';
 import { revokeOrganization } from './revokeOrganization';
 import { deleteServerDocuments } from './serverCollections';
 
@@ -56,7 +57,8 @@ async function processRequest(
 
 /**
  * Purges each request twice: at once, and a day later for writes that were under way. A request
- * whose run fails or times out is taken up again after `PURGE_RETRY_DELAY_MS`.
+ * whose run fails or times out is taken up again after `PURGE_RETRY_DELAY_MS`. The run also
+ * resumes the cleanup of removed members.
  */
 export async function purgeDeletedAccounts(dependencies: Dependencies): Promise<void> {
   const { docs } = await getServerCollection(dependencies.firestore, 'deletionRequests')
@@ -69,4 +71,5 @@ export async function purgeDeletedAccounts(dependencies: Dependencies): Promise<
       logger.error(`Purging deletion request ${snapshot.id} failed`, error),
     );
   }
+  await finishRemovals(dependencies.firestore);
 }

@@ -7,6 +7,7 @@ import { getCollection, getOrganizationRef, getUserRef } from '../database/refer
 import type { Dependencies } from '../dependencies';
 import type { Caller } from '../requests/defineCallable';
 import { deleteMemberData, endMembership } from '../team/endMembership';
+import { finishRemoval } from '../team/finishRemoval';
 import { addDeletionRequest } from './deletionRequests';
 import { revokeOrganization } from './revokeOrganization';
 
@@ -39,6 +40,7 @@ export async function requestDeletion(
   const userId = requireUserId(caller);
   const userRef = getUserRef(firestore, userId);
 
+  await finishRemoval(firestore, userId);
   const requester = await firestore.runTransaction(async (transaction) => {
     const { email, orgId } = requireActiveUser(userId, (await transaction.get(userRef)).data());
     const { organizationName, members } = await readTeam(firestore, transaction, orgId);

@@ -15,7 +15,13 @@ export function endMembership(
 ): void {
   transaction
     .delete(getCollection(firestore, orgId, 'members').doc(userId))
-    .set(getUserRef(firestore, userId), { email, orgId: null, departure });
+    .set(getUserRef(firestore, userId), {
+      email,
+      orgId: null,
+      departure,
+      // After any other departure, the purge deletes the user's data.
+      ...(departure.reason === 'removed' && { cleanupOrgId: orgId }),
+    });
 }
 
 /** Deletes a former member's alerts, and all below their User: push tokens, settings and chat. */

@@ -18,6 +18,7 @@ import { revokeOrganization } from '../deletion/revokeOrganization';
 import type { Dependencies } from '../dependencies';
 import type { Caller } from '../requests/defineCallable';
 import { CallableError } from '../requests/errors';
+import { finishRemoval } from './finishRemoval';
 import { createInvitationNotFoundError, listPendingInvitations } from './invitations';
 import { getJoinObstacle } from './joinEligibility';
 
@@ -65,6 +66,7 @@ export async function acceptInvitation(
   const userRef = getUserRef(firestore, userId);
   const invitationRef = getServerCollection(firestore, 'invitations').doc(invitationId);
 
+  await finishRemoval(firestore, userId);
   const formerOrgId = await firestore.runTransaction(async (transaction) => {
     const user = requireActiveUser(userId, (await transaction.get(userRef)).data());
     const invitation = (await transaction.get(invitationRef)).data();

@@ -1,6 +1,6 @@
 import { getOrganizationPath, getUserPath } from '@boothline/domain';
 import { doc, getDocFromServer } from 'firebase/firestore';
-import { expect } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
 import {
   createTestEvent,
@@ -48,6 +48,49 @@ test('a removed member can be invited again', async ({ host, owner }) => {
     email,
     orgId: owner.orgId,
   });
+});
+
+describe('after a removal whose cleanup failed', () => {
+  async function removeWithFailure(host, owner) {
+    const staff = await signInStaff(host, owner);
+    await staff.call('registerPushToken', { token: createTestPushToken(), platform: 'ios' });
+    vi.spyOn(host.firestore, 'recursiveDelete').mockRejectedValueOnce(new Error('unavailable'));
+    await expect(owner.call('removeMember', { userId: staff.userId })).rejects.toThrow();
+    expect(await host.push.listTokens(staff.userId)).toHaveLength(1);
+    return staff;
+  }
+
+  test('a retry deletes the data', async ({ host, owner }) => {
+    const { userId } = await removeWithFailure(host, owner);
+
+    await owner.call('removeMember', { userId });
+
+    expect(await host.push.listTokens(userId)).toEqual([]);
+  });
+
+  test('the schedule deletes the data', async ({ host, owner }) => {
+    const { userId } = await removeWithFailure(host, owner);
+
+    await host.runSchedules();
+
+    expect(await host.push.listTokens(userId)).toEqual([]);
+  });
+
+  test.for(['createOrganization', 'acceptInvitation'])(
+    '%s deletes the old data, and the schedule keeps the new',
+    async (callableName, { host, owner }) => {
+      const staff = await removeWithFailure(host, owner);
+      const { email } = await host.auth.getUser(staff.userId);
+      const invitation = await owner.call('inviteMember', { email });
+
+      await staff.call(callableName, callableName === 'acceptInvitation' ? invitation : {});
+      expect(await host.push.listTokens(staff.userId)).toEqual([]);
+
+      await staff.call('registerPushToken', { token: createTestPushToken(), platform: 'ios' });
+      await host.runSchedules();
+      expect(await host.push.listTokens(staff.userId)).toHaveLength(1);
+    },
+  );
 });
 
 test('the owner cannot be removed', async ({ owner }) => {

@@ -2,11 +2,12 @@ import type { CallableRequest, CallableResponse } from '@boothline/domain';
 
 import { requireOwner } from '../accounts/membership';
 import { renewShareLinks } from '../albums/shareLinks';
-import { getCollection, getOrganizationRef } from '../database/references';
+import { getCollection, getOrganizationRef, getUserRef } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import type { Caller } from '../requests/defineCallable';
 import { CallableError } from '../requests/errors';
-import { deleteMemberData, endMembership } from './endMembership';
+import { endMembership } from './endMembership';
+import { finishRemoval } from './finishRemoval';
 
 export async function removeMember(
   { firestore }: Dependencies,
@@ -17,6 +18,9 @@ export async function removeMember(
   const organizationName = (await getOrganizationRef(firestore, orgId).get()).data()?.name ?? '';
 
   await firestore.runTransaction(async (transaction) => {
+    const user = (await transaction.get(getUserRef(firestore, userId))).data();
+    // An earlier call has ended the membership, and only its cleanup remains.
+    if (user?.cleanupOrgId === orgId) return;
     const memberRef = getCollection(firestore, orgId, 'members').doc(userId);
     const member = (await transaction.get(memberRef)).data();
     if (member?.role !== 'staff') {
@@ -24,7 +28,7 @@ export async function removeMember(
     }
     endMembership(firestore, transaction, member, { reason: 'removed', organizationName });
   });
-  await deleteMemberData(firestore, { orgId, userId });
+  await finishRemoval(firestore, userId);
   return {};
 }
 

@@ -1,9 +1,19 @@
 import { screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
+import { createPhotos } from '../../dev/app/testing/fakeAlbumServices';
 import { createFakeServices } from '../../dev/app/testing/fakeServices';
 import { createAlert, createBooth } from '../../dev/app/testing/testDocuments';
 import type { PushPermission } from '../services/push/pushDevice';
-import { advanceTime, applyChange, getButton, launchApp, pressButton } from '../testing/renderApp';
+import { openEvent } from '../testing/openEvent';
+import {
+  advanceTime,
+  applyChange,
+  fillField,
+  getButton,
+  launchApp,
+  pressButton,
+} from '../testing/renderApp';
 
 function createFake(permission: PushPermission) {
   const fake = createFakeServices({ booths: [createBooth()], alerts: [createAlert()] });
@@ -59,6 +69,49 @@ test('a tapped notification opens its booth and marks its alerts read', async ()
 
   expect(getButton('Shutdown')).toBeOnTheScreen();
   expect(sources.alerts.data[0].readAt).not.toBeNull();
+});
+
+describe('a notification tapped over a modal', () => {
+  const countOpenModals = () =>
+    screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible !== false).length;
+
+  async function tapOverModal({ pushDevice }) {
+    expect(countOpenModals()).toBe(1);
+    await applyChange(() => pushDevice.tapNotification({ boothId: 'booth1', alertIds: [] }));
+  }
+
+  test.each([
+    ['a sheet', ['Account', 'Sign out']],
+    ['a picker', ['Stats', /All booths/]],
+  ])('closes %s and opens the booth', async (_name, buttonNames) => {
+    const fake = await launchApp(createFake('granted'));
+    for (const name of buttonNames) await pressButton(name);
+    await tapOverModal(fake);
+
+    expect(countOpenModals()).toBe(0);
+    expect(getButton('Shutdown')).toBeOnTheScreen();
+  });
+
+  test('closes the photo viewer', async () => {
+    const fake = await openEvent({ photos: createPhotos(1) });
+    await pressButton(/^Photo,/);
+    await tapOverModal(fake);
+
+    expect(countOpenModals()).toBe(0);
+  });
+
+  test('keeps the typed text of the form below', async () => {
+    const fake = await openEvent();
+    await pressButton('Edit');
+    await fillField('Event name', 'Rooftop Party');
+    await pressButton(/^Time zone/);
+    await tapOverModal(fake);
+
+    expect(countOpenModals()).toBe(0);
+    expect(
+      screen.getByDisplayValue('Rooftop Party', { includeHiddenElements: true }),
+    ).toBeOnTheScreen();
+  });
 });
 
 test('a sign-out without a network invalidates the token once the network is back', async () => {

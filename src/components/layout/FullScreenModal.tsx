@@ -4,6 +4,7 @@ import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { strings } from '../../locales/en';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -29,6 +30,7 @@ export function FullScreenModal({
   children,
 }: FullScreenModalProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useCloseOnBlur(onClose);
   return (
     <Modal
       aria-label={title}

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { Modal, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { strings } from '../../locales/en';
 import { searchByName } from '../../services/booths/fleetFilter';
 import { Button } from '../ui/Button';
@@ -31,6 +32,7 @@ export function PickerModal<Item extends { id: string; name: string }>({
   onClose,
 }: PickerModalProps<Item>): ReactElement {
   const [searchText, setSearchText] = useState('');
+  useCloseOnBlur(onClose);
   const noMatch = (
     <EmptyState
       icon="search"

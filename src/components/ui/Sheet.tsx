@@ -3,6 +3,7 @@ import { Keyboard, Modal, Pressable, ScrollView, View } from 'react-native';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseOnBlur } from '../../hooks/useCloseOnBlur';
 import { strings } from '../../locales/en';
 import type { Tone } from '../../theme/tones';
 import { type IconName, IconTile } from './Icon';
@@ -13,7 +14,7 @@ interface SheetProps {
   title: string;
   message?: string;
   icon?: { name: IconName; tone: Tone };
-  /** Called for a tap outside the sheet and for Android's back button. */
+  /** Called for a tap outside the sheet, for Android's back button, and when its screen is left. */
   onClose(): void;
   children: ReactNode;
 }
@@ -27,6 +28,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  useCloseOnBlur(onClose, isOpen);
   // The keyboard of the screen behind would cover the sheet's buttons.
   useEffect(() => {
     if (isOpen) Keyboard.dismiss();

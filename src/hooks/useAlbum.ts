@@ -1,11 +1,4 @@
-import {
-  type Album,
-  type GuestbookClip,
-  MEDIA_URL_TTL_SEC,
-  MINUTE_MS,
-  type Photo,
-  SECOND_MS,
-} from '@boothline/domain';
+import { type Album, type GuestbookClip, MINUTE_MS, type Photo } from '@boothline/domain';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
 
@@ -15,13 +8,10 @@ import { useSessionScope } from '../providers/SessionProvider';
 import type { AlbumSharing, MediaCollection } from '../services/albums/albumService';
 import type { WithId } from '../services/subscription';
 import { type Action, useAction } from './useAction';
-import { useIsAppOffline } from './useConnection';
 import { useLiveQuery } from './useLiveQuery';
 import { type PagedList, usePagedQuery } from './usePagedQuery';
 
 export const MEDIA_PAGE_SIZE = 48;
-/** Leaves an address enough validity for its download to begin. */
-const URL_STALE_MS = (MEDIA_URL_TTL_SEC * SECOND_MS) / 2;
 const DELETE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** `data` is null until the event has media or has been shared. */
@@ -46,19 +36,6 @@ export function useClips(eventId: string): PagedList<WithId<GuestbookClip>> {
     [queries, eventId],
   );
   return usePagedQuery(getQuery, MEDIA_PAGE_SIZE);
-}
-
-/** `data` is a signed address. An old one is renewed on mount and on reconnect. */
-export function useMediaUrl(key: string): UseQueryResult<string> {
-  const { albums } = useServices();
-  return useQuery({
-    queryKey: ['mediaUrl', key],
-    queryFn: () => albums.getMediaUrl(key),
-    enabled: !useIsAppOffline(),
-    staleTime: URL_STALE_MS,
-    gcTime: URL_STALE_MS,
-    retry: 2,
-  });
 }
 
 /** `data` is a signed address. Only `refetch` renews it, because a new one restarts the playback. */

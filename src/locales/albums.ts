@@ -21,6 +21,12 @@ export const albumStrings = {
     printed: 'Printed',
     next: 'Next photo',
     previous: 'Previous photo',
+    retryPhoto: 'Retry loading photo',
+    failed: {
+      title: 'Can’t load this photo',
+      message: 'Check your connection.',
+      offlineMessage: 'It loads when you’re back online.',
+    },
     empty: {
       title: 'No photos yet',
       message:

@@ -1,32 +1,25 @@
 import { Image } from 'expo-image';
-import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { useMediaUrl } from '../../hooks/useAlbum';
-import { Icon } from '../ui/Icon';
+import { useMediaImage } from '../../hooks/useMediaImage';
 
 const FADE_MS = 120;
 
-/** Fills its parent with a stored image, which the phone caches by key and not by address. */
+/**
+ * Fills its parent with a stored image, which the phone caches by key and not by address. A failed
+ * image draws nothing: `TileFailure` and `ViewerFailure` show that, outside the parent's gestures.
+ */
 export function MediaImage({ mediaKey }: { mediaKey: string }): ReactElement {
-  const { data: uri, isError } = useMediaUrl(mediaKey);
-  const [failedUri, setFailedUri] = useState<string | null>(null);
-
-  if (uri === undefined ? isError : uri === failedUri) {
-    return (
-      <View className="absolute inset-0 items-center justify-center">
-        <Icon name="cloud-offline-outline" size={24} />
-      </View>
-    );
-  }
+  const { uri, reportFailure } = useMediaImage(mediaKey);
   return (
     <Image
-      source={uri === undefined ? null : { uri, cacheKey: mediaKey }}
+      source={uri === null ? null : { uri, cacheKey: mediaKey }}
       recyclingKey={mediaKey}
       transition={FADE_MS}
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}
-      onError={() => setFailedUri(uri ?? null)}
+      onError={reportFailure}
     />
   );
 }

@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { Modal } from 'react-native';
 import { Gallery } from 'react-native-zoom-toolkit';
 
@@ -8,7 +9,13 @@ import { createEvent } from '../../../dev/app/testing/testDocuments';
 import { MEDIA_PAGE_SIZE } from '../../hooks/useAlbum';
 import { ServiceError } from '../../services/serviceError';
 import { openEvent } from '../../testing/openEvent';
-import { applyChange, chooseOption, getButton, pressButton } from '../../testing/renderApp';
+import {
+  advanceTime,
+  applyChange,
+  chooseOption,
+  getButton,
+  pressButton,
+} from '../../testing/renderApp';
 
 async function selectPhotos(...times: string[]) {
   await applyChange(() => fireEvent(getButton(new RegExp(`^Photo.*${times[0]}`)), 'longPress'));
@@ -164,4 +171,53 @@ test('the viewer confirms a deletion without a nested modal, and shows its failu
   const modals = screen.UNSAFE_getAllByType(Modal);
   expect(modals.filter(({ props }) => props.visible !== false)).toHaveLength(1);
   expect(screen.getByText(/Can’t reach Boothline/)).toBeOnTheScreen();
+});
+
+describe('an image that failed to load', () => {
+  const getImages = (key: string) =>
+    screen.UNSAFE_queryAllByType(Image).filter(({ props }) => props.source?.cacheKey === key);
+  const failImage = (key: string) => applyChange(getImages(key)[0].props.onError);
+
+  test('is retried from its tile, together with the other failed ones', async () => {
+    const photos = createPhotos(3);
+    const { services } = await openEvent({ photos });
+    const failedKeys = photos.slice(0, 2).map(({ thumbnailKey }) => thumbnailKey);
+    for (const key of failedKeys) await failImage(key);
+    expect(failedKeys.flatMap(getImages)).toHaveLength(0);
+    services.albums.getMediaUrl.mockClear();
+
+    await pressButton('Retry loading photo');
+
+    expect(services.albums.getMediaUrl.mock.calls.flat()).toEqual(failedKeys);
+    expect(failedKeys.flatMap(getImages)).toHaveLength(2);
+    expect(screen.queryByLabelText('Retry loading photo')).toBeNull();
+  });
+
+  test('is retried from the viewer, also after the retry has got no URL', async () => {
+    const [photo] = createPhotos(1);
+    const { services } = await openEvent({ photos: [photo] });
+    await openViewer(/^Photo,/);
+    await failImage(photo.previewKey);
+    services.albums.getMediaUrl.mockRejectedValue(new ServiceError('unreachable', ''));
+    await pressButton('Retry');
+    await advanceTime(5000);
+    expect(screen.getByText('Can’t load this photo')).toBeOnTheScreen();
+
+    services.albums.getMediaUrl.mockResolvedValue('https://media.example/renewed');
+    await pressButton('Retry');
+
+    expect(getImages(photo.previewKey)).toHaveLength(1);
+    expect(screen.queryByText('Can’t load this photo')).toBeNull();
+  });
+
+  test('is retried when the network returns', async () => {
+    const [photo] = createPhotos(1);
+    const { sources } = await openEvent({ photos: [photo] });
+    await applyChange(() => sources.network.emit(false));
+    await failImage(photo.thumbnailKey);
+
+    await applyChange(() => sources.network.emit(true));
+
+    expect(getImages(photo.thumbnailKey)).toHaveLength(1);
+  });
 });

@@ -9,6 +9,7 @@ import { strings } from '../../locales/en';
 import { formatVenueTime } from '../../locales/formatEvent';
 import type { WithId } from '../../services/subscription';
 import { MediaImage } from './MediaImage';
+import { ViewerFailure } from './MediaImageFailure';
 import { MediaViewer } from './MediaViewer';
 
 const PAGE_GAP = 16;
@@ -116,6 +117,7 @@ export function PhotoViewer(props: PhotoViewerProps): ReactElement | null {
           />
         )}
       </View>
+      <ViewerFailure mediaKey={photo.previewKey} />
     </MediaViewer>
   );
 }

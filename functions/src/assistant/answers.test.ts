@@ -3,6 +3,7 @@ import { describe, expect, test, vi } from 'vitest';
 import type { BoothSummary, FleetSummary } from './fleetSummary';
 import { guideAssistant } from './guideAssistant';
 import { createModelAssistant, MAX_ANSWER_LENGTH, MAX_PROMPT_BOOTH_COUNT } from './modelAssistant';
+import { findNamedBooths } from './questionIntent';
 import { findRuleAnswer, MAX_LISTED_COUNT } from './ruleAnswers';
 
 function createBooth(id: string, name: string, fields: Partial<BoothSummary> = {}): BoothSummary {
@@ -49,6 +50,8 @@ describe('findRuleAnswer', () => {
     ['Is everything OK?', ['low', 'offline', 'jammed']],
     ['How many booths do I have?', ['fine', 'low', 'offline', 'jammed']],
     ['How much paper does MIRROR 1 have left?', ['low']],
+    ["How is Mirror's paper?", ['fine']],
+    ['What’s Mirror 1’s ribbon level?', ['low']],
     ['What events are on today?', ['fine']],
     ['what’s on tomorrow', ['jammed']],
     ['Which booths at tonight’s event are low on paper?', ['low']],
@@ -78,6 +81,14 @@ describe('findRuleAnswer', () => {
     'lock screen image',
   ])('"%s" is left to the AssistantService', (question) => {
     expect(findRuleAnswer(question, FLEET)).toBeNull();
+  });
+
+  test.each([
+    ['Sam’s Booth', "Sam's booth's paper", 'namedbooth paper'],
+    ['Sam’s Booth', 'sams booth paper', 'namedbooth paper'],
+    ['Booth', 'Which booths are low?', 'which booths are low'],
+  ])('the name "%s" masks "%s" as "%s"', (name, question, expectedText) => {
+    expect(findNamedBooths(question, [createBooth('b1', name)]).maskedText).toBe(expectedText);
   });
 
   test('marks the levels of an offline booth as last known', () => {

@@ -31,12 +31,23 @@ const TOPIC_PATTERNS: [FleetTopic, RegExp][] = [
   ['overview', /\bbooths (are |do (i|we) )?(online|running|have)\b|\b(paper levels|status)\b/],
 ];
 
-function normalizeText(text: string): string {
+/** Returns lower-case words, with no punctuation but the apostrophe of a final "'s". */
+function normalizeQuestion(text: string): string {
   return text
     .toLowerCase()
-    .replace(/['’]/g, '')
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .replaceAll('’', "'")
+    .replace(/'(?!s\b)/g, '')
+    .replace(/[^\p{L}\p{N}']+/gu, ' ')
     .trim();
+}
+
+function normalizeName(name: string): string {
+  return normalizeQuestion(name).replaceAll("'", '');
+}
+
+/** Matches a normalized `name` as whole words, also in the possessive, but not in the plural. */
+function createNamePattern(name: string): RegExp {
+  return new RegExp(`(?<= )${name.replace(/s\b/g, "'?s")}(?:'s)?(?= )`, 'g');
 }
 
 /** Tries longer names first, so that "Mirror 1" is not taken for a booth named "Mirror". */
@@ -44,16 +55,16 @@ export function findNamedBooths(
   question: string,
   booths: BoothSummary[],
 ): { namedBooths: BoothSummary[]; maskedText: string } {
-  let text = ` ${normalizeText(question)} `;
+  let text = ` ${normalizeQuestion(question)} `;
   const matchedNames = new Set<string>();
-  const names = booths.map(({ name }) => normalizeText(name)).filter(Boolean);
+  const names = booths.map(({ name }) => normalizeName(name)).filter(Boolean);
   for (const name of names.sort((first, second) => second.length - first.length)) {
-    if (!text.includes(` ${name} `)) continue;
-    matchedNames.add(name);
-    text = text.replaceAll(` ${name} `, ` ${BOOTH_TOKEN} `);
+    const maskedText = text.replace(createNamePattern(name), BOOTH_TOKEN);
+    if (maskedText !== text) matchedNames.add(name);
+    text = maskedText;
   }
-  const namedBooths = booths.filter(({ name }) => matchedNames.has(normalizeText(name)));
-  return { namedBooths, maskedText: text.trim() };
+  const namedBooths = booths.filter(({ name }) => matchedNames.has(normalizeName(name)));
+  return { namedBooths, maskedText: text.replaceAll("'", '').trim() };
 }
 
 /** Returns null for a question that the `AssistantService` should answer. */

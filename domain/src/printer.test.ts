@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { getCounterValue, getLevelSeverity } from './printer';
+import { getCounterLabel, getCounterValue, getLevelSeverity } from './printer';
 
 const printCounts = fc.nat(1_000_000);
 
@@ -11,6 +11,16 @@ test('the counter shows the prints since the baseline', () => {
       expect(getCounterValue(baseline + printCount, baseline)).toBe(printCount);
     }),
   );
+});
+
+test.each([
+  ['Prints', 0, 'Prints'],
+  ['Prints', 1, 'Print'],
+  ['Prints', 2, 'Prints'],
+  ['Prints', null, 'Prints'],
+  ['Smiles', 1, 'Smiles'],
+])('the counter label %s at %s reads %s', (counterLabel, value, expectedLabel) => {
+  expect(getCounterLabel(counterLabel, value)).toBe(expectedLabel);
 });
 
 test('the counter is 0 below the baseline', () => {

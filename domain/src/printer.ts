@@ -42,6 +42,11 @@ export function getCounterValue(totalPrints: number, counterBaseline: number): n
   return Math.max(0, totalPrints - counterBaseline);
 }
 
+/** Returns the singular of the default label for a `value` of 1. A custom label stays as typed. */
+export function getCounterLabel(counterLabel: string, value: number | null): string {
+  return counterLabel === DEFAULT_COUNTER_LABEL && value === 1 ? 'Print' : counterLabel;
+}
+
 export type LevelSeverity = 'critical' | 'low' | 'normal';
 
 export function getLevelSeverity(levelPct: number, thresholdPct: number): LevelSeverity {

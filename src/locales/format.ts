@@ -3,6 +3,7 @@ import {
   type BoothMessage,
   DAY_MS,
   getConversionPct,
+  getCounterLabel,
   getCounterValue,
   getMessageStatus,
   HOUR_MS,
@@ -28,10 +29,16 @@ export function formatConversion(counts: StatCounts): string {
   return conversionPct === null ? strings.common.unknownValue : `${conversionPct.toFixed(1)}%`;
 }
 
+function getBoothCounterValue(booth: Booth, totalPrints: number | null): number | null {
+  return totalPrints === null ? null : getCounterValue(totalPrints, booth.counterBaseline);
+}
+
 export function formatCounter(booth: Booth, totalPrints: number | null): string {
-  return formatCount(
-    totalPrints === null ? null : getCounterValue(totalPrints, booth.counterBaseline),
-  );
+  return formatCount(getBoothCounterValue(booth, totalPrints));
+}
+
+export function formatCounterLabel(booth: Booth, totalPrints: number | null): string {
+  return getCounterLabel(booth.counterLabel, getBoothCounterValue(booth, totalPrints));
 }
 
 /** Returns "56", or "~56" for an estimate. */

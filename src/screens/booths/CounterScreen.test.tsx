@@ -41,6 +41,13 @@ test('offers no reset before the printer has reported a total', async () => {
   expect(screen.queryByText('Reset counter')).toBeNull();
 });
 
+test('the default label is singular for one print', async () => {
+  await openCounter({ booths: [createBooth({ counterBaseline: 499 })] });
+
+  expect(screen.getByText('Print')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Prints');
+});
+
 test('saves the label and says so', async () => {
   await openCounter();
   await fillField('Label', ' Smiles ');

@@ -16,7 +16,7 @@ import { useBoothPrinter, useSaveBooth } from '../../hooks/useBooth';
 import { useIsAppOffline } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useSession';
 import { strings } from '../../locales/en';
-import { formatCount, formatCounter } from '../../locales/format';
+import { formatCount, formatCounter, formatCounterLabel } from '../../locales/format';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { WithId } from '../../services/subscription';
 
@@ -75,7 +75,7 @@ function CounterSettings({ booth }: { booth: WithId<Booth> }): ReactElement {
           {formatCounter(booth, totalPrints)}
         </Text>
         <Text variant="heading" className="text-center">
-          {booth.counterLabel}
+          {formatCounterLabel(booth, totalPrints)}
         </Text>
         <Text variant="caption" color="secondary" className="text-center">
           {totalPrints === null

@@ -12,6 +12,24 @@ export interface ExpoServerOptions {
   stopSignal: AbortSignal;
 }
 
+export function getExpoEnvironment({
+  lanAddress,
+  hasTerminal,
+}: {
+  lanAddress?: string;
+  hasTerminal: boolean;
+}): Record<string, string> {
+  return {
+    // Expo's TypeScript setup would generate a `dev/tsconfig.json` that shadows the root's.
+    EXPO_NO_TYPESCRIPT_SETUP: '1',
+    ...(lanAddress
+      ? { REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress }
+      : { EXPO_UNSTABLE_BONJOUR: '0' }), // Expo otherwise advertises itself over mDNS.
+    // Expo otherwise downloads React Native DevTools, which the terminal's `j` key opens.
+    ...(!hasTerminal && { EXPO_UNSTABLE_HEADLESS: '1' }),
+  };
+}
+
 /**
  * Runs `expo start` in `dev/` on this terminal, so that its QR code and keys work. Resolves with
  * its exit code once it has exited, or with 0 if `stopSignal` ended it.
@@ -19,16 +37,13 @@ export interface ExpoServerOptions {
 export async function runExpoServer(options: ExpoServerOptions): Promise<number> {
   const { port, lanAddress, environment, stopSignal } = options;
   const hostArgument = lanAddress ? '--lan' : '--localhost';
-  const hostEnvironment = lanAddress
-    ? { REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress }
-    : { EXPO_UNSTABLE_BONJOUR: '0' }; // Expo otherwise advertises itself over mDNS.
+  const expoEnvironment = getExpoEnvironment({ lanAddress, hasTerminal: process.stdout.isTTY });
   const expo = spawn(
     process.execPath,
     [require.resolve('expo/bin/cli'), 'start', '--port', String(port), hostArgument],
     {
       cwd: PROJECT_DIRECTORY,
-      // Expo's TypeScript setup would generate a `dev/tsconfig.json` that shadows the root's.
-      env: { ...process.env, EXPO_NO_TYPESCRIPT_SETUP: '1', ...hostEnvironment, ...environment },
+      env: { ...process.env, ...expoEnvironment, ...environment },
       stdio: 'inherit',
     },
   );

@@ -1,7 +1,10 @@
 export const PROJECT_ID = 'demo-boothline';
 export const LOOPBACK_HOST = '127.0.0.1';
 
-/** Stops firebase-admin, the Firebase CLI and Expo from contacting outside hosts. */
+/**
+ * Stops firebase-admin, the Firebase CLI and Expo from contacting outside hosts, except for Expo's
+ * download of React Native DevTools: see `getExpoEnvironment`.
+ */
 export function getLoopbackEnvironment(unusedPort: number): Record<string, string> {
   return {
     GCLOUD_PROJECT: PROJECT_ID,

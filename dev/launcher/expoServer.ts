@@ -25,7 +25,7 @@ export function getExpoEnvironment({
     ...(lanAddress
       ? { REACT_NATIVE_PACKAGER_HOSTNAME: lanAddress }
       : { EXPO_UNSTABLE_BONJOUR: '0' }), // Expo otherwise advertises itself over mDNS.
-    // Expo otherwise downloads React Native DevTools, which the terminal's `j` key opens.
+    // Stops the download of React Native DevTools. On a terminal it would remove the QR code and keys.
     ...(!hasTerminal && { EXPO_UNSTABLE_HEADLESS: '1' }),
   };
 }

@@ -52,10 +52,13 @@ export function createDisplayModel(dependencies: DisplayModelDependencies): Disp
   }
 
   async function shutDown(): Promise<PinOutcome> {
-    const { power, logger } = dependencies;
+    const { power, pinShutdowns, logger } = dependencies;
     try {
       logger.info('The shutdown PIN was entered');
-      if (!isShuttingDown()) await power.shutDown();
+      if (!isShuttingDown()) {
+        await power.shutDown();
+        pinShutdowns.recordShutdown();
+      }
       return { type: 'shuttingDown' };
     } catch (error) {
       logger.error('Shutting down failed', error);

@@ -11,6 +11,7 @@ import { LOCATION_STORE, LocationTracker } from './location/locationTracker';
 import { LOCK_STORE, LockController } from './lock/lockController';
 import { MessageQueue } from './messages/messageQueue';
 import { MESSAGE_STORE } from './messages/messageRecord';
+import { PIN_SHUTDOWN_STORE, PinShutdowns } from './pin/pinShutdowns';
 import { PIN_STORE, PinVerifier } from './pin/pinVerifier';
 import { ScreenTracker } from './screenTracker';
 import { STATS_STORE, StatsRecorder } from './stats/statsRecorder';
@@ -28,6 +29,7 @@ export interface BoothServices extends UploadServices {
   images: ImageCache;
   lock: LockController;
   pins: PinVerifier;
+  pinShutdowns: PinShutdowns;
   messages: MessageQueue;
   templates: TemplateController;
   counter: GuestCounter;
@@ -38,7 +40,7 @@ export interface BoothServices extends UploadServices {
   location: LocationTracker;
   journal: CommandJournal;
   stats: StatsRecorder;
-  /** Drops the config, messages, images, timed unlock and PIN attempts, in memory at once. */
+  /** Drops the config, messages, images, timed unlock and PIN history, in memory at once. */
   clearOrganizationData(): Promise<void>;
   /** Resolves once no write is in progress. */
   flushStores(): Promise<void>;
@@ -70,6 +72,10 @@ export async function openBoothServices(
   stores.push(templates);
   const captureClock = new CaptureClock(await open(CLOCK_SEGMENT_STORE), context);
   const stats = new StatsRecorder(await open(STATS_STORE), { ...context, captureClock });
+  const pinShutdowns = new PinShutdowns(await open(PIN_SHUTDOWN_STORE), {
+    ...context,
+    captureClock,
+  });
   const uploadServices = await openUploadServices({ ...context, captureClock }, open);
   stores.push(uploadServices.uploadQueue.journal);
 
@@ -89,6 +95,7 @@ export async function openBoothServices(
     images,
     lock,
     pins,
+    pinShutdowns,
     messages,
     templates,
     counter: new GuestCounter(await open(COUNTER_STORE), context),
@@ -109,6 +116,7 @@ export async function openBoothServices(
         pins.clearAttempts(),
       ]);
       lock.endTimedUnlock();
+      pinShutdowns.clear();
       await writes.catch((error: unknown) => logger.error('Clearing the config failed', error));
     },
     async flushStores() {

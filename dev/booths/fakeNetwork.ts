@@ -39,6 +39,7 @@ export class FakeNetwork {
         poll: (request) => send((client) => client.poll(request)),
         sendCommandResult: (commandId, request) =>
           send((client) => client.sendCommandResult(commandId, request)),
+        sendPinShutdown: (request) => send((client) => client.sendPinShutdown(request)),
         fetchConfig: () => send((client) => client.fetchConfig()),
         fetchTemplate: (templateId) => send((client) => client.fetchTemplate(templateId)),
         downloadTemplateFile: (url) => send((client) => client.downloadTemplateFile(url)),

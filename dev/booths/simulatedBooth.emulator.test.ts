@@ -179,7 +179,7 @@ test('serves the lock image with no network', async () => {
   expect(Buffer.from(await response.arrayBuffer())).toEqual(JPEG);
 });
 
-test("shuts down on the server's PIN", async () => {
+test("shuts down on the server's PIN, and reports it", async () => {
   const { owner, booth, boothId, runCommand, expectBooth } = await createPairedBooth({
     displayPageDirectory: await createTemporaryDirectory(),
   });
@@ -188,6 +188,10 @@ test("shuts down on the server's PIN", async () => {
   const response = await postSetupForm(`${booth.getDisplayUrl()}api/pin`, { pin: '4821' });
   expect(response).toEqual({ outcome: 'shuttingDown' });
   await expectBooth({ state: 'offline', online: false });
+  const reports = host.firestore
+    .collection(getCollectionPath(owner.orgId, 'commands'))
+    .where('type', '==', 'pinShutdown');
+  await expect.poll(async () => (await reports.get()).size, POLL_OPTIONS).toBe(1);
 });
 
 test.each([undefined, 100])(

@@ -116,6 +116,10 @@ export const commandResultRequestSchema = z.object({
 });
 export type CommandResultRequest = z.infer<typeof commandResultRequestSchema>;
 
+/** The body of `POST /v1/pin-shutdowns`. A repeated `id` adds nothing. */
+export const pinShutdownRequestSchema = z.object({ id: z.uuid(), occurredAt: isoTimeSchema });
+export type PinShutdownRequest = z.infer<typeof pinShutdownRequestSchema>;
+
 /** The HTTP status of each `error.code`. */
 export const AGENT_ERROR_STATUSES = {
   invalidRequest: 400,

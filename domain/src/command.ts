@@ -14,7 +14,10 @@ export type ControlCommandType = (typeof CONTROL_COMMAND_TYPES)[number];
  * A `lockRefresh` makes the agent fetch its config, and a `sendTemplate` a template. Both wait for
  * an offline booth.
  */
-export type CommandType = ControlCommandType | 'lockRefresh' | 'sendTemplate';
+export type DeliveredCommandType = ControlCommandType | 'lockRefresh' | 'sendTemplate';
+
+/** A `pinShutdown` records a shutdown by the PIN at the booth, and is `done` when it is created. */
+export type CommandType = DeliveredCommandType | 'pinShutdown';
 
 export function isControlCommandType(type: CommandType): type is ControlCommandType {
   return CONTROL_COMMAND_TYPES.some((controlType) => controlType === type);
@@ -30,7 +33,7 @@ export interface Command<Time = number> {
   status: CommandStatus;
   createdBy: string;
   createdAt: Time;
-  /** Null for a `lockRefresh` and a `sendTemplate`, which never expire. */
+  /** Null except for a control command, since no other expires. */
   expiresAt: Time | null;
   /** The time at which an `acked` command fails if the agent has reported no result. */
   resultDeadline?: Time;

@@ -107,11 +107,13 @@ test('activity: a booth lists its commands with their outcome, and its alerts', 
   const { id } = await agent.receiveCommand();
   await agent.sendResult(id, { status: 'failed', errorText: 'No booth software is set' });
   await agent.reportPrinter({ error: 'Paper jam' });
+  await agent.reportPinShutdown();
 
   await app.signIn(email);
   await app.openBooth('Mirror 1');
   await app.tapButton('All activity');
-  await expect(app.getText(/^(Start by you|Mirror 1: .*)$/)).toHaveText([
+  await expect(app.getText(/^(Start by you|Mirror 1: .*|Shut down with .*)$/)).toHaveText([
+    'Shut down with the PIN',
     /^Mirror 1: /,
     'Start by you',
   ]);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { expect } from '@playwright/test';
 
 import type { Backend } from '../../dev/backend/backend';
@@ -70,6 +72,8 @@ export async function pairStandInAgent(backend: Backend, owner: OperatorClient, 
       const request = { installationId: 'standIn', minutes: [{ ...minute, ...counts }] };
       expect((await post('stats', request)).status).toBe(200);
     },
+    reportPinShutdown: () =>
+      post('pin-shutdowns', { id: randomUUID(), occurredAt: new Date().toISOString() }),
     sendReceipt: (messageId: string, receipt: object) =>
       post(`messages/${messageId}/receipt`, receipt),
     sendResult: (commandId: string, result: object) => post(`commands/${commandId}/result`, result),

@@ -1,4 +1,8 @@
-import { startPayloadSchema, type CommandType, type DeliveredCommand } from '@boothline/domain';
+import {
+  startPayloadSchema,
+  type DeliveredCommand,
+  type DeliveredCommandType,
+} from '@boothline/domain';
 
 import type { ConfigRefresher } from '../config/configRefresher';
 import type { SessionContext } from '../session/sessionContext';
@@ -27,7 +31,7 @@ export function createCommandHandlers(
     await booth.stopSoftware();
   }
 
-  const handlers: Record<CommandType, CommandHandler> = {
+  const handlers: Record<DeliveredCommandType, CommandHandler> = {
     start: { isDurable: false, execute: startBooth },
     stop: { isDurable: false, execute: stopBooth },
     ...createPowerHandlers(context, reporter),

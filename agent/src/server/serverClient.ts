@@ -14,6 +14,7 @@ import {
   type MessageReceiptRequest,
   type PairRequest,
   type PairResponse,
+  type PinShutdownRequest,
   type PollRequest,
   type PollResponse,
   type StatsRequest,
@@ -49,6 +50,7 @@ export interface ServerClient {
   sendHeartbeat(request: HeartbeatRequest): Promise<HeartbeatResponse>;
   poll(request: PollRequest): Promise<PollResponse>;
   sendCommandResult(commandId: string, request: CommandResultRequest): Promise<unknown>;
+  sendPinShutdown(request: PinShutdownRequest): Promise<unknown>;
   fetchConfig(): Promise<BoothConfig>;
   fetchTemplate(templateId: string): Promise<RemoteTemplate>;
   /** Fetches a signed URL of `fetchTemplate`, without the token. */
@@ -86,6 +88,7 @@ export const createHttpServerClient: ServerClientFactory = ({ serverUrl, agentTo
     },
     sendCommandResult: (commandId, request) =>
       post(`/v1/commands/${commandId}/result`, request, z.object({})),
+    sendPinShutdown: (request) => post('/v1/pin-shutdowns', request, z.object({})),
     fetchConfig: () => post('/v1/config', {}, boothConfigSchema),
     fetchTemplate: (templateId) => post(`/v1/templates/${templateId}`, {}, remoteTemplateSchema),
     downloadTemplateFile: (url) => downloadFile(url, TEMPLATE_RENDER_MAX_BYTES, signal),

@@ -4,6 +4,7 @@ import { createCommandHandlers } from '../commands/commandHandlers';
 import { CommandRunner } from '../commands/commandRunner';
 import { ConfigRefresher } from '../config/configRefresher';
 import { MessageReceiver } from '../messages/messageReceiver';
+import { reportPinShutdowns } from '../pin/reportPinShutdowns';
 import { TemplateReceiver } from '../templates/templateReceiver';
 import { uploadStats } from '../stats/uploadStats';
 import { sleep } from '../time/sleep';
@@ -55,6 +56,7 @@ export async function runSession(context: SessionContext, reporter: StatusReport
       pollServer(context, runner, receiver),
       new Uploader(context).uploadFiles(),
       uploadStats(context),
+      reportPinShutdowns(context),
     ]);
   } catch (error) {
     if (!context.signal.aborted) throw error;

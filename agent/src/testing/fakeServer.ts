@@ -9,6 +9,7 @@ import {
   type HeartbeatRequest,
   type MessageReceiptRequest,
   type PairRequest,
+  type PinShutdownRequest,
   type PollRequest,
   type StatsRequest,
 } from '@boothline/domain';
@@ -29,6 +30,7 @@ export class FakeServer {
   readonly results: (CommandResultRequest & { id: string })[] = [];
   readonly receipts: (MessageReceiptRequest & { id: string })[] = [];
   readonly statsRequests: StatsRequest[] = [];
+  readonly pinShutdowns: PinShutdownRequest[] = [];
   readonly album = new FakeAlbum();
   config: Omit<BoothConfig, 'serverTime'> = {
     name: 'Mirror 1',
@@ -159,6 +161,11 @@ export class FakeServer {
       const response = this.album.completeUpload(uploadId);
       this.throwIfFailing('completeUpload');
       return response;
+    },
+    sendPinShutdown: async (request) => {
+      this.throwIfFailing('sendPinShutdown');
+      this.pinShutdowns.push(request);
+      return {};
     },
     sendStats: async (request) => {
       this.throwIfFailing('sendStats');

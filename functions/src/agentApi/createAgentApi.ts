@@ -4,6 +4,7 @@ import {
   heartbeatRequestSchema,
   messageReceiptRequestSchema,
   pairRequestSchema,
+  pinShutdownRequestSchema,
   pollRequestSchema,
   statsRequestSchema,
   uploadRequestSchema,
@@ -14,6 +15,7 @@ import { getBoothConfig } from '../booths/getBoothConfig';
 import { pairBooth } from '../booths/pairBooth';
 import { recordHeartbeat } from '../booths/recordHeartbeat';
 import { recordCommandResult } from '../commands/recordCommandResult';
+import { recordPinShutdown } from '../commands/recordPinShutdown';
 import type { Dependencies } from '../dependencies';
 import { beginUpload } from '../media/beginUpload';
 import { recordMessageReceipt } from '../messages/recordMessageReceipt';
@@ -56,6 +58,12 @@ export function createAgentApi(dependencies: Dependencies): Express {
     const commandId = documentIdSchema.parse(params.commandId);
     const result = commandResultRequestSchema.parse(body);
     await recordCommandResult(dependencies, commandId, result, credentials);
+    response.json({});
+  });
+
+  api.post('/v1/pin-shutdowns', async ({ headers, body }, response) => {
+    const credentials = parseCredentials(headers.authorization);
+    await recordPinShutdown(dependencies, pinShutdownRequestSchema.parse(body), credentials);
     response.json({});
   });
 

@@ -23,6 +23,7 @@ export const RATE_LIMITS = {
   invitationsPerRecipient: { maxCount: 5, windowMs: DAY_MS },
   pairingCodesPerOrganization: { maxCount: MAX_BOOTHS_PER_ORGANIZATION, windowMs: HOUR_MS },
   pairingFailuresPerCaller: { maxCount: 30, windowMs: 10 * MINUTE_MS },
+  pinShutdownsPerBooth: { maxCount: 20, windowMs: HOUR_MS },
   templateSavesPerUser: { maxCount: 300, windowMs: HOUR_MS },
   templateSendsPerUser: { maxCount: 300, windowMs: HOUR_MS },
   questionsPerUser: { maxCount: 30, windowMs: 15 * MINUTE_MS },

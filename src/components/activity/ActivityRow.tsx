@@ -34,7 +34,19 @@ function CommandRow({ command, now }: { command: Command; now: number }): ReactE
   );
 }
 
+function PinShutdownRow({ command, now }: { command: Command; now: number }): ReactElement {
+  return (
+    <ListRow
+      icon="power"
+      tone="warning"
+      title={text.commandNames.pinShutdown}
+      detail={`${formatTime(command.createdAt, now)} · ${text.atBooth}`}
+    />
+  );
+}
+
 export function ActivityRow({ entry, now }: { entry: ActivityEntry; now: number }): ReactElement {
+  if (entry.type === 'pinShutdown') return <PinShutdownRow command={entry} now={now} />;
   if ('status' in entry) return <CommandRow command={entry} now={now} />;
   const { type, title, message, createdAt, clearedAt } = entry;
   const outcome =

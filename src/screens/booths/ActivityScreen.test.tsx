@@ -40,3 +40,12 @@ test('a superseded template is not shown as a timeout', async () => {
   await pressButton('All activity');
   expect(screen.getByText(/Replaced or deleted before the booth confirmed it/)).toBeOnTheScreen();
 });
+
+test('a shutdown by the PIN names no team member', async () => {
+  const { eventNightSources } = await renderApp({ booths: [createBooth()] });
+  await pressButton(/Mirror 1/);
+  const shutdown = createCommand({ type: 'pinShutdown', status: 'done', createdBy: 'booth' });
+  await applyChange(() => eventNightSources.commands.emit([shutdown]));
+  expect(screen.getByText('Shut down with the PIN')).toBeOnTheScreen();
+  expect(screen.queryByText(/team member/)).toBeNull();
+});

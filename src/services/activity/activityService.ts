@@ -52,7 +52,7 @@ export function createActivityService({ firestore }: FirebaseClient): ActivitySe
 
   return {
     subscribeToCommands({ orgId }, page, observer) {
-      const filter = where('type', 'in', [...CONTROL_COMMAND_TYPES, 'sendTemplate']);
+      const filter = where('type', 'in', [...CONTROL_COMMAND_TYPES, 'sendTemplate', 'pinShutdown']);
       const path = getCollectionPath(orgId, 'commands');
       return subscribeToList(queryNewest(path, filter, page), observer);
     },

@@ -4,7 +4,13 @@ import { Platform } from 'react-native';
 import { createStore } from 'zustand';
 
 import { createRandomId } from '../../src/services/createRandomId';
+import { ServiceError } from '../../src/services/serviceError';
 import type { Billing, BuyResult, Product } from '../../src/services/shop/billing';
+
+declare global {
+  /** Set by the browser tests to make the store's price list fail. */
+  var storeErrorCode: 'storeUnavailable' | 'storeFailed' | undefined;
+}
 
 const RECEIPTS_KEY = 'dev/storeReceipts';
 const PRICE = '$4.99';
@@ -27,6 +33,8 @@ export class FakeBilling implements Billing {
   constructor(private readonly storeUrl: string) {}
 
   async products(productIds: string[]): Promise<Product[]> {
+    if (globalThis.storeErrorCode)
+      throw new ServiceError(globalThis.storeErrorCode, 'storeErrorCode is set');
     return productIds.map((productId) => ({ productId, price: PRICE }));
   }
 

@@ -6,7 +6,7 @@ import getPort from 'get-port';
 
 import { getLoopbackEnvironment, LOOPBACK_HOST } from './loopbackEnvironment';
 
-const RULES_PATH = path.resolve(__dirname, '../../firestore.rules');
+export const RULES_PATH = path.resolve(__dirname, '../../firestore.rules');
 
 export interface EmulatorOptions {
   /** The interface on which Auth and Firestore listen. Defaults to loopback. */

@@ -1,13 +1,21 @@
 import { expect } from '../support/fixtures';
 import { test } from '../support/screenshots';
 
-/** The browser doubles all text, also where a phone would apply `maxFontSizeMultiplier`. */
-const LARGE_TEXT_STYLE = '* { text-size-adjust: 200% !important; }';
+/**
+ * Doubles all text but the tab labels, which do not scale on a phone. The browser ignores
+ * `maxFontSizeMultiplier` and `adjustsFontSizeToFit`, and its `fontScale` stays 1.
+ */
+const LARGE_TEXT_STYLE = `
+  * { text-size-adjust: 200% !important; }
+  [role='tab'] * { text-size-adjust: 100% !important; }`;
 
 test('the main screens at 200% text size', async ({ app, page, email, demoFleet: _ }) => {
   async function captureLargeText(name: string) {
-    await page.waitForTimeout(1000);
-    await page.screenshot({ path: `screenshots/large-text-${name}.png` });
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(700);
+      await page.screenshot({ path: `screenshots/large-text-${name}-${colorScheme}.png` });
+    }
   }
 
   await app.signIn(email);

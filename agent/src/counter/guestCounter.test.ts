@@ -23,6 +23,14 @@ test("shows the prints since the baseline, with the config's label", async () =>
   expect(getContent().counter).toEqual({ value: 12, label: 'Photos' });
 });
 
+test('uses the singular of the default label for one print', async () => {
+  const { changeConfig, setPrinter, getContent } = await createCountingBooth();
+  await changeConfig({ counterLabel: 'Prints' });
+  await setPrinter('A', 513);
+  await changeConfig({ counterBaseline: 512 });
+  expect(getContent().counter).toEqual({ value: 1, label: 'Print' });
+});
+
 test('is hidden while counterVisible is false', async () => {
   const { changeConfig, getContent } = await createCountingBooth();
   await changeConfig({ counterVisible: false });

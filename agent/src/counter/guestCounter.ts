@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import {
   getContinuedBaseline,
+  getCounterLabel,
   getCounterValue,
   mergePrinterReport,
   printerReportSchema,
@@ -54,7 +55,7 @@ export class GuestCounter extends ChangeEmitter {
     const totalPrints = printer?.totalPrints ?? null;
     if (!config?.counterVisible || totalPrints === null) return null;
     const value = getCounterValue(totalPrints, baseline ?? config.counterBaseline);
-    return { value, label: config.counterLabel };
+    return { value, label: getCounterLabel(config.counterLabel, value) };
   }
 
   /** Whether a printer swap has moved the baseline since the config was fetched. */

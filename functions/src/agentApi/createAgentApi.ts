@@ -23,6 +23,7 @@ import { getCallerAddress } from '../requests/getCallerAddress';
 import { recordStats } from '../stats/recordStats';
 import { getRemoteTemplate } from '../templates/sendableTemplate';
 import { parseCredentials, readAsAgent } from './agentToken';
+import { AgentWriter } from './agentWriter';
 import { createJsonApi } from './createJsonApi';
 import { pollWork } from './pollWork';
 import { WorkListeners } from './workListeners';
@@ -31,6 +32,7 @@ import { WorkListeners } from './workListeners';
 export function createAgentApi(dependencies: Dependencies): Express {
   const api = Router();
   const listeners = new WorkListeners(dependencies);
+  const writer = new AgentWriter(dependencies.firestore);
 
   api.post('/v1/pair', async (request, response) => {
     const pairRequest = pairRequestSchema.parse(request.body);
@@ -40,7 +42,7 @@ export function createAgentApi(dependencies: Dependencies): Express {
   api.post('/v1/heartbeat', async ({ headers, body }, response) => {
     const credentials = parseCredentials(headers.authorization);
     const heartbeat = heartbeatRequestSchema.parse(body);
-    response.json(await recordHeartbeat(dependencies, heartbeat, credentials));
+    response.json(await recordHeartbeat(dependencies, heartbeat, credentials, writer));
   });
 
   api.post('/v1/poll', async ({ headers, body }, response) => {
@@ -50,14 +52,14 @@ export function createAgentApi(dependencies: Dependencies): Express {
     // Emitted after the response is sent, or earlier if the agent disconnects.
     response.on('close', () => requestEnd.abort());
     const { signal } = requestEnd;
-    response.json(await pollWork(dependencies, poll, credentials, { listeners, signal }));
+    response.json(await pollWork(dependencies, poll, credentials, { listeners, writer, signal }));
   });
 
   api.post('/v1/commands/:commandId/result', async ({ headers, body, params }, response) => {
     const credentials = parseCredentials(headers.authorization);
     const commandId = documentIdSchema.parse(params.commandId);
     const result = commandResultRequestSchema.parse(body);
-    await recordCommandResult(dependencies, commandId, result, credentials);
+    await recordCommandResult(dependencies, commandId, result, credentials, writer);
     response.json({});
   });
 
@@ -81,7 +83,7 @@ export function createAgentApi(dependencies: Dependencies): Express {
     const credentials = parseCredentials(headers.authorization);
     const messageId = documentIdSchema.parse(params.messageId);
     const receipt = messageReceiptRequestSchema.parse(body);
-    await recordMessageReceipt(dependencies, messageId, receipt, credentials);
+    await recordMessageReceipt(dependencies, messageId, receipt, credentials, writer);
     response.json({});
   });
 

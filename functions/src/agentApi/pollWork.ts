@@ -1,11 +1,11 @@
 import { type PollRequest, type PollResponse, SECOND_MS } from '@boothline/domain';
 
 import { deliverCommands, selectCommands } from '../commands/deliverCommands';
-import { retryOnConflict } from '../database/conflicts';
 import { type BoothKey, getBoothRefs, getSentMessages } from '../database/references';
 import type { Dependencies } from '../dependencies';
 import { deliverMessages, selectMessages } from '../messages/deliverMessages';
 import { type AgentCredentials, readAsAgent } from './agentToken';
+import type { AgentWriter } from './agentWriter';
 import { waitForWork } from './waitForWork';
 import type { Work, WorkListeners, WorkObserver } from './workListeners';
 
@@ -17,12 +17,19 @@ async function queryWork({ firestore, clock }: Dependencies, key: BoothKey): Pro
   return { commands: commands.docs, messages: messages.docs };
 }
 
-/** The long poll. `signal` must abort when the request ends, which releases its listeners. */
+interface PollContext {
+  listeners: WorkListeners;
+  writer: AgentWriter;
+  /** Must abort when the request ends, which releases its listeners. */
+  signal: AbortSignal;
+}
+
+/** The long poll. */
 export async function pollWork(
   dependencies: Dependencies,
   { timeoutSec, inProgressCommandIds = [], heldMessageIds = [] }: PollRequest,
   credentials: AgentCredentials,
-  { listeners, signal }: { listeners: WorkListeners; signal: AbortSignal },
+  { listeners, writer, signal }: PollContext,
 ): Promise<PollResponse> {
   const { firestore, clock } = dependencies;
   await readAsAgent(firestore, credentials, []);
@@ -42,8 +49,8 @@ export async function pollWork(
       : await waitForWork({ observeWork, timeoutMs: timeoutSec * SECOND_MS, signal });
 
   const [commands, messages] = await Promise.all([
-    retryOnConflict(() => deliverCommands(dependencies, credentials, work.commands)),
-    deliverMessages(dependencies, credentials, work.messages),
+    deliverCommands(dependencies, credentials, work.commands, writer),
+    deliverMessages(dependencies, credentials, work.messages, writer),
   ]);
   return { commands, messages, serverTime: new Date(clock.now()).toISOString() };
 }

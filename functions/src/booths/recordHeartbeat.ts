@@ -7,13 +7,14 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
+import type { AgentWriter, CommitWrites } from '../agentApi/agentWriter';
 import { updateRunOutAndCrashAlerts } from '../alerts/heartbeatAlerts';
 import { clearOfflineAlerts } from '../alerts/offlineAlerts';
 import { updatePrinterAlerts } from '../alerts/printerAlerts';
 import { pushAlerts } from '../alerts/pushAlerts';
 import type { RaisedAlert } from '../alerts/raiseAlert';
 import { queueLockRefresh } from '../commands/lockRefresh';
-import { requireUnchanged, retryOnConflict } from '../database/conflicts';
+import { requireUnchanged } from '../database/conflicts';
 import type { StoredBooth } from '../database/documents';
 import { parseTimestamp } from '../database/parseTimestamp';
 import { getBoothRefs } from '../database/references';
@@ -53,6 +54,7 @@ async function writeHeartbeat(
   dependencies: Dependencies,
   heartbeat: HeartbeatRequest,
   credentials: AgentCredentials,
+  commitWrites: CommitWrites,
 ): Promise<HeartbeatOutcome> {
   const { firestore, clock } = dependencies;
   const refs = getBoothRefs(firestore, credentials);
@@ -70,11 +72,12 @@ async function writeHeartbeat(
 
   const now = Timestamp.fromMillis(clock.now());
   if (isReportStale(booth, heartbeat)) {
-    await refs.booth.update({ lastSeenAt: now }, requireUnchanged(boothSnapshot));
+    await commitWrites((batch) =>
+      batch.update(refs.booth, { lastSeenAt: now }, requireUnchanged(boothSnapshot)),
+    );
     return { raisedAlerts: [], lastSequence: booth.stateSequence ?? undefined };
   }
 
-  const batch = firestore.batch();
   const update = {
     ...getStateUpdate(heartbeat, now),
     ...getPositionUpdate(heartbeat, now),
@@ -87,26 +90,28 @@ async function writeHeartbeat(
   const previousPrinter = printerSnapshot.data();
   const printer = getChangedPrinterStatus(previousPrinter, heartbeat, now);
   if (printer) {
-    batch.set(refs.printerStatus, printer);
     update.printerRevision = (booth.printerRevision ?? 0) + 1;
     update.counterBaseline = getContinuedBaseline(booth.counterBaseline, previousPrinter, printer);
-    if (update.counterBaseline !== booth.counterBaseline)
-      queueLockRefresh(firestore, batch, credentials);
   }
   const current = printer ?? previousPrinter;
   const forecast =
     current && (await getForecastChange(refs, booth, { previous: previousPrinter, current }, now));
-  batch.update(refs.booth, { ...update, ...forecast?.update }, requireUnchanged(boothSnapshot));
 
-  await clearOfflineAlerts(batch, refs, booth, now);
-  const change = { booth, heartbeat, forecast, now };
-  const boothAlerts = await updateRunOutAndCrashAlerts(dependencies, batch, change);
-  const printerAlerts =
-    printer && canChangeAlerts(previousPrinter, printer)
-      ? await updatePrinterAlerts(dependencies, batch, booth, printer)
-      : [];
-  await batch.commit();
-  return { raisedAlerts: [...printerAlerts, ...boothAlerts] };
+  return commitWrites(async (batch) => {
+    batch.update(refs.booth, { ...update, ...forecast?.update }, requireUnchanged(boothSnapshot));
+    if (printer) batch.set(refs.printerStatus, printer);
+    if (printer && update.counterBaseline !== booth.counterBaseline)
+      queueLockRefresh(firestore, batch, credentials);
+
+    await clearOfflineAlerts(batch, refs, booth, now);
+    const change = { booth, heartbeat, forecast, now };
+    const boothAlerts = await updateRunOutAndCrashAlerts(dependencies, batch, change);
+    const printerAlerts =
+      printer && canChangeAlerts(previousPrinter, printer)
+        ? await updatePrinterAlerts(dependencies, batch, booth, printer)
+        : [];
+    return { raisedAlerts: [...printerAlerts, ...boothAlerts] };
+  });
 }
 
 /**
@@ -117,9 +122,10 @@ export async function recordHeartbeat(
   dependencies: Dependencies,
   heartbeat: HeartbeatRequest,
   credentials: AgentCredentials,
+  writer: AgentWriter,
 ): Promise<HeartbeatResponse> {
-  const { raisedAlerts, lastSequence } = await retryOnConflict(() =>
-    writeHeartbeat(dependencies, heartbeat, credentials),
+  const { raisedAlerts, lastSequence } = await writer.runOperation(credentials, (commitWrites) =>
+    writeHeartbeat(dependencies, heartbeat, credentials, commitWrites),
   );
   await pushAlerts(dependencies, raisedAlerts);
   return { serverTime: new Date(dependencies.clock.now()).toISOString(), lastSequence };

@@ -4,12 +4,13 @@ import {
   isCommandFinished,
   isControlCommandType,
 } from '@boothline/domain';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp, type UpdateData } from 'firebase-admin/firestore';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
+import type { AgentWriter } from '../agentApi/agentWriter';
 import { clearOfflineAlerts } from '../alerts/offlineAlerts';
 import { getStateUpdate, isReportStale, type StateReport } from '../booths/stateReport';
-import { requireUnchanged, retryOnConflict } from '../database/conflicts';
+import { requireUnchanged } from '../database/conflicts';
 import type { StoredBooth, StoredCommand } from '../database/documents';
 import { getBoothRefs, getCollection } from '../database/references';
 import type { Dependencies } from '../dependencies';
@@ -53,18 +54,31 @@ function getBoothUpdate(
   };
 }
 
+function getCommandUpdate(
+  { status, errorText }: CommandResultRequest,
+  now: Timestamp,
+): UpdateData<StoredCommand> {
+  return {
+    status,
+    errorText: (status === 'failed' && errorText) || FieldValue.delete(),
+    timedOut: FieldValue.delete(),
+    finishedAt: now,
+  };
+}
+
 /** Writes the command and the booth's state atomically. A repeated result changes nothing. */
 export function recordCommandResult(
   dependencies: Dependencies,
   commandId: string,
   result: CommandResultRequest,
   credentials: AgentCredentials,
+  writer: AgentWriter,
 ): Promise<void> {
   const { firestore, clock } = dependencies;
   const commandRef = getCollection(firestore, credentials.orgId, 'commands').doc(commandId);
   const refs = getBoothRefs(firestore, credentials);
 
-  return retryOnConflict(async () => {
+  return writer.runOperation(credentials, async (commitWrites) => {
     const [snapshot, booth] = await readAsAgent(firestore, credentials, [commandRef, refs.booth]);
     const command = snapshot.data();
     if (!command) throw new AgentError('commandNotFound', `Command ${commandId} does not exist`);
@@ -77,25 +91,17 @@ export function recordCommandResult(
       await supersedeOlderRefreshes(dependencies, credentials, snapshot);
 
     const now = Timestamp.fromMillis(clock.now());
-    const batch = firestore.batch().update(
-      commandRef,
-      {
-        status: result.status,
-        errorText: (result.status === 'failed' && result.errorText) || FieldValue.delete(),
-        timedOut: FieldValue.delete(),
-        finishedAt: now,
-      },
-      requireUnchanged(snapshot),
-    );
-    if (command.type === 'sendTemplate') {
-      const deliveryKey = { orgId: credentials.orgId, deliveryId: commandId };
-      recordDeliveryResult(dependencies, batch, deliveryKey, result);
-    }
     const boothUpdate = getBoothUpdate(booth.data(), command, result, now);
-    if (Object.keys(boothUpdate).length > 0) {
-      batch.update(refs.booth, boothUpdate, requireUnchanged(booth));
-    }
-    if (boothUpdate.state) await clearOfflineAlerts(batch, refs, booth.data(), now);
-    await batch.commit();
+    await commitWrites(async (batch) => {
+      batch.update(commandRef, getCommandUpdate(result, now), requireUnchanged(snapshot));
+      if (command.type === 'sendTemplate') {
+        const deliveryKey = { orgId: credentials.orgId, deliveryId: commandId };
+        recordDeliveryResult(dependencies, batch, deliveryKey, result);
+      }
+      if (Object.keys(boothUpdate).length > 0) {
+        batch.update(refs.booth, boothUpdate, requireUnchanged(booth));
+      }
+      if (boothUpdate.state) await clearOfflineAlerts(batch, refs, booth.data(), now);
+    });
   });
 }

@@ -2,7 +2,8 @@ import type { MessageReceiptRequest } from '@boothline/domain';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
-import { requireUnchanged, retryOnConflict } from '../database/conflicts';
+import type { AgentWriter } from '../agentApi/agentWriter';
+import { requireUnchanged } from '../database/conflicts';
 import { parseTimestamp } from '../database/parseTimestamp';
 import { getCollection } from '../database/references';
 import type { Dependencies } from '../dependencies';
@@ -14,10 +15,11 @@ export function recordMessageReceipt(
   messageId: string,
   receipt: MessageReceiptRequest,
   credentials: AgentCredentials,
+  writer: AgentWriter,
 ): Promise<void> {
   const messageRef = getCollection(firestore, credentials.orgId, 'messages').doc(messageId);
 
-  return retryOnConflict(async () => {
+  return writer.runOperation(credentials, async (commitWrites) => {
     const [snapshot] = await readAsAgent(firestore, credentials, [messageRef]);
     const message = snapshot.data();
     if (!message) throw new AgentError('messageNotFound', `Message ${messageId} does not exist`);
@@ -31,6 +33,6 @@ export function recordMessageReceipt(
       deliveredAt: message.deliveredAt ?? Timestamp.fromMillis(clock.now()),
       ...(receipt.status === 'viewed' && { viewedAt: parseTimestamp(receipt.viewedAt) }),
     };
-    await messageRef.update(update, requireUnchanged(snapshot));
+    await commitWrites((batch) => batch.update(messageRef, update, requireUnchanged(snapshot)));
   });
 }

@@ -90,7 +90,12 @@ service cloud.firestore {
       }
 
       function isBoothId(boothId) {
-        return boothId is string && boothId.matches('[A-Za-z0-9_-]+') && exists(getBoothPath(boothId));
+        return boothId is string && boothId.matches('[A-Za-z0-9_-]+');
+      }
+
+      // A write calls this or isBoothOnline, never both: MAX_BATCH_SIZE allows it one lookup.
+      function hasBooth(boothId) {
+        return exists(getBoothPath(boothId));
       }
 
       function isBoothOnline(boothId) {
@@ -127,7 +132,8 @@ service cloud.firestore {
       }
 
       function isLockRefresh(command) {
-        return command.type == 'lockRefresh' && command.payload == {} && command.expiresAt == null;
+        return command.type == 'lockRefresh' && command.payload == {} && command.expiresAt == null
+          && hasBooth(command.boothId);
       }
 
       function isNewCommand(command) {
@@ -143,7 +149,7 @@ service cloud.firestore {
       function isNewMessage(message) {
         let fields = ['boothId', 'text', 'bgColor', 'imageKey', 'status', 'createdBy', 'sentAt', 'expiresAt'];
         return message.keys().hasOnly(fields)
-          && isBoothId(message.boothId)
+          && isBoothId(message.boothId) && hasBooth(message.boothId)
           // MESSAGE_MAX_LENGTH. A pattern counts code points, which is never more than the app counts.
           && message.text is string && message.text.matches('(?s).{1,200}')
           && message.bgColor is string && message.bgColor.matches('#[0-9a-f]{6}')

@@ -6,20 +6,22 @@ import {
   getCollectionPath,
 } from '@boothline/domain';
 import {
-  addDoc,
   collection,
+  doc,
   type DocumentData,
   limit,
   orderBy,
   query,
   type Query,
   serverTimestamp,
+  setDoc,
   Timestamp,
   where,
+  writeBatch,
 } from 'firebase/firestore';
 
+import { createBatchingWriter } from '../firebase/createBatchingWriter';
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsServiceError } from '../firebase/firebaseErrors';
 import { subscribeToList } from '../firebase/listeners';
 import type { Observer, Unsubscribe, WithId } from '../subscription';
 
@@ -61,7 +63,18 @@ export function toCommandDocument(command: NewCommand): DocumentData {
   };
 }
 
-export function createCommandService({ firestore }: FirebaseClient): CommandService {
+export function createCommandService({
+  firestore,
+}: Pick<FirebaseClient, 'firestore'>): CommandService {
+  const writeCommand = createBatchingWriter({
+    commitOne: ({ reference, data }) => setDoc(reference, data),
+    commitAll(writes) {
+      const batch = writeBatch(firestore);
+      for (const { reference, data } of writes) batch.set(reference, data);
+      return batch.commit();
+    },
+  });
+
   function getLatestQuery(orgId: string, boothId: string, types: readonly CommandType[]): Query {
     return query(
       collection(firestore, getCollectionPath(orgId, 'commands')),
@@ -79,11 +92,10 @@ export function createCommandService({ firestore }: FirebaseClient): CommandServ
     subscribeToLatestRefresh: (orgId, boothId, observer) =>
       subscribeToList(getLatestQuery(orgId, boothId, ['lockRefresh']), observer),
 
-    async sendCommand(orgId, command) {
-      await addDoc(
-        collection(firestore, getCollectionPath(orgId, 'commands')),
-        toCommandDocument(command),
-      ).catch(rethrowAsServiceError);
-    },
+    sendCommand: (orgId, command) =>
+      writeCommand({
+        reference: doc(collection(firestore, getCollectionPath(orgId, 'commands'))),
+        data: toCommandDocument(command),
+      }),
   };
 }

@@ -11,8 +11,8 @@ import {
   where,
 } from 'firebase/firestore';
 
+import { createBatchingWriter } from '../firebase/createBatchingWriter';
 import type { FirebaseClient } from '../firebase/firebaseClient';
-import { rethrowAsServiceError } from '../firebase/firebaseErrors';
 import { subscribeToList } from '../firebase/listeners';
 import type { Observer, Unsubscribe, WithId } from '../subscription';
 
@@ -32,7 +32,22 @@ export interface MessageService {
   sendMessage(orgId: string, messageId: string, message: NewMessage): Promise<void>;
 }
 
-export function createMessageService({ firestore }: FirebaseClient): MessageService {
+export function createMessageService({
+  firestore,
+}: Pick<FirebaseClient, 'firestore'>): MessageService {
+  // Unlike a plain write, a transaction fails without a connection instead of being queued.
+  const writeMessage = createBatchingWriter({
+    commitOne: ({ reference, data }) =>
+      runTransaction(firestore, async (transaction) => {
+        if (!(await transaction.get(reference)).exists()) transaction.set(reference, data);
+      }),
+    // The rules refuse to overwrite a message, which leaves the batch of a retry to `commitOne`.
+    commitAll: (writes) =>
+      runTransaction(firestore, async (transaction) => {
+        for (const { reference, data } of writes) transaction.set(reference, data);
+      }),
+  });
+
   return {
     subscribeToMessages: (orgId, boothId, observer) =>
       subscribeToList(
@@ -45,17 +60,15 @@ export function createMessageService({ firestore }: FirebaseClient): MessageServ
         observer,
       ),
 
-    // Unlike a plain write, a transaction fails without a connection instead of being queued.
     sendMessage: (orgId, messageId, message) =>
-      runTransaction(firestore, async (transaction) => {
-        const reference = doc(firestore, getCollectionPath(orgId, 'messages'), messageId);
-        if ((await transaction.get(reference)).exists()) return;
-        transaction.set(reference, {
+      writeMessage({
+        reference: doc(firestore, getCollectionPath(orgId, 'messages'), messageId),
+        data: {
           ...message,
           status: 'sent',
           sentAt: serverTimestamp(),
           expiresAt: Timestamp.fromMillis(message.expiresAt),
-        });
-      }).catch(rethrowAsServiceError),
+        },
+      }),
   };
 }

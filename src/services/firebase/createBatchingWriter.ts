@@ -1,0 +1,47 @@
+import DataLoader from 'dataloader';
+import type { DocumentData, DocumentReference } from 'firebase/firestore';
+
+import { ServiceError } from '../serviceError';
+import { rethrowAsServiceError, toServiceError } from './firebaseErrors';
+
+/** The rules may look up 20 documents for one commit: the member, and each write's booth. */
+export const MAX_BATCH_SIZE = 19;
+
+export interface DocumentWrite {
+  reference: DocumentReference;
+  data: DocumentData;
+}
+
+interface Committer {
+  commitOne(write: DocumentWrite): Promise<void>;
+  /** Must be atomic. */
+  commitAll(writes: readonly DocumentWrite[]): Promise<void>;
+}
+
+/**
+ * Returns a function that stores one document. Its calls of one tick share commits, which saves a
+ * bulk action most of its round trips, yet each succeeds or is refused on its own.
+ */
+export function createBatchingWriter({
+  commitOne,
+  commitAll,
+}: Committer): (write: DocumentWrite) => Promise<void> {
+  function commitEach(writes: readonly DocumentWrite[]): Promise<(Error | void)[]> {
+    return Promise.all(writes.map((write) => commitOne(write).catch(toServiceError)));
+  }
+
+  async function commitBatch(writes: readonly DocumentWrite[]): Promise<(Error | void)[]> {
+    if (writes.length === 1) return commitEach(writes);
+    try {
+      await commitAll(writes).catch(rethrowAsServiceError);
+      return writes.map(() => undefined);
+    } catch (error) {
+      if (!(error instanceof ServiceError && error.code === 'refused')) throw error;
+      // The IDs stay, because the repeat of a commit whose response was lost is refused too.
+      return commitEach(writes);
+    }
+  }
+
+  const loader = new DataLoader(commitBatch, { cache: false, maxBatchSize: MAX_BATCH_SIZE });
+  return (write) => loader.load(write);
+}

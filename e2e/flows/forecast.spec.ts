@@ -33,7 +33,7 @@ test('forecast: a run-out shows on Fleet and Booth Detail with one alert, until 
   await expect(forecast).toBeHidden();
   await app.goBack();
   await app.tapButton(/^Alerts/);
-  await expect(app.getText(/^Refilled at/)).toBeVisible();
+  await expect(app.getText(/^Cleared at/)).toBeVisible();
 });
 
 test('crash recovery: the agent relaunches the software, then alerts until Start works', async ({

@@ -239,7 +239,7 @@ export const strings = {
     emptyMessage: 'You’ll hear about low paper, printer errors and booths that go offline.',
     cleared: {
       paperLow: (time: string): string => `Refilled at ${time}`,
-      paperRunOut: (time: string): string => `Refilled at ${time}`,
+      paperRunOut: (time: string): string => `Cleared at ${time}`,
       softwareCrash: (time: string): string => `Running again at ${time}`,
       ribbonLow: (time: string): string => `Refilled at ${time}`,
       printerError: (time: string): string => `Cleared at ${time}`,

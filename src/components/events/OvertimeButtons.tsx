@@ -1,4 +1,4 @@
-import { type Event, hasReceivedSchedule, MINUTE_MS } from '@boothline/domain';
+import { type Event, hasReceivedSchedule, MINUTE_MS, OVERTIME_GRACE_MS } from '@boothline/domain';
 import { type ReactElement, useRef, useState } from 'react';
 import { View } from 'react-native';
 
@@ -16,8 +16,6 @@ import { StatusLine } from '../ui/StatusLine';
 import { Text } from '../ui/Text';
 
 const OVERTIME_MINUTES = [30, 60];
-/** A customer often asks only once the booth has locked. */
-const OVERTIME_GRACE_MS = 30 * MINUTE_MS;
 /** A second tap this soon is a slip, however quickly the first was saved. */
 const DOUBLE_TAP_MS = 1000;
 

@@ -15,7 +15,12 @@ import { useIsAppOffline } from '../../hooks/useConnection';
 import { useBoothEvent } from '../../hooks/useEvents';
 import { useServerNow } from '../../hooks/useNow';
 import { strings } from '../../locales/en';
-import { formatAge, formatCounter, formatRemainingPrints } from '../../locales/format';
+import {
+  formatAge,
+  formatCounter,
+  formatCounterLabel,
+  formatRemainingPrints,
+} from '../../locales/format';
 import { formatEventTime } from '../../locales/formatEvent';
 import type { WithId } from '../../services/subscription';
 import { OnlineDot, StatusBadge } from '../booths/BoothStatus';
@@ -42,7 +47,7 @@ function PrintCounter({ booth, printer }: { booth: Booth; printer: PrinterStatus
         {formatCounter(booth, printer.totalPrints)}
       </Text>
       <Text variant="caption" color="secondary" numberOfLines={1}>
-        {booth.counterLabel}
+        {formatCounterLabel(booth, printer.totalPrints)}
       </Text>
     </View>
   );

@@ -21,7 +21,9 @@ async function loadRules({ emulators }: Backend, content: string) {
 
 test('the crash screen, for a malformed document', async ({ app, page, backend, owner, email }) => {
   const { boothId } = await pairStandInAgent(backend, owner, 'Mirror 1');
-  const boothRef = backend.firestore.collection(getCollectionPath(owner.orgId, 'booths')).doc(boothId);
+  const boothRef = backend.firestore
+    .collection(getCollectionPath(owner.orgId, 'booths'))
+    .doc(boothId);
   await app.signIn(email);
   await boothRef.update({ name: { text: 'Mirror 1' } });
   await expect(app.getButton('Reload')).toBeVisible();
@@ -34,7 +36,10 @@ test('the crash screen, for a malformed document', async ({ app, page, backend, 
 
 test('the Shop and the chat under rules that lack them', async ({ app, page, backend, email }) => {
   const rules = await readFile(RULES_PATH, 'utf8');
-  await loadRules(backend, rules.replace(/match \/(shopItems|chatMessages)\//g, 'match /unused_$1/'));
+  await loadRules(
+    backend,
+    rules.replace(/match \/(shopItems|chatMessages)\//g, 'match /unused_$1/'),
+  );
   try {
     await app.signIn(email);
     await app.openTab('Templates');
@@ -57,9 +62,10 @@ test('the Shop without designs, a store or prices', async ({ app, page, backend,
   await app.signIn(email);
   await app.openTab('Templates');
   await app.chooseOption('Shop');
+  await expect(app.getText('No designs yet')).toBeVisible();
   await captureScreen(page, 'shop-empty');
 
-  await seedShop(backend, { designCount: 4 });
+  await seedShop(backend);
   for (const [errorCode, name] of [
     ['storeUnavailable', 'shop-unavailable'],
     ['storeFailed', 'shop-prices-failed'],
@@ -90,7 +96,7 @@ test('photos that fail to load', async ({ app, page, context, email, demoFleet: 
 
   await page.route(/\/media\/.*preview/, (route) => route.abort());
   await tile.tap();
-  await expect(app.getText('Can’t load this photo')).toBeVisible();
+  await expect(app.getText('Can’t load the full photo')).toBeVisible();
   await captureScreen(page, 'gallery-viewer-failed');
   await context.setOffline(true);
   await captureScreen(page, 'gallery-viewer-failed-offline');

@@ -23,7 +23,7 @@ export const albumStrings = {
     previous: 'Previous photo',
     retryPhoto: 'Retry loading photo',
     failed: {
-      title: 'Can’t load this photo',
+      title: 'Can’t load the full photo',
       message: 'Check your connection.',
       offlineMessage: 'It loads when you’re back online.',
     },

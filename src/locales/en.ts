@@ -80,6 +80,7 @@ export const strings = {
 
   errors: {
     loadTitle: 'Couldn’t load this',
+    loadRefused: 'Your access may have just changed. Try again in a moment.',
     crashTitle: 'Something went wrong',
     crashMessage: 'Your booths keep running. Reload the app to carry on.',
     reload: 'Reload',

@@ -24,7 +24,7 @@ export const shopStrings = {
     } satisfies Record<ShopCategory | 'all', string>,
     owned: 'Owned',
     emptyTitle: 'No designs yet',
-    emptyMessage: 'Ready-made designs will appear here. Until then, create your own in Mine.',
+    emptyMessage: 'Ready-made designs will appear here.',
     goneTitle: 'This design is gone',
     goneMessage: 'It’s no longer in the shop.',
     unavailableTitle: 'Purchases are unavailable',

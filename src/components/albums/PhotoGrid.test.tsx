@@ -201,13 +201,13 @@ describe('an image that failed to load', () => {
     services.albums.getMediaUrl.mockRejectedValue(new ServiceError('unreachable', ''));
     await pressButton('Retry');
     await advanceTime(5000);
-    expect(screen.getByText('Can’t load this photo')).toBeOnTheScreen();
+    expect(screen.getByText('Can’t load the full photo')).toBeOnTheScreen();
 
     services.albums.getMediaUrl.mockResolvedValue('https://media.example/renewed');
     await pressButton('Retry');
 
     expect(getImages(photo.previewKey)).toHaveLength(1);
-    expect(screen.queryByText('Can’t load this photo')).toBeNull();
+    expect(screen.queryByText('Can’t load the full photo')).toBeNull();
   });
 
   test('is retried when the network returns', async () => {

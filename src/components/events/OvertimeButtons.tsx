@@ -66,20 +66,22 @@ export function OvertimeButtons({ event, now }: OvertimeProps): ReactElement {
 
   return (
     <View className="gap-1">
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <Text variant="bodyStrong" className="grow">
           {strings.overtime.title}
         </Text>
-        {OVERTIME_MINUTES.map((minutes) => (
-          <Button
-            key={minutes}
-            variant="tinted"
-            label={strings.overtime.add(minutes)}
-            isLoading={saveEvent.isRunning && request?.minutes === minutes}
-            isDisabled={!isLive || saveEvent.isRunning}
-            onPress={() => extendEvent(minutes)}
-          />
-        ))}
+        <View className="max-w-full flex-row flex-wrap gap-2">
+          {OVERTIME_MINUTES.map((minutes) => (
+            <Button
+              key={minutes}
+              variant="tinted"
+              label={strings.overtime.add(minutes)}
+              isLoading={saveEvent.isRunning && request?.minutes === minutes}
+              isDisabled={!isLive || saveEvent.isRunning}
+              onPress={() => extendEvent(minutes)}
+            />
+          ))}
+        </View>
       </View>
       {request?.endsAt === event.endsAt ? (
         <OvertimeOutcome event={event} now={now} />

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useIsAppOffline, useRefresh } from '../../hooks/useConnection';
 import { strings } from '../../locales/en';
 import { formatError } from '../../locales/format';
+import { hasErrorCode } from '../../services/serviceError';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -11,6 +12,11 @@ interface QueryFallbackProps {
   skeleton: ReactElement;
   /** Refetches data that has no listener. */
   onRetry?(): void;
+}
+
+/** The general text for a refusal describes a write to a booth. */
+function formatLoadError(error: Error): string {
+  return hasErrorCode(error, 'refused') ? strings.errors.loadRefused : formatError(error);
 }
 
 /** What a screen shows in place of its data: the error, the lack of a connection, or `skeleton`. */
@@ -24,7 +30,7 @@ export function QueryFallback({ error, skeleton, onRetry }: QueryFallbackProps):
       icon={error ? 'alert-circle' : 'cloud-offline'}
       tone={error ? 'danger' : 'warning'}
       title={error ? strings.errors.loadTitle : strings.offline.noDataTitle}
-      message={error ? formatError(error) : strings.offline.noDataMessage}
+      message={error ? formatLoadError(error) : strings.offline.noDataMessage}
     >
       <Button
         label={strings.common.retry}

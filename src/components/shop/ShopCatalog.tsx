@@ -1,4 +1,5 @@
 import { SHOP_CATEGORIES, type ShopCategory } from '@boothline/domain';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -8,6 +9,7 @@ import { useShop } from '../../hooks/useShop';
 import { strings } from '../../locales/en';
 import { QueryFallback } from '../layout/QueryFallback';
 import { TemplateGrid, TemplateGridSkeleton } from '../templates/TemplateCard';
+import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/List';
@@ -17,6 +19,7 @@ import { ShopCard } from './ShopCard';
 import { StoreNotice } from './StoreNotice';
 
 export function ShopCatalog(): ReactElement {
+  const navigation = useNavigation();
   const shop = useShop();
   const isOwner = useIsOwner();
   const refreshControl = useRefreshControl(shop.refetchPrices);
@@ -25,8 +28,19 @@ export function ShopCatalog(): ReactElement {
   const text = strings.shop;
 
   if (!entries) return <QueryFallback error={error} skeleton={<TemplateGridSkeleton />} />;
-  if (entries.length === 0)
-    return <EmptyState icon="storefront" title={text.emptyTitle} message={text.emptyMessage} />;
+  if (entries.length === 0) {
+    return (
+      <EmptyState icon="storefront" title={text.emptyTitle} message={text.emptyMessage}>
+        {isOwner && (
+          <Button
+            icon="sparkles"
+            label={strings.templates.create}
+            onPress={() => navigation.navigate('TemplateGenerator')}
+          />
+        )}
+      </EmptyState>
+    );
+  }
 
   const categories = SHOP_CATEGORIES.filter((value) =>
     entries.some(({ category }) => category === value),

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import type { Shop } from '../../hooks/useShop';
 import { strings } from '../../locales/en';
-import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 
 /** Says why there are no prices, and shows nothing if there are. */
@@ -20,14 +19,11 @@ export function StoreNotice({ shop }: { shop: Shop }): ReactElement | null {
   }
   if (shop.storeStatus !== 'failed') return null;
   return (
-    <>
-      <Notice tone="warning" icon="alert-circle" title={text.pricesFailed} />
-      <Button
-        variant="link"
-        icon="refresh"
-        label={strings.common.retry}
-        onPress={shop.refetchPrices}
-      />
-    </>
+    <Notice
+      tone="warning"
+      icon="alert-circle"
+      title={text.pricesFailed}
+      action={{ label: strings.common.retry, onPress: shop.refetchPrices }}
+    />
   );
 }

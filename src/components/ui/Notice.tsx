@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { strings } from '../../locales/en';
@@ -13,14 +13,18 @@ interface NoticeProps {
   icon: IconName;
   title: string;
   message?: string;
+  /** A button at the notice's end. */
+  action?: { label: string; onPress(): void };
 }
 
 /** A tinted message, which screen readers announce when it appears. */
-export function Notice({ tone, icon, title, message }: NoticeProps): ReactElement {
+export function Notice({ tone, icon, title, message, action }: NoticeProps): ReactElement {
   const { color, tintClassName } = TONES[tone];
   useAnnouncement(message ? `${title}. ${message}` : title);
   return (
-    <View className={`flex-row gap-2.5 rounded-xl px-3 py-2.5 ${tintClassName}`}>
+    <View
+      className={`flex-row gap-2.5 rounded-xl px-3 py-2.5 ${tintClassName} ${action ? 'items-center' : ''}`}
+    >
       <Icon name={icon} color={color} size={18} />
       <View className="flex-1">
         <Text variant="captionStrong" color={color}>
@@ -32,6 +36,17 @@ export function Notice({ tone, icon, title, message }: NoticeProps): ReactElemen
           </Text>
         ) : null}
       </View>
+      {action && (
+        <Pressable
+          role="button"
+          onPress={() => action.onPress()}
+          className="-my-2.5 -mr-3 min-h-11 min-w-11 justify-center px-3 active:opacity-70"
+        >
+          <Text variant="bodyStrong" color={color} className="underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
     </View>
   );
 }

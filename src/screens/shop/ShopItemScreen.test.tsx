@@ -61,6 +61,7 @@ describe('the catalog', () => {
     await openShop();
 
     expect(screen.getByText('No designs yet')).toBeOnTheScreen();
+    expect(getButton('New template')).toBeEnabled();
   });
 
   test('recovers from a failed load', async () => {
@@ -69,6 +70,7 @@ describe('the catalog', () => {
     await openShop();
     await applyChange(() => shopSources.items.fail(new ServiceError('refused', 'denied')));
     shopSources.items.isDelivering = true;
+    expect(screen.getByText(/^Your access may have just changed/)).toBeOnTheScreen();
 
     await pressButton('Retry');
 

@@ -63,7 +63,7 @@ export function useBatchDocuments<Document extends { boothId: string }>(
   };
 }
 
-/** One action on several booths. Each has a write of its own, so that none holds up another. */
+/** One action on several booths. Each has a document of its own, so that a refusal fails no other. */
 export interface Batch {
   expiresAt: number;
   /** The errors of the writes that failed, by booth ID. */

@@ -40,3 +40,17 @@ test('an operation does not wait for one with another token for the same booth',
   const { runSecond } = await startOperations({ ...CREDENTIALS, token: 'other' });
   expect(runSecond).toHaveBeenCalledOnce();
 });
+
+test('a stalled read of one booth does not delay the commit of another', async () => {
+  const commit = vi.fn();
+  const writer = new AgentWriter({ batch: () => ({ set: vi.fn(), commit }) });
+  void writer.runOperation(CREDENTIALS, (batch) => {
+    batch.set('booth', {});
+    return new Promise(() => {});
+  });
+
+  const other = { ...CREDENTIALS, boothId: 'other', token: 'other' };
+  await writer.runOperation(other, async (batch) => batch.set('other', {}));
+
+  expect(commit).toHaveBeenCalledOnce();
+});

@@ -1,11 +1,10 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { retryOnConflict } from '../database/conflicts';
-import { type AddWrites, GroupCommitter } from '../database/groupCommitter';
+import { GroupCommitter } from '../database/groupCommitter';
 import { waitForWrite } from '../database/waitForWrite';
+import { type Batch, WriteList } from '../database/writeList';
 import type { AgentCredentials } from './agentToken';
-
-export type CommitWrites = <Result>(addWrites: AddWrites<Result>) => Promise<Result>;
 
 /** Writes the reports that a whole fleet may send at once. */
 export class AgentWriter {
@@ -18,18 +17,16 @@ export class AgentWriter {
   }
 
   /**
-   * Runs `operation`, which reads and then commits with preconditions, and repeats it after a
-   * conflict. It follows the agent's previous operation, since their conflict would split a group.
+   * Runs `operation`, commits what it added to `batch`, and repeats both after a conflict.
+   * It follows the agent's previous operation, since a conflict between them would split a group.
    */
   async runOperation<Result>(
     credentials: AgentCredentials,
-    operation: (commitWrites: CommitWrites) => Promise<Result>,
+    operation: (batch: Batch) => Promise<Result>,
   ): Promise<Result> {
     const { token } = credentials;
-    const commitWrites: CommitWrites = (addWrites) =>
-      this.committer.commitWrites(credentials, addWrites);
     const result = waitForWrite(this.lastOperations.get(token)).then(() =>
-      retryOnConflict(() => operation(commitWrites)),
+      retryOnConflict(() => this.runAttempt(credentials, operation)),
     );
     this.lastOperations.set(token, result);
     try {
@@ -37,5 +34,15 @@ export class AgentWriter {
     } finally {
       if (this.lastOperations.get(token) === result) this.lastOperations.delete(token);
     }
+  }
+
+  private async runAttempt<Result>(
+    credentials: AgentCredentials,
+    operation: (batch: Batch) => Promise<Result>,
+  ): Promise<Result> {
+    const writes = new WriteList();
+    const result = await operation(writes);
+    if (!writes.isEmpty()) await this.committer.commitWrites(credentials, writes);
+    return result;
   }
 }

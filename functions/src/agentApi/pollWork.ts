@@ -49,8 +49,16 @@ export async function pollWork(
       : await waitForWork({ observeWork, timeoutMs: timeoutSec * SECOND_MS, signal });
 
   const [commands, messages] = await Promise.all([
-    deliverCommands(dependencies, credentials, work.commands, writer),
-    deliverMessages(dependencies, credentials, work.messages, writer),
+    work.commands.length === 0
+      ? []
+      : writer.runOperation(credentials, (batch) =>
+          deliverCommands(dependencies, batch, credentials, work.commands),
+        ),
+    work.messages.length === 0
+      ? []
+      : writer.runOperation(credentials, (batch) =>
+          deliverMessages(dependencies, batch, credentials, work.messages),
+        ),
   ]);
   return { commands, messages, serverTime: new Date(clock.now()).toISOString() };
 }

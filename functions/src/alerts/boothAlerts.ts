@@ -1,7 +1,8 @@
 import type { AlertText, AlertType } from '@boothline/domain';
-import type { Timestamp, WriteBatch } from 'firebase-admin/firestore';
+import type { Timestamp } from 'firebase-admin/firestore';
 
 import type { BoothRefs } from '../database/references';
+import type { Batch } from '../database/writeList';
 import type { Dependencies } from '../dependencies';
 import { raiseAlert, type RaisedAlert } from './raiseAlert';
 import type { Recipient } from './recipients';
@@ -16,7 +17,7 @@ export interface BoothAlert extends AlertText {
 /** Adds `alert` to `batch` for each recipient who has its type switched on. */
 export function raiseBoothAlert(
   dependencies: Dependencies,
-  batch: WriteBatch,
+  batch: Batch,
   recipients: Recipient[],
   alert: BoothAlert,
 ): RaisedAlert[] {
@@ -27,7 +28,7 @@ export function raiseBoothAlert(
 
 /** Adds to `batch` the end of the booth's open alerts of `type`. */
 export async function clearBoothAlerts(
-  batch: WriteBatch,
+  batch: Batch,
   refs: BoothRefs,
   type: AlertType,
   now: Timestamp,

@@ -1,9 +1,10 @@
 import { getCrashAlertText, getRunOutAlertText, type HeartbeatRequest } from '@boothline/domain';
-import type { Timestamp, WriteBatch } from 'firebase-admin/firestore';
+import type { Timestamp } from 'firebase-admin/firestore';
 
 import type { ForecastChange } from '../booths/paperForecast';
 import type { StoredBooth } from '../database/documents';
 import { getBoothRefs } from '../database/references';
+import type { Batch } from '../database/writeList';
 import type { Dependencies } from '../dependencies';
 import { type BoothAlert, clearBoothAlerts, raiseBoothAlert } from './boothAlerts';
 import type { RaisedAlert } from './raiseAlert';
@@ -20,7 +21,7 @@ interface HeartbeatChange {
 /** Adds to `batch` the `paperRunOut` and `softwareCrash` alerts that start or end. */
 export async function updateRunOutAndCrashAlerts(
   dependencies: Dependencies,
-  batch: WriteBatch,
+  batch: Batch,
   { booth, heartbeat, forecast, now }: HeartbeatChange,
 ): Promise<RaisedAlert[]> {
   const { orgId, name: boothName } = booth;

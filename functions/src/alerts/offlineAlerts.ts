@@ -1,8 +1,9 @@
 import { getOfflineAlertText } from '@boothline/domain';
-import type { Timestamp, WriteBatch } from 'firebase-admin/firestore';
+import type { Timestamp } from 'firebase-admin/firestore';
 
 import type { StoredBooth } from '../database/documents';
 import type { BoothRefs } from '../database/references';
+import type { Batch } from '../database/writeList';
 import type { Dependencies } from '../dependencies';
 import { clearBoothAlerts, raiseBoothAlert } from './boothAlerts';
 import type { RaisedAlert } from './raiseAlert';
@@ -11,7 +12,7 @@ import type { Recipient } from './recipients';
 /** Adds to `batch` the offline alert of each recipient who has that type switched on. */
 export function raiseOfflineAlerts(
   dependencies: Dependencies,
-  batch: WriteBatch,
+  batch: Batch,
   recipients: Recipient[],
   booth: { boothId: string; boothName: string },
 ): RaisedAlert[] {
@@ -21,7 +22,7 @@ export function raiseOfflineAlerts(
 
 /** Adds to `batch` the end of the offline alerts of a booth that had lost its connection. */
 export async function clearOfflineAlerts(
-  batch: WriteBatch,
+  batch: Batch,
   refs: BoothRefs,
   booth: StoredBooth | undefined,
   now: Timestamp,

@@ -4,10 +4,11 @@ import {
   getPrinterAlertText,
   type PrinterStatus,
 } from '@boothline/domain';
-import type { Timestamp, WriteBatch } from 'firebase-admin/firestore';
+import type { Timestamp } from 'firebase-admin/firestore';
 
 import type { StoredBooth } from '../database/documents';
 import { getBoothRefs } from '../database/references';
+import type { Batch } from '../database/writeList';
 import type { Dependencies } from '../dependencies';
 import { raiseAlert, type RaisedAlert } from './raiseAlert';
 import { listRecipients } from './recipients';
@@ -15,7 +16,7 @@ import { listRecipients } from './recipients';
 /** Adds to `batch` the alerts that a new PrinterStatus raises and clears, for each member. */
 export async function updatePrinterAlerts(
   dependencies: Dependencies,
-  batch: WriteBatch,
+  batch: Batch,
   { orgId, name: boothName }: StoredBooth,
   printer: PrinterStatus<Timestamp>,
 ): Promise<RaisedAlert[]> {

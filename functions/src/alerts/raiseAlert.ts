@@ -1,7 +1,8 @@
-import { Timestamp, type WriteBatch } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
 import type { StoredAlert } from '../database/documents';
 import { getCollection } from '../database/references';
+import type { Batch } from '../database/writeList';
 import type { Dependencies } from '../dependencies';
 import type { Recipient } from './recipients';
 
@@ -21,7 +22,7 @@ export interface RaisedAlert extends AlertContent {
  */
 export function raiseAlert(
   { firestore, clock }: Dependencies,
-  batch: WriteBatch,
+  batch: Batch,
   { orgId, userId, prefs }: Recipient,
   { boothName, ...content }: AlertContent & { boothName: string },
 ): RaisedAlert {

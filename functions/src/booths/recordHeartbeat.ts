@@ -7,7 +7,7 @@ import {
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
-import type { AgentWriter, CommitWrites } from '../agentApi/agentWriter';
+import type { AgentWriter } from '../agentApi/agentWriter';
 import { updateRunOutAndCrashAlerts } from '../alerts/heartbeatAlerts';
 import { clearOfflineAlerts } from '../alerts/offlineAlerts';
 import { updatePrinterAlerts } from '../alerts/printerAlerts';
@@ -18,6 +18,7 @@ import { requireUnchanged } from '../database/conflicts';
 import type { StoredBooth } from '../database/documents';
 import { parseTimestamp } from '../database/parseTimestamp';
 import { getBoothRefs } from '../database/references';
+import type { Batch } from '../database/writeList';
 import type { Dependencies } from '../dependencies';
 import { AgentError } from '../requests/errors';
 import { getForecastChange } from './paperForecast';
@@ -49,12 +50,12 @@ interface HeartbeatOutcome extends Pick<HeartbeatResponse, 'lastSequence'> {
   raisedAlerts: RaisedAlert[];
 }
 
-/** Commits the Booth, its PrinterStatus and its alerts atomically. */
+/** Adds to `batch` the Booth, its PrinterStatus and its alerts. */
 async function writeHeartbeat(
   dependencies: Dependencies,
+  batch: Batch,
   heartbeat: HeartbeatRequest,
   credentials: AgentCredentials,
-  commitWrites: CommitWrites,
 ): Promise<HeartbeatOutcome> {
   const { firestore, clock } = dependencies;
   const refs = getBoothRefs(firestore, credentials);
@@ -72,9 +73,7 @@ async function writeHeartbeat(
 
   const now = Timestamp.fromMillis(clock.now());
   if (isReportStale(booth, heartbeat)) {
-    await commitWrites((batch) =>
-      batch.update(refs.booth, { lastSeenAt: now }, requireUnchanged(boothSnapshot)),
-    );
+    batch.update(refs.booth, { lastSeenAt: now }, requireUnchanged(boothSnapshot));
     return { raisedAlerts: [], lastSequence: booth.stateSequence ?? undefined };
   }
 
@@ -90,28 +89,25 @@ async function writeHeartbeat(
   const previousPrinter = printerSnapshot.data();
   const printer = getChangedPrinterStatus(previousPrinter, heartbeat, now);
   if (printer) {
+    batch.set(refs.printerStatus, printer);
     update.printerRevision = (booth.printerRevision ?? 0) + 1;
     update.counterBaseline = getContinuedBaseline(booth.counterBaseline, previousPrinter, printer);
+    if (update.counterBaseline !== booth.counterBaseline)
+      queueLockRefresh(firestore, batch, credentials);
   }
   const current = printer ?? previousPrinter;
   const forecast =
     current && (await getForecastChange(refs, booth, { previous: previousPrinter, current }, now));
+  batch.update(refs.booth, { ...update, ...forecast?.update }, requireUnchanged(boothSnapshot));
 
-  return commitWrites(async (batch) => {
-    batch.update(refs.booth, { ...update, ...forecast?.update }, requireUnchanged(boothSnapshot));
-    if (printer) batch.set(refs.printerStatus, printer);
-    if (printer && update.counterBaseline !== booth.counterBaseline)
-      queueLockRefresh(firestore, batch, credentials);
-
-    await clearOfflineAlerts(batch, refs, booth, now);
-    const change = { booth, heartbeat, forecast, now };
-    const boothAlerts = await updateRunOutAndCrashAlerts(dependencies, batch, change);
-    const printerAlerts =
-      printer && canChangeAlerts(previousPrinter, printer)
-        ? await updatePrinterAlerts(dependencies, batch, booth, printer)
-        : [];
-    return { raisedAlerts: [...printerAlerts, ...boothAlerts] };
-  });
+  await clearOfflineAlerts(batch, refs, booth, now);
+  const change = { booth, heartbeat, forecast, now };
+  const boothAlerts = await updateRunOutAndCrashAlerts(dependencies, batch, change);
+  const printerAlerts =
+    printer && canChangeAlerts(previousPrinter, printer)
+      ? await updatePrinterAlerts(dependencies, batch, booth, printer)
+      : [];
+  return { raisedAlerts: [...printerAlerts, ...boothAlerts] };
 }
 
 /**
@@ -124,8 +120,8 @@ export async function recordHeartbeat(
   credentials: AgentCredentials,
   writer: AgentWriter,
 ): Promise<HeartbeatResponse> {
-  const { raisedAlerts, lastSequence } = await writer.runOperation(credentials, (commitWrites) =>
-    writeHeartbeat(dependencies, heartbeat, credentials, commitWrites),
+  const { raisedAlerts, lastSequence } = await writer.runOperation(credentials, (batch) =>
+    writeHeartbeat(dependencies, batch, heartbeat, credentials),
   );
   await pushAlerts(dependencies, raisedAlerts);
   return { serverTime: new Date(dependencies.clock.now()).toISOString(), lastSequence };

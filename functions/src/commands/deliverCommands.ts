@@ -5,13 +5,13 @@ import {
   isControlCommandType,
   RESTART_GRACE_MS,
 } from '@boothline/domain';
-import { Timestamp, type WriteBatch } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
-import type { AgentWriter } from '../agentApi/agentWriter';
 import { requireUnchanged } from '../database/conflicts';
 import type { StoredCommand } from '../database/documents';
-import { type BoothRefs, type CommandSnapshot, getBoothRefs } from '../database/references';
+import { type CommandSnapshot, getBoothRefs } from '../database/references';
+import type { Batch } from '../database/writeList';
 import type { Dependencies } from '../dependencies';
 
 export const MAX_COMMANDS_PER_POLL = 20;
@@ -37,51 +37,34 @@ export function selectCommands(
     .slice(0, MAX_COMMANDS_PER_POLL);
 }
 
-function acknowledgeCommand(
-  batch: WriteBatch,
-  refs: BoothRefs,
-  command: CommandSnapshot,
-  now: number,
-): void {
-  const { type } = command.data();
-  const deadline = isControlCommandType(type) && {
-    resultDeadline: Timestamp.fromMillis(now + getResultTimeoutMs(type)),
-  };
-  batch.update(command.ref, { status: 'acked', ...deadline }, requireUnchanged(command));
-  if (type === 'restart') {
-    batch.update(refs.booth, { restartDeadline: Timestamp.fromMillis(now + RESTART_GRACE_MS) });
-  }
-}
-
-function toDeliveredCommand(command: CommandSnapshot): DeliveredCommand {
-  const { type, payload, expiresAt } = command.data();
-  return { id: command.id, type, payload, expiresAt: expiresAt?.toDate().toISOString() ?? null };
-}
-
-/** Marks `commands` as `acked`. Reads them and the token again, since either may have changed. */
+/** Marks `commands` as `acked` in `batch`. Reads them and the token again, since either may change. */
 export async function deliverCommands(
   { firestore, clock }: Dependencies,
+  batch: Batch,
   credentials: AgentCredentials,
   commands: CommandSnapshot[],
-  writer: AgentWriter,
 ): Promise<DeliveredCommand[]> {
-  if (commands.length === 0) return [];
   const commandRefs = commands.map(({ ref }) => ref);
-  const refs = getBoothRefs(firestore, credentials);
+  const snapshots = await readAsAgent(firestore, credentials, commandRefs);
+  const now = clock.now();
+  const delivered: DeliveredCommand[] = [];
 
-  return writer.runOperation(credentials, async (commitWrites) => {
-    const snapshots = await readAsAgent(firestore, credentials, commandRefs);
-    const now = clock.now();
-    const deliverable = snapshots
-      .filter((snapshot): snapshot is CommandSnapshot => snapshot.exists)
-      .filter((command) => canDeliver(command.data(), now));
+  for (const snapshot of snapshots) {
+    const command = snapshot.data();
+    if (!command || !canDeliver(command, now)) continue;
+    const { type, payload } = command;
+    const expiresAt = command.expiresAt?.toDate().toISOString() ?? null;
+    delivered.push({ id: snapshot.id, type, payload, expiresAt });
+    if (command.status === 'acked') continue;
 
-    const unacknowledged = deliverable.filter((command) => command.data().status !== 'acked');
-    if (unacknowledged.length > 0) {
-      await commitWrites((batch) => {
-        for (const command of unacknowledged) acknowledgeCommand(batch, refs, command, now);
-      });
+    const deadline = isControlCommandType(type) && {
+      resultDeadline: Timestamp.fromMillis(now + getResultTimeoutMs(type)),
+    };
+    batch.update(snapshot.ref, { status: 'acked', ...deadline }, requireUnchanged(snapshot));
+    if (type === 'restart') {
+      const restartDeadline = Timestamp.fromMillis(now + RESTART_GRACE_MS);
+      batch.update(getBoothRefs(firestore, credentials).booth, { restartDeadline });
     }
-    return deliverable.map(toDeliveredCommand);
-  });
+  }
+  return delivered;
 }

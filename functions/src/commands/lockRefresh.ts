@@ -4,7 +4,6 @@ import {
   FieldValue,
   type Firestore,
   Timestamp,
-  type WriteBatch,
 } from 'firebase-admin/firestore';
 
 import {
@@ -15,6 +14,7 @@ import {
   getCollectionGroup,
 } from '../database/references';
 import { MAX_MATCHES, updateMatches } from '../database/updateMatches';
+import type { Batch } from '../database/writeList';
 import type { Dependencies } from '../dependencies';
 import { groupBy } from '../groupBy';
 
@@ -26,7 +26,7 @@ const RECENT_WINDOW_MS = 15 * MINUTE_MS;
 /** Adds to `batch` the command on which the booth fetches its config. */
 export function queueLockRefresh(
   firestore: Firestore,
-  batch: WriteBatch,
+  batch: Batch,
   { orgId, boothId }: BoothKey,
   createdBy = SERVER_AUTHOR,
 ): void {
@@ -55,7 +55,7 @@ export function supersedeOlderRefreshes(
   return updateMatches(olderRefreshes, { status: 'expired', finishedAt });
 }
 
-function getBoothKey(command: CommandSnapshot): BoothKey {
+export function getBoothKey(command: CommandSnapshot): BoothKey {
   const [, orgId = ''] = command.ref.path.split('/');
   return { orgId, boothId: command.data().boothId };
 }

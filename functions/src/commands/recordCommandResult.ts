@@ -4,7 +4,7 @@ import {
   isCommandFinished,
   isControlCommandType,
 } from '@boothline/domain';
-import { FieldValue, Timestamp, type UpdateData } from 'firebase-admin/firestore';
+import { FieldValue, Timestamp } from 'firebase-admin/firestore';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
 import type { AgentWriter } from '../agentApi/agentWriter';
@@ -54,18 +54,6 @@ function getBoothUpdate(
   };
 }
 
-function getCommandUpdate(
-  { status, errorText }: CommandResultRequest,
-  now: Timestamp,
-): UpdateData<StoredCommand> {
-  return {
-    status,
-    errorText: (status === 'failed' && errorText) || FieldValue.delete(),
-    timedOut: FieldValue.delete(),
-    finishedAt: now,
-  };
-}
-
 /** Writes the command and the booth's state atomically. A repeated result changes nothing. */
 export function recordCommandResult(
   dependencies: Dependencies,
@@ -78,7 +66,7 @@ export function recordCommandResult(
   const commandRef = getCollection(firestore, credentials.orgId, 'commands').doc(commandId);
   const refs = getBoothRefs(firestore, credentials);
 
-  return writer.runOperation(credentials, async (commitWrites) => {
+  return writer.runOperation(credentials, async (batch) => {
     const [snapshot, booth] = await readAsAgent(firestore, credentials, [commandRef, refs.booth]);
     const command = snapshot.data();
     if (!command) throw new AgentError('commandNotFound', `Command ${commandId} does not exist`);
@@ -91,17 +79,24 @@ export function recordCommandResult(
       await supersedeOlderRefreshes(dependencies, credentials, snapshot);
 
     const now = Timestamp.fromMillis(clock.now());
+    batch.update(
+      commandRef,
+      {
+        status: result.status,
+        errorText: (result.status === 'failed' && result.errorText) || FieldValue.delete(),
+        timedOut: FieldValue.delete(),
+        finishedAt: now,
+      },
+      requireUnchanged(snapshot),
+    );
+    if (command.type === 'sendTemplate') {
+      const deliveryKey = { orgId: credentials.orgId, deliveryId: commandId };
+      recordDeliveryResult(dependencies, batch, deliveryKey, result);
+    }
     const boothUpdate = getBoothUpdate(booth.data(), command, result, now);
-    await commitWrites(async (batch) => {
-      batch.update(commandRef, getCommandUpdate(result, now), requireUnchanged(snapshot));
-      if (command.type === 'sendTemplate') {
-        const deliveryKey = { orgId: credentials.orgId, deliveryId: commandId };
-        recordDeliveryResult(dependencies, batch, deliveryKey, result);
-      }
-      if (Object.keys(boothUpdate).length > 0) {
-        batch.update(refs.booth, boothUpdate, requireUnchanged(booth));
-      }
-      if (boothUpdate.state) await clearOfflineAlerts(batch, refs, booth.data(), now);
-    });
+    if (Object.keys(boothUpdate).length > 0) {
+      batch.update(refs.booth, boothUpdate, requireUnchanged(booth));
+    }
+    if (boothUpdate.state) await clearOfflineAlerts(batch, refs, booth.data(), now);
   });
 }

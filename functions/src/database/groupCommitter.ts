@@ -1,17 +1,15 @@
-import type { Firestore, WriteBatch } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import type { BoothKey } from './references';
 import { waitForWrite } from './waitForWrite';
+import type { WriteList } from './writeList';
 
 export const MAX_GROUP_SIZE = 100;
 
-/** May run twice, so it must change nothing except `batch`. */
-export type AddWrites<Result> = (batch: WriteBatch) => Promise<Result> | Result;
-
 interface PendingWrite {
   boothId: string;
-  /** Returns the function to call once the batch is committed. */
-  addWrites: AddWrites<() => void>;
+  writes: WriteList;
+  resolve(): void;
   reject(error: unknown): void;
 }
 
@@ -36,20 +34,10 @@ export class GroupCommitter {
 
   constructor(private readonly firestore: Pick<Firestore, 'batch'>) {}
 
-  /** Commits the writes atomically, and resolves with the result of `addWrites`. */
-  commitWrites<Result>(
-    { orgId, boothId }: BoothKey,
-    addWrites: AddWrites<Result>,
-  ): Promise<Result> {
+  /** Commits `writes` atomically. */
+  commitWrites({ orgId, boothId }: BoothKey, writes: WriteList): Promise<void> {
     return new Promise((resolve, reject) => {
-      const write: PendingWrite = {
-        boothId,
-        async addWrites(batch) {
-          const result = await addWrites(batch);
-          return () => resolve(result);
-        },
-        reject,
-      };
+      const write = { boothId, writes, resolve, reject };
       const queue = this.queuesByOrgId.get(orgId);
       if (queue) queue.add(write);
       else void this.drainQueue(orgId, new Set([write]));
@@ -66,9 +54,9 @@ export class GroupCommitter {
   private async commitGroup(group: PendingWrite[]): Promise<void> {
     try {
       const batch = this.firestore.batch();
-      const resolvers = await Promise.all(group.map((write) => write.addWrites(batch)));
+      for (const { writes } of group) writes.addTo(batch);
       await batch.commit();
-      for (const resolve of resolvers) resolve();
+      for (const write of group) write.resolve();
     } catch (error) {
       if (group.length === 1) group[0]?.reject(error);
       else await Promise.all(group.map((write) => this.commitGroup([write])));

@@ -1,9 +1,9 @@
 import type { DeliveredMessage } from '@boothline/domain';
 
 import { type AgentCredentials, readAsAgent } from '../agentApi/agentToken';
-import type { AgentWriter } from '../agentApi/agentWriter';
 import type { StoredMessage } from '../database/documents';
 import type { MessageSnapshot } from '../database/references';
+import type { Batch } from '../database/writeList';
 import type { Dependencies } from '../dependencies';
 import { getRemoteImage } from '../images/getRemoteImage';
 
@@ -25,37 +25,30 @@ export function selectMessages(
     .slice(0, MAX_MESSAGES_PER_POLL);
 }
 
-async function toDeliveredMessage(
-  dependencies: Dependencies,
-  message: MessageSnapshot,
-): Promise<DeliveredMessage> {
-  const { text, bgColor, imageKey, expiresAt } = message.data();
-  const image = await getRemoteImage(dependencies, imageKey);
-  return { id: message.id, text, bgColor, image, expiresAt: expiresAt.toDate().toISOString() };
-}
-
 /** Leaves `messages` as `sent`. Reads them and the token again, since either may have changed. */
 export async function deliverMessages(
   dependencies: Dependencies,
+  batch: Batch,
   credentials: AgentCredentials,
   messages: MessageSnapshot[],
-  writer: AgentWriter,
 ): Promise<DeliveredMessage[]> {
-  if (messages.length === 0) return [];
   const { firestore, clock } = dependencies;
   const messageRefs = messages.map(({ ref }) => ref);
+  const snapshots = await readAsAgent(firestore, credentials, messageRefs);
 
-  const deliverable = await writer.runOperation(credentials, async (commitWrites) => {
-    const current = (await readAsAgent(firestore, credentials, messageRefs))
-      .filter((snapshot): snapshot is MessageSnapshot => snapshot.exists)
-      .filter((message) => canDeliver(message.data(), clock.now()));
-    const unpolled = current.filter((message) => !message.data().isPolled);
-    if (unpolled.length > 0) {
-      await commitWrites((batch) => {
-        for (const { ref } of unpolled) batch.update(ref, { isPolled: true });
-      });
-    }
-    return current;
-  });
-  return Promise.all(deliverable.map((message) => toDeliveredMessage(dependencies, message)));
+  const delivered = await Promise.all(
+    snapshots.map(async (snapshot) => {
+      const message = snapshot.data();
+      if (!message || !canDeliver(message, clock.now())) return null;
+      if (!message.isPolled) batch.update(snapshot.ref, { isPolled: true });
+      return {
+        id: snapshot.id,
+        text: message.text,
+        bgColor: message.bgColor,
+        image: await getRemoteImage(dependencies, message.imageKey),
+        expiresAt: message.expiresAt.toDate().toISOString(),
+      };
+    }),
+  );
+  return delivered.filter((message) => message !== null);
 }

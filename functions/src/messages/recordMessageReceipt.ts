@@ -19,7 +19,7 @@ export function recordMessageReceipt(
 ): Promise<void> {
   const messageRef = getCollection(firestore, credentials.orgId, 'messages').doc(messageId);
 
-  return writer.runOperation(credentials, async (commitWrites) => {
+  return writer.runOperation(credentials, async (batch) => {
     const [snapshot] = await readAsAgent(firestore, credentials, [messageRef]);
     const message = snapshot.data();
     if (!message) throw new AgentError('messageNotFound', `Message ${messageId} does not exist`);
@@ -33,6 +33,6 @@ export function recordMessageReceipt(
       deliveredAt: message.deliveredAt ?? Timestamp.fromMillis(clock.now()),
       ...(receipt.status === 'viewed' && { viewedAt: parseTimestamp(receipt.viewedAt) }),
     };
-    await commitWrites((batch) => batch.update(messageRef, update, requireUnchanged(snapshot)));
+    batch.update(messageRef, update, requireUnchanged(snapshot));
   });
 }

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { queueLockRefresh } from '../commands/lockRefresh';
+import { getBoothKey, queueLockRefresh } from '../commands/lockRefresh';
 import { type CommandSnapshot, getBoothRefs } from '../database/references';
 
 /**
@@ -11,10 +11,10 @@ export async function repeatFailedRefresh(
   firestore: Firestore,
   command: CommandSnapshot,
 ): Promise<void> {
-  const { type, status, boothId, createdAt } = command.data();
+  const { type, status, createdAt } = command.data();
   if (type !== 'lockRefresh' || status !== 'failed') return;
 
-  const boothKey = { orgId: command.ref.parent.parent?.id ?? '', boothId };
+  const boothKey = getBoothKey(command);
   const booth = (await getBoothRefs(firestore, boothKey).booth.get()).data();
   if (!booth || (booth.configReceivedAt && booth.configReceivedAt > createdAt)) return;
 

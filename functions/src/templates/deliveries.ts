@@ -3,6 +3,7 @@ import { Timestamp, type WriteBatch } from 'firebase-admin/firestore';
 
 import { requireUnchanged } from '../database/conflicts';
 import { getCollection } from '../database/references';
+import type { Batch } from '../database/writeList';
 import type { Dependencies } from '../dependencies';
 import type { TemplateKey } from './sendableTemplate';
 
@@ -40,7 +41,7 @@ export async function failQueuedDeliveries(
 /** Adds to `batch` the write that copies a `sendTemplate` result to its delivery. */
 export function recordDeliveryResult(
   { firestore, clock }: Dependencies,
-  batch: WriteBatch,
+  batch: Batch,
   { orgId, deliveryId }: { orgId: string; deliveryId: string },
   { status, errorText }: CommandResultRequest,
 ): void {

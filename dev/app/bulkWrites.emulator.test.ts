@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { COMMAND_TTL_MS, getCollectionPath, MESSAGE_TTL_MS } from '@boothline/domain';
 import { expect } from 'vitest';
 
@@ -17,18 +19,20 @@ const test = serverTest.extend({
     await Promise.all(BOOTH_IDS.map((id) => getCollection('booths').doc(id).set(booth)));
     const commands = createCommandService(owner);
     const messages = createMessageService(owner);
+    const sendCommand = (boothId, type) =>
+      commands.sendCommand(orgId, {
+        boothId,
+        type,
+        payload: {},
+        createdBy,
+        expiresAt: Date.now() + COMMAND_TTL_MS,
+      });
 
     await use({
       getCollection,
       listDocuments: async (name) => (await getCollection(name).orderBy('boothId').get()).docs,
-      sendStop: (boothId) =>
-        commands.sendCommand(orgId, {
-          boothId,
-          type: 'stop',
-          payload: {},
-          createdBy,
-          expiresAt: Date.now() + COMMAND_TTL_MS,
-        }),
+      sendCommand,
+      sendStop: (boothId) => sendCommand(boothId, 'stop'),
       sendMessage: (boothId) =>
         messages.sendMessage(orgId, `message-${boothId}`, {
           boothId,
@@ -76,4 +80,16 @@ test('a retry sends the missing messages and leaves a stored one as it is', asyn
 
   const messages = await fleet.listDocuments('messages');
   expect(messages.map((message) => message.get('status'))).toEqual(['viewed', 'sent']);
+});
+
+test('a command of a refused batch stays ahead of the next to its booth', async ({ fleet }) => {
+  const [deletedId, boothId] = BOOTH_IDS;
+  await fleet.getCollection('booths').doc(deletedId).delete();
+
+  const stops = Promise.allSettled([deletedId, boothId].map(fleet.sendStop));
+  await setImmediate();
+  await Promise.all([stops, fleet.sendCommand(boothId, 'start')]);
+
+  const { docs } = await fleet.getCollection('commands').orderBy('createdAt').get();
+  expect(docs.map((command) => command.get('type'))).toEqual(['stop', 'start']);
 });

@@ -94,6 +94,7 @@ export function createCommandService({
 
     sendCommand: (orgId, command) =>
       writeCommand({
+        boothId: command.boothId,
         reference: doc(collection(firestore, getCollectionPath(orgId, 'commands'))),
         data: toCommandDocument(command),
       }),

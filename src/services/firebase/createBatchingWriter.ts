@@ -8,6 +8,7 @@ import { rethrowAsServiceError, toServiceError } from './firebaseErrors';
 export const MAX_BATCH_SIZE = 19;
 
 export interface DocumentWrite {
+  boothId: string;
   reference: DocumentReference;
   data: DocumentData;
 }
@@ -21,6 +22,7 @@ interface Committer {
 /**
  * Returns a function that stores one document. Its calls of one tick share commits, which saves a
  * bulk action most of its round trips, yet each succeeds or is refused on its own.
+ * The documents of one booth are stored in order.
  */
 export function createBatchingWriter({
   commitOne,
@@ -43,5 +45,14 @@ export function createBatchingWriter({
   }
 
   const loader = new DataLoader(commitBatch, { cache: false, maxBatchSize: MAX_BATCH_SIZE });
-  return (write) => loader.load(write);
+  const lastWrites = new Map<string, Promise<void>>();
+
+  return (write) => {
+    // The repeat of a refused batch would otherwise follow a later write to the same booth.
+    const previous = lastWrites.get(write.boothId) ?? Promise.resolve();
+    const enqueueWrite = (): Promise<void> => loader.load(write);
+    const result = previous.then(enqueueWrite, enqueueWrite);
+    lastWrites.set(write.boothId, result);
+    return result;
+  };
 }

@@ -62,6 +62,7 @@ export function createMessageService({
 
     sendMessage: (orgId, messageId, message) =>
       writeMessage({
+        boothId: message.boothId,
         reference: doc(firestore, getCollectionPath(orgId, 'messages'), messageId),
         data: {
           ...message,

@@ -12,7 +12,7 @@ const BOOTH_IDS = Array.from({ length: MAX_BATCH_SIZE }, (_, index) => `booth${i
 
 /** The app's own services against the rules, with a full batch of online booths. */
 const test = serverTest.extend({
-  fleet: async ({ host, owner }, use) => {
+  fleet: async ({ host, owner }, provideFixture) => {
     const { orgId, userId: createdBy } = owner;
     const getCollection = (name) => host.firestore.collection(getCollectionPath(orgId, name));
     const booth = { online: true, lastSeenAt: new Date() };
@@ -28,7 +28,7 @@ const test = serverTest.extend({
         expiresAt: Date.now() + COMMAND_TTL_MS,
       });
 
-    await use({
+    await provideFixture({
       getCollection,
       listDocuments: async (name) => (await getCollection(name).orderBy('boothId').get()).docs,
       sendCommand,

@@ -44,7 +44,8 @@ test('shuts down and reports it with a full disk', async () => {
 
 test.each([
   ['unreachable', 1],
-  ['routeNotFound', 0],
+  ['routeNotFound', 1],
+  ['invalidRequest', 0],
 ] as const)('after the error %s, sends %i reports', async (code, expectedCount) => {
   const booth = await createConfiguredBooth(PIN_CONFIG);
   booth.server.failures = { sendPinShutdown: code };

@@ -21,10 +21,8 @@ export async function reportPinShutdowns(context: SessionContext): Promise<void>
     } catch (error) {
       if (signal.aborted) return;
       if (++failureCount === 1) logger.error('Reporting a PIN shutdown failed', error);
-      // An older server lacks the route. Neither refusal changes with a repetition.
-      if (hasServerErrorCode(error, 'invalidRequest', 'routeNotFound')) {
-        pinShutdowns.removeReport(report.id);
-      }
+      // A repetition of an invalid request would be refused too.
+      if (hasServerErrorCode(error, 'invalidRequest')) pinShutdowns.removeReport(report.id);
       await sleep(getRetryDelayMs(failureCount), signal);
     }
   }

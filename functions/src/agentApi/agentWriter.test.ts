@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
-import { MAX_WRITE_WAIT_MS } from '../database/waitForWrite';
+import { WRITE_WAIT_TIMEOUT_MS } from '../database/waitForWrite';
 import { AgentWriter } from './agentWriter';
 
 const CREDENTIALS = { orgId: 'org', boothId: 'booth', token: 'token' };
@@ -30,9 +30,9 @@ test('an operation starts once the previous one of its agent has ended, even by 
   expect(runSecond).toHaveBeenCalledOnce();
 });
 
-test('a stalled operation delays the next by MAX_WRITE_WAIT_MS', async () => {
+test('a stalled operation delays the next by WRITE_WAIT_TIMEOUT_MS', async () => {
   const { runSecond } = await startOperations();
-  await vi.advanceTimersByTimeAsync(MAX_WRITE_WAIT_MS);
+  await vi.advanceTimersByTimeAsync(WRITE_WAIT_TIMEOUT_MS);
   expect(runSecond).toHaveBeenCalledOnce();
 });
 

@@ -37,7 +37,7 @@ export function selectCommands(
     .slice(0, MAX_COMMANDS_PER_POLL);
 }
 
-/** Marks `commands` as `acked` in `batch`. Reads them and the token again, since either may change. */
+/** Marks `commands` as `acked`. Reads them and the token again, since either may have changed. */
 export async function deliverCommands(
   { firestore, clock }: Dependencies,
   batch: Batch,

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { GroupCommitter, MAX_GROUP_SIZE } from './groupCommitter';
-import { MAX_WRITE_WAIT_MS } from './waitForWrite';
+import { WRITE_WAIT_TIMEOUT_MS } from './waitForWrite';
 import { WriteList } from './writeList';
 
 const COMMIT_DURATION_MS = 10;
@@ -76,11 +76,11 @@ test('one organization does not wait for another', async () => {
   expect(storedGroups).toEqual([['a']]);
 });
 
-test('a stalled commit delays the next by MAX_WRITE_WAIT_MS', async () => {
+test('a stalled commit delays the next by WRITE_WAIT_TIMEOUT_MS', async () => {
   const { storedGroups, commitWrite } = createCommitter();
   void commitWrite('stalled');
   void commitWrite('a');
-  await vi.advanceTimersByTimeAsync(MAX_WRITE_WAIT_MS + COMMIT_DURATION_MS);
+  await vi.advanceTimersByTimeAsync(WRITE_WAIT_TIMEOUT_MS + COMMIT_DURATION_MS);
   expect(storedGroups).toEqual([['a']]);
 });
 
